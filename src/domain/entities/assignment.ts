@@ -1,0 +1,40 @@
+import { z } from 'zod';
+
+import {
+  idSchema,
+  localDateSchema,
+  pointsSchema,
+  textSchema,
+  timestampSchema,
+  titleSchema,
+} from './fields';
+import { rubricSchema } from './rubric';
+import { gradingSystemSchema } from './schoolClass';
+
+export const assignmentSchema = z.object({
+  id: idSchema,
+  classId: idSchema,
+  categoryId: idSchema,
+  title: titleSchema,
+  maxPoints: pointsSchema.refine((points) => points > 0, 'Enter more than 0.'),
+  dueDate: localDateSchema.nullable(),
+  /** The assignment's own copy; edits to the reusable rubric do not reach it. */
+  rubric: rubricSchema.nullable(),
+  /** Overrides the class's system for display; `null` inherits it. */
+  gradingSystem: gradingSystemSchema.nullable(),
+  answerKey: textSchema,
+  /** The fraction of a scanned page's height, from the top, that is never sent. */
+  headerHeightRatio: z.number().gt(0).lt(1),
+  queueOrder: z.enum(['roster', 'shuffled']),
+  createdAt: timestampSchema,
+});
+export type Assignment = z.infer<typeof assignmentSchema>;
+
+export const ASSIGNMENT_DEFAULTS = {
+  dueDate: null,
+  rubric: null,
+  gradingSystem: null,
+  answerKey: '',
+  headerHeightRatio: 0.15,
+  queueOrder: 'roster',
+} satisfies Partial<Assignment>;
