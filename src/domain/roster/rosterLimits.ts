@@ -1,0 +1,31 @@
+import { UserFacingError } from '@/domain/UserFacingError';
+
+const MEGABYTE = 1024 * 1024;
+
+const MAX_ROSTER_BYTES = 5 * MEGABYTE;
+export const MAX_UNZIPPED_BYTES = 50 * MEGABYTE;
+
+/** Leaves room for the staff and parent rows of an export with the maximum of 1,000 students. */
+const MAX_ROW_COUNT = 10_000;
+const MAX_CELL_COUNT = 2_000_000;
+
+/** A screen may call this with a picked file's size, before it reads the file. */
+export function assertRosterSize(byteCount: number): void {
+  if (byteCount > MAX_ROSTER_BYTES) {
+    throw new UserFacingError('This roster is too large. The limit is 5 MB.');
+  }
+}
+
+/** Bounds the memory and time that a table takes once its rows are padded to equal length. */
+export function assertTableSize(rowCount: number, columnCount: number): void {
+  if (rowCount > MAX_ROW_COUNT) {
+    throw new UserFacingError(
+      'This list has more than 10,000 rows. The limit for a class is 1,000 students.',
+    );
+  }
+  if (rowCount * columnCount > MAX_CELL_COUNT) {
+    throw new UserFacingError(
+      'This table is too large. The limit is 2 million cells: keep only the names and IDs.',
+    );
+  }
+}
