@@ -1,0 +1,39 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+
+import type { PageImageStore } from '@/services/imaging';
+
+const DIRECTORY_NAME = 'page-images';
+
+/** File names come from records, which a restored backup can supply. */
+const FILE_NAME_PATTERN = /^[\w-]+\.jpg$/;
+
+export function createPageImageStore(): PageImageStore {
+  const directory = new Directory(Paths.document, DIRECTORY_NAME);
+  directory.create({ idempotent: true });
+
+  function getFile(fileName: string): File {
+    if (!FILE_NAME_PATTERN.test(fileName)) {
+      throw new Error(`Invalid page image fileName: ${JSON.stringify(fileName)}.`);
+    }
+    return new File(directory, fileName);
+  }
+
+  return {
+    createFileName: () => `${randomUUID()}.jpg`,
+    getImageUri: (fileName) => getFile(fileName).uri,
+    readImage: async (fileName) => getFile(fileName).bytes(),
+    writeImage: async (fileName, jpeg) => getFile(fileName).write(jpeg),
+    listFileNames: async () => directory.list().map((entry) => entry.name),
+    async deleteImages(fileNames) {
+      const files = fileNames.filter((name) => FILE_NAME_PATTERN.test(name)).map(getFile);
+      for (const file of files) if (file.exists) file.delete();
+    },
+    async deleteAllImages() {
+      for (const entry of directory.list()) entry.delete();
+      // A process that is killed during a conversion leaves its output here.
+      const conversionDirectory = new Directory(Paths.cache, 'ImageManipulator');
+      if (conversionDirectory.exists) conversionDirectory.delete();
+    },
+  };
+}
