@@ -45,3 +45,11 @@ export interface AiClient {
   buildRubric: AiMethod<BuildRubricRequest, BuildRubricReply>;
   writeComments: AiMethod<WriteCommentsRequest, WriteCommentsReply>;
 }
+
+/** The first argument of every `request…` function. */
+export interface AiRequestContext {
+  aiClient: AiClient;
+  /** The names of this class's students, archived ones included, and of every current class's. */
+  rosterNames: string[];
+  signal: AbortSignal;
+}

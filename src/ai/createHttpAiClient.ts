@@ -1,12 +1,14 @@
 import type { AiClient, AiFailure, AiOutcome } from './AiClient';
 import { AI_ENDPOINTS, MAX_REQUEST_BYTES, refusalSchema, type AiEndpoint } from './contract';
+import { parseJson } from './parseJson';
 
-export interface HttpAiClientOptions {
+interface HttpAiClientOptions {
   baseUrl: string;
   accessKey: string;
   /** The deadline of a whole call, including its retry. */
   timeoutMs?: number;
   retryDelayMs?: number;
+  fetch?: typeof globalThis.fetch;
 }
 
 interface HttpResponse {
@@ -25,14 +27,6 @@ const FAILURES_BY_STATUS: Partial<Record<number, AiFailure>> = {
 
 function isRetryable(status: number): boolean {
   return status === 429 || status >= 500;
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
 }
 
 function parseResponse<Reply>(
@@ -97,6 +91,7 @@ export function createHttpAiClient({
   accessKey,
   timeoutMs = 30_000,
   retryDelayMs = 2_000,
+  fetch = globalThis.fetch,
 }: HttpAiClientOptions): AiClient {
   async function postJson(path: string, body: string, signal: AbortSignal): Promise<HttpResponse> {
     const response = await fetch(baseUrl.replace(/\/+$/, '') + path, {
@@ -120,7 +115,8 @@ export function createHttpAiClient({
 
     async function postWithRetry(signal: AbortSignal): Promise<AiOutcome<Reply>> {
       const response = await postJson(path, body, signal);
-      if (!isRetryable(response.status)) return parseResponse(response, replySchema);
+      if (signal.aborted || !isRetryable(response.status))
+        return parseResponse(response, replySchema);
       await waitForDelay(retryDelayMs, signal);
       return parseResponse(await postJson(path, body, signal), replySchema);
     }
