@@ -11,7 +11,7 @@ const WORD_COUNTS = { short: 40, medium: 80, long: 140 };
 /** Keeps the request within a small model's context. The percentages still cover every mark. */
 const MAX_ASSIGNMENT_COUNT = 60;
 
-export interface CommentStyle {
+interface CommentStyle {
   language: string;
   tone: WriteCommentsRequest['tone'];
   toneSample: string;
