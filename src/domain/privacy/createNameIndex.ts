@@ -7,8 +7,8 @@ export interface TextRange {
 }
 
 export interface NameIndex {
-  /** The keys of the names and name parts that are a single word. */
-  wordKeys: string[];
+  /** Returns the keys of the one-word names and name parts that have `length` characters. */
+  getKeysOfLength(length: number): ReadonlySet<string>;
   /** Returns the ranges of `text` that hold a name or a part of one, in order, without overlap. */
   findNames(text: string): TextRange[];
 }
@@ -69,6 +69,15 @@ export function createNameIndex(names: string[]): NameIndex {
     keys.forEach((_, index) => phrasePrefixes.add(keys.slice(0, index + 1).join(' ')));
   }
 
+  const keysByLength = new Map<number, Set<string>>();
+  for (const phrase of phrases) {
+    if (phrase.includes(' ')) continue;
+    keysByLength.set(
+      phrase.length,
+      (keysByLength.get(phrase.length) ?? new Set<string>()).add(phrase),
+    );
+  }
+
   /** Returns the end offset of the longest phrase that starts at `words[firstIndex]`. */
   function findPhraseEnd(text: string, words: Word[], firstIndex: number): number | null {
     let phraseEnd: number | null = null;
@@ -102,5 +111,5 @@ export function createNameIndex(names: string[]): NameIndex {
     return ranges;
   }
 
-  return { wordKeys: Array.from(phrases).filter((phrase) => !phrase.includes(' ')), findNames };
+  return { getKeysOfLength: (length) => keysByLength.get(length) ?? new Set(), findNames };
 }

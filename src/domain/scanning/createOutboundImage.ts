@@ -36,7 +36,7 @@ export async function createOutboundImage(
     );
   }
 
-  redactRegions(image, [...findNameRegions(page, nameIndex, headerHeightRatio), ...manualRegions]);
+  redactRegions(image, [...findNameRegions(page, nameIndex), ...manualRegions]);
   const body = cropHeader(image, headerHeightRatio);
   const jpeg = removeJpegMetadata(await imageProcessor.encodeJpeg(body));
   return { base64: toBase64(jpeg), width: body.width, height: body.height };

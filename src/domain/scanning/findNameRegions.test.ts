@@ -1,4 +1,5 @@
 import { findNameRegions } from './findNameRegions';
+import { getBodyRegions } from './pageHeader';
 
 import { createNameIndex } from '@/domain/privacy/createNameIndex';
 
@@ -12,7 +13,7 @@ function buildLine(text, y) {
 }
 
 function findRegions(words) {
-  return findNameRegions({ fileName: 'a.jpg', width: 1000, height: 1000, words }, nameIndex, 0.15);
+  return findNameRegions({ fileName: 'a.jpg', width: 1000, height: 1000, words }, nameIndex);
 }
 
 function findRedactedText(text) {
@@ -62,10 +63,10 @@ test('keeps the lines of a wrapped name separate', () => {
   );
 });
 
-test('omits a name that is wholly in the header', () => {
-  expect(findRegions(buildLine('Amara Okafor', 0.05))).toEqual([]);
+test('the body omits a name that is wholly in the header', () => {
+  expect(getBodyRegions(findRegions(buildLine('Amara Okafor', 0.05)), 0.15)).toEqual([]);
 });
 
-test('includes a name that straddles the header line', () => {
-  expect(findRegions(buildLine('Amara Okafor', 0.12))).toHaveLength(1);
+test('the body includes a name that straddles the header line', () => {
+  expect(getBodyRegions(findRegions(buildLine('Amara Okafor', 0.12)), 0.15)).toHaveLength(1);
 });

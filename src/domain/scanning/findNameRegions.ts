@@ -24,20 +24,28 @@ function getMaxEditDistance(nameLength: number, isCapitalized: boolean): number 
   return nameLength >= 4 ? 1 : 0;
 }
 
+function hasSimilarName(key: string, isCapitalized: boolean, nameIndex: NameIndex): boolean {
+  if (nameIndex.getKeysOfLength(key.length).has(key)) return true;
+  return [0, -1, 1, -2, 2].some((lengthDifference) => {
+    const nameLength = key.length + lengthDifference;
+    const maxDistance = getMaxEditDistance(nameLength, isCapitalized);
+    if (maxDistance === 0 || Math.abs(lengthDifference) > maxDistance) return false;
+    return Array.from(nameIndex.getKeysOfLength(nameLength)).some(
+      // One edit leaves the first or the last letter intact, which is cheaper to compare.
+      (nameKey) =>
+        (maxDistance > 1 || nameKey[0] === key[0] || nameKey.at(-1) === key.at(-1)) &&
+        distance(key, nameKey) <= maxDistance,
+    );
+  });
+}
+
 function isMisreadName(text: string, nameIndex: NameIndex): boolean {
   if (!/\p{L}/u.test(text)) return false;
   const isCapitalized = CAPITALIZED_PATTERN.test(text);
   const keys = new Set(
     [...splitWords(text), ...splitWords(correctMisreadLetters(text))].map((word) => word.key),
   );
-  return Array.from(keys).some((key) =>
-    nameIndex.wordKeys.some((nameKey) => {
-      const maxDistance = getMaxEditDistance(nameKey.length, isCapitalized);
-      if (maxDistance === 0) return key === nameKey;
-      const isSimilarLength = Math.abs(key.length - nameKey.length) <= maxDistance;
-      return isSimilarLength && distance(key, nameKey) <= maxDistance;
-    }),
-  );
+  return Array.from(keys).some((key) => hasSimilarName(key, isCapitalized, nameIndex));
 }
 
 /** Detects a name that recognition split in two, such as "Oka for". */
@@ -48,7 +56,7 @@ function isSplitName(first: PageWord, second: PageWord, nameIndex: NameIndex): b
     extraWord === undefined &&
     CAPITALIZED_PATTERN.test(first.text) &&
     /^\p{L}/u.test(second.text) &&
-    nameIndex.wordKeys.includes(word.key)
+    nameIndex.getKeysOfLength(word.key.length).has(word.key)
   );
 }
 
@@ -78,14 +86,10 @@ function isNextOnLine(previous: PageRegion, next: PageRegion): boolean {
 }
 
 /**
- * Returns a padded region for each roster name that reaches below the header line, including a
- * name that straddles it. Consecutive name words on one line form one region.
+ * Returns a padded region for each roster name on the page, header included. Consecutive name
+ * words on one line form one region.
  */
-export function findNameRegions(
-  page: AnalyzedPage,
-  nameIndex: NameIndex,
-  headerHeightRatio: number,
-): PageRegion[] {
+export function findNameRegions(page: AnalyzedPage, nameIndex: NameIndex): PageRegion[] {
   const nameWords = findNameWords(page.words, nameIndex);
   const regions: PageRegion[] = [];
   let previousRegion: PageRegion | undefined;
@@ -102,5 +106,5 @@ export function findNameRegions(
     regions.push(region);
     previousRegion = region;
   }
-  return regions.filter((region) => region.y + region.height > headerHeightRatio);
+  return regions;
 }
