@@ -27,6 +27,16 @@ export function readDisplayName(
     .join(' ');
 }
 
+/** Detects a long number that a spreadsheet saved as 1.23E+11, which many students then share. */
+export function isRoundedId(text = ''): boolean {
+  return /^\d([.,]\d+)?E\+\d+$/i.test(text);
+}
+
+/** Excludes the placeholders for a missing id, which would match unrelated students. */
+function isUsableId(text = ''): boolean {
+  return !/^([-–—?]*|#?n\/?a|nan|null|none)$/i.test(text) && !isRoundedId(text);
+}
+
 function getExternalIdType(externalId: string, header = ''): ExternalIdType {
   if (isEmailAddress(externalId)) return 'email';
   return getHeaderRole(header) === 'systemId' ? 'systemId' : 'studentNumber';
@@ -53,7 +63,7 @@ export function deriveStudents(table: RosterTable, mapping: ColumnMapping): Rost
     if (students.length === LIMITS.studentsPerClass) {
       throw new UserFacingError('This list has more than 1,000 students, the limit for a class.');
     }
-    const idColumnIndex = mapping.idColumnIndexes.find((index) => row[index]) ?? -1;
+    const idColumnIndex = mapping.idColumnIndexes.find((index) => isUsableId(row[index])) ?? -1;
     const externalId = row[idColumnIndex] ?? null;
     assertLength('name', displayName);
     assertLength('ID', externalId ?? '');

@@ -81,6 +81,11 @@ export function getHeaderRole(text: string): HeaderRole | undefined {
   return findKnownHeader(text)?.role;
 }
 
+export function isNameHeader(text: string): boolean {
+  const role = getHeaderRole(text);
+  return role === 'name' || role === 'fullName' || role === 'givenName' || role === 'familyName';
+}
+
 /** Returns the indexes of the columns with `role`, highest priority first. */
 export function findColumnIndexes(headers: string[], role: HeaderRole): number[] {
   return headers

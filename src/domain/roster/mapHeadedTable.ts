@@ -7,7 +7,7 @@ import type { ColumnMapping, MappedTable, NameColumns } from './rosterTypes';
 export const HEADER_SEARCH_ROW_COUNT = 30;
 
 /** Google Classroom writes its date, points and average rows directly under the header. */
-const CLASSROOM_SUMMARY_ROW_COUNT = 3;
+export const CLASSROOM_SUMMARY_ROW_COUNT = 3;
 
 const SUMMARY_LABEL_PATTERN =
   /^(points( possible)?|date|(class |overall )?average|mean|(grand |sub)?totals?|sum|summe|gesamt|anzahl|durchschnitt)( students| pupils)?[\s:\d]*( students| pupils)?$/i;
@@ -39,14 +39,14 @@ function findNameColumns(headers: string[]): NameColumns | null {
   return columnIndex === undefined ? null : { kind: 'full', columnIndex };
 }
 
-/** Returns the first row that has a name header and the most known headers. */
+/** Returns the first row with a name header and the most known headers. A lone cell is a title. */
 export function findHeaderRow(rows: string[][]): HeaderRow | null {
   let bestRow: HeaderRow | null = null;
   for (const [rowIndex, row] of rows.slice(0, HEADER_SEARCH_ROW_COUNT).entries()) {
     const roles = row.map(getHeaderRole).filter(Boolean);
     // A row with an email address is a record, even if a cell reads "Student".
     if (roles.length <= (bestRow?.knownHeaderCount ?? 0) || row.some(isEmailAddress)) continue;
-    const nameColumns = findNameColumns(row);
+    const nameColumns = row.filter(Boolean).length > 1 ? findNameColumns(row) : null;
     const isUnrelated =
       roles.includes('unrelated') &&
       roles.every((role) => role === 'unrelated' || role === 'name' || role === 'systemId');

@@ -1,5 +1,7 @@
-import { getColumnValues, isEmailAddress, isTrueForMajority, padRows, quoteExcerpt } from './cells';
+import { getColumnValues, isEmailAddress, isTrueForMajority, padRows } from './cells';
 import { getHeaderRole } from './headerRoles';
+import { CLASSROOM_SUMMARY_ROW_COUNT } from './mapHeadedTable';
+import { describeTitleLines } from './mapNameList';
 import { hasSeveralWords } from './personNames';
 import type { MappedTable, NameColumns } from './rosterTypes';
 
@@ -13,9 +15,11 @@ const NO_NAME_COLUMN_MESSAGE =
 /** Three or more digits with optional letters, which excludes row numbers, dates and most scores. */
 const STUDENT_NUMBER_PATTERN = /^[a-z]{0,4}-?\d{3,}[a-z\d]*$/i;
 
-/** Excludes a single Latin letter, which is a gender code or a grade. */
+/** Excludes a letter grade and a gender. */
 function isNameCell(cell: string): boolean {
-  return /^\p{L}[^\d@]*$/u.test(cell) && !/^[a-z][+-]?$/i.test(cell);
+  return (
+    /^\p{L}[^\d@]*$/u.test(cell) && !/^([a-z][+-]?|male|female|männlich|weiblich)$/i.test(cell)
+  );
 }
 
 function isIdColumn(values: string[], isId: (value: string) => boolean): boolean {
@@ -34,6 +38,7 @@ function inferNameColumns(
 
   const fullName: NameColumns = { kind: 'full', columnIndex: first.index };
   if (!second || isTrueForMajority(first.values, (value) => value.includes(','))) return fullName;
+  // Beside full names, a second text column is a tutor group (it repeats) or a parent's name.
   const isSecondRepetitive = new Set(second.values).size < second.values.length;
   if (
     first.values.every(hasSeveralWords) &&
@@ -55,19 +60,25 @@ function hasUnknownHeader([firstRow = [], ...otherRows]: string[][]): boolean {
   );
 }
 
+/** Drops Classroom's date and points rows, which have no given name and no email address. */
+function removeClassroomSummaryRows(rows: string[][]): string[][] {
+  if (!rows.some(([, , email = '']) => isEmailAddress(email))) return rows;
+  return rows.filter(
+    ([, givenName, email], index) => index >= CLASSROOM_SUMMARY_ROW_COUNT || givenName || email,
+  );
+}
+
 /** Maps the columns by their contents. `nameOrder` decides between two name columns. */
 export function mapHeaderlessTable(allRows: string[][], nameOrder: NameOrder): MappedTable {
   const titleRowCount = Math.max(
     0,
     allRows.findIndex((row) => row.filter(Boolean).length > 1),
   );
-  const warnings = allRows
-    .slice(0, titleRowCount)
-    .map((row) => `Left out the heading ${quoteExcerpt(row.join(''))}.`);
+  const warnings = describeTitleLines(allRows.slice(0, titleRowCount).map((row) => row.join('')));
   const tableRows = padRows(allRows.slice(titleRowCount));
   const [firstRow = []] = tableRows;
   const headers = hasUnknownHeader(tableRows) ? firstRow : null;
-  const rows = headers ? tableRows.slice(1) : tableRows;
+  const rows = headers ? removeClassroomSummaryRows(tableRows.slice(1)) : tableRows;
 
   const columns = firstRow.map((_, index) => getColumnValues(rows, index));
   const nameColumns = inferNameColumns(columns, rows.length, nameOrder);

@@ -1,13 +1,15 @@
 import { isEmailAddress, quoteExcerpt } from './cells';
+import { isNameHeader } from './headerRoles';
 import { hasSeveralWords, isNameSuffix, isParticle, splitAtCommas } from './personNames';
 import type { MappedTable } from './rosterTypes';
 
 import { UserFacingError } from '@/domain/UserFacingError';
 
+/** Matches "1.", "(2)", "3 -", a bare number under 100, a dash or a bullet. */
 const LIST_MARKER_PATTERN =
   /^\s*(?:[(#]?\d{1,4}(?:[.):、]|\s[-–])\s*|\d{1,2} +|[-–—*+]\s+|[•◦▪‣·●○☐]\s*|-(?=\p{L}))(?=\D)/u;
 const TITLE_PATTERN =
-  /:$|^#|\b(class|classlist|roster|register|period|homeroom|students|pupils|exported|generated|klasse|klassenliste|kursliste)\b/i;
+  /:$|^#|\b(class|classlist|roster|register|report|period|homeroom|students|pupils|exported|generated|klasse|klassenliste|kursliste)\b/i;
 const MAX_TITLE_LINE_COUNT = 5;
 
 export function removeListMarker(line: string): string {
@@ -19,8 +21,12 @@ function isSentence(line: string): boolean {
   const lowerCaseWordCount = words.filter(
     (word) => /^\p{Ll}/u.test(word) && !isParticle(word),
   ).length;
-  const hasSentenceEnd = /[.!?]$/.test(line);
-  return line.includes('。') || lowerCaseWordCount >= (hasSentenceEnd ? 3 : 6);
+  if (/[.!?]$/.test(line) && lowerCaseWordCount >= 3) return true;
+  // Names typed in lower case are short between their commas.
+  return (
+    line.includes('。') ||
+    (lowerCaseWordCount >= 6 && line.split(/[,;]/).some((part) => part.split(' ').length > 6))
+  );
 }
 
 function assertIsName(text: string): void {
@@ -31,13 +37,24 @@ function assertIsName(text: string): void {
   }
 }
 
-/** Counts the leading lines with a title word, or with a digit when the last line has none. */
+/** Counts the leading lines with a header, a title word, or a digit when the last line has none. */
 function countTitleLines(lines: string[]): number {
   const hasNumberedNames = /\d/.test(lines.at(-1) ?? '');
-  const isTitle = (line: string): boolean =>
-    TITLE_PATTERN.test(line) || (!hasNumberedNames && /\d/.test(line));
-  const titleLineCount = lines.findIndex((line) => !isTitle(line));
-  return titleLineCount > MAX_TITLE_LINE_COUNT ? 0 : Math.max(0, titleLineCount);
+  const isTitle = (line: string, index: number): boolean =>
+    isNameHeader(line) ||
+    TITLE_PATTERN.test(line) ||
+    (!hasNumberedNames && /\d/.test(line)) ||
+    (index === 0 && isNameHeader(lines[1] ?? ''));
+  const firstNameIndex = lines.findIndex((line, index) => !isTitle(line, index));
+  if (firstNameIndex === -1) return lines.some(isNameHeader) ? lines.length : 0;
+  return firstNameIndex > MAX_TITLE_LINE_COUNT ? 0 : firstNameIndex;
+}
+
+/** Returns a warning for each title line that is left out, apart from a plain column header. */
+export function describeTitleLines(lines: string[]): string[] {
+  return lines
+    .filter((line) => !isNameHeader(line))
+    .map((line) => `Left out the heading ${quoteExcerpt(line)}.`);
 }
 
 /** Splits at commas, keeping a suffix such as "Jr." with the part before it. */
@@ -76,20 +93,20 @@ export function mapNameList(allLines: string[]): MappedTable {
   const lines = allLines
     .map(removeListMarker)
     .filter((line) => /[\p{L}\p{N}]/u.test(line) && !/^\d+[.)]$/.test(line));
-  if (lines.length === 0) throw new UserFacingError('No names found. Put one name on each line.');
 
   const titleLineCount = countTitleLines(lines);
   const nameLines = lines.slice(titleLineCount);
+  if (nameLines.length === 0)
+    throw new UserFacingError('No students found. Put one name on each line.');
+
   const names = nameLines.flatMap((line) => {
-    // Sentences contain commas too, so they are rejected before the line is split.
-    splitAtCommas(line).forEach(assertIsName);
+    // A sentence contains commas too, so it is rejected before the line is split.
+    assertIsName(line);
     return splitLine(line, nameLines.length === 1);
   });
   return {
     table: { headers: null, rows: names.map((name) => [name]) },
     mapping: { nameColumns: { kind: 'full', columnIndex: 0 }, idColumnIndexes: [] },
-    warnings: lines
-      .slice(0, titleLineCount)
-      .map((line) => `Left out the heading ${quoteExcerpt(line)}.`),
+    warnings: describeTitleLines(lines.slice(0, titleLineCount)),
   };
 }

@@ -71,6 +71,17 @@ describe.each(Object.entries(expectedByFileName))('%s', (fileName, expected) => 
   );
 });
 
+test.each(['utf8', 'latin1'])(
+  'decodes %s whose first accent comes late in the file',
+  async (encoding) => {
+    const text = `Name,Notes\n${`Sam Lee,${'some notes '.repeat(10)}\n`.repeat(900)}Jörg Müller,`;
+
+    expect((await parseStudents(Buffer.from(text, encoding))).at(-1).displayName).toBe(
+      'Jörg Müller',
+    );
+  },
+);
+
 describe('xlsx', () => {
   test('keeps the leading zeros that a number format displays', async () => {
     const bytes = encodeXlsx([

@@ -2,6 +2,7 @@ import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { detect } from 'chardet';
 
 import { quoteExcerpt } from './cells';
+import { isNameHeader } from './headerRoles';
 import { findHeaderRow } from './mapHeadedTable';
 import { parseRosterRows } from './parseRosterRows';
 import { parseRosterText } from './parseRosterText';
@@ -11,6 +12,7 @@ import type { ParsedRoster } from './rosterTypes';
 
 import { UserFacingError } from '@/domain/UserFacingError';
 
+const ENCODING_SAMPLE_LENGTH = 32 * 1024;
 const SIGNATURE_LENGTH = 12;
 const ZIP_SIGNATURE = 'PK\x03\x04';
 
@@ -33,7 +35,8 @@ const UNSUPPORTED_FORMATS = [
 
 async function parseWorkbook(bytes: Uint8Array): Promise<ParsedRoster> {
   const sheets = await readWorkbook(bytes);
-  const sheet = sheets.find(({ rows }) => findHeaderRow(rows)) ?? sheets[0];
+  const sheet =
+    sheets.find(({ rows }) => findHeaderRow(rows) ?? rows[0]?.some(isNameHeader)) ?? sheets[0];
   if (!sheet) throw new UserFacingError('This spreadsheet is empty.');
   const roster = parseRosterRows(sheet.rows, 'givenFirst');
   if (sheets.length > 1)
@@ -41,9 +44,18 @@ async function parseWorkbook(bytes: Uint8Array): Promise<ParsedRoster> {
   return roster;
 }
 
+/** Returns the bytes around the first that is not ASCII. Detection on 5 MB would take a minute. */
+function getEncodingSample(bytes: Uint8Array): Uint8Array {
+  const startIndex = Math.max(
+    0,
+    bytes.findIndex((byte) => byte > 0x7f) - ENCODING_SAMPLE_LENGTH / 2,
+  );
+  return bytes.subarray(startIndex, startIndex + ENCODING_SAMPLE_LENGTH);
+}
+
 function decodeText(bytes: Uint8Array): string {
   try {
-    return legacyHookDecode(bytes, detect(bytes) ?? undefined);
+    return legacyHookDecode(bytes, detect(getEncodingSample(bytes)) ?? undefined);
   } catch (error) {
     throw new UserFacingError('This file’s text encoding can’t be read. Save it as “CSV UTF-8”.', {
       cause: error,

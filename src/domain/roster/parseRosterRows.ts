@@ -1,4 +1,4 @@
-import { deriveStudents } from './deriveStudents';
+import { deriveStudents, isRoundedId } from './deriveStudents';
 import { mapHeadedTable } from './mapHeadedTable';
 import { mapHeaderlessTable, type NameOrder } from './mapHeaderlessTable';
 import { mapNameList } from './mapNameList';
@@ -21,6 +21,11 @@ function mapRows(rows: string[][], nameOrder: NameOrder): MappedTable {
 
 /** Parses cleaned rows from any source. `nameOrder` applies to two name columns with no header. */
 export function parseRosterRows(rows: string[][], nameOrder: NameOrder): ParsedRoster {
-  const mappedTable = mapRows(rows, nameOrder);
-  return { ...mappedTable, students: deriveStudents(mappedTable.table, mappedTable.mapping) };
+  const { table, mapping, warnings } = mapRows(rows, nameOrder);
+  const hasRoundedIds = table.rows.some((row) =>
+    mapping.idColumnIndexes.some((index) => isRoundedId(row[index])),
+  );
+  if (hasRoundedIds)
+    warnings.push('IDs that a spreadsheet shortened, such as 1.23E+11, were left out.');
+  return { students: deriveStudents(table, mapping), table, mapping, warnings };
 }

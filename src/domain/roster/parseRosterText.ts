@@ -1,10 +1,11 @@
 import Papa from 'papaparse';
 
 import { cleanCell, cleanRows, isTrueForMajority, quoteExcerpt } from './cells';
+import { getHeaderRole } from './headerRoles';
 import { findHeaderRow, HEADER_SEARCH_ROW_COUNT } from './mapHeadedTable';
 import { removeListMarker } from './mapNameList';
 import { parseRosterRows } from './parseRosterRows';
-import { assertRosterSize, assertTableSize } from './rosterLimits';
+import { assertLineLength, assertRosterSize, assertTableSize } from './rosterLimits';
 import type { ParsedRoster } from './rosterTypes';
 
 import { UserFacingError } from '@/domain/UserFacingError';
@@ -15,12 +16,12 @@ const DELIMITERS = ['\t', ';', '|', ','];
 const MARKUP_PATTERN = /^\s*(<[?!]|<(html|table|svg)\b|\{\s*["\\]|\[\s*["{]|BEGIN:V)/i;
 const CONTROL_CHARACTER_PATTERN = /[^\P{Cc}\t\n\v\f\r\u001a\u0080-\u009f]/u;
 
-/** Returns the lines with content, without the `sep=;` hint that Excel accepts as a first line. */
+/** Returns the lines with content, without Excel's `sep=;` hint and Markdown's fences and rules. */
 function splitLines(text: string): string[] {
   return text
     .replace(/^\ufeff?"?sep=.*/i, '')
     .split(/[\n\v\f\r\u001a\u2028\u2029]+/)
-    .filter((line) => /[^\s,;|]/.test(line));
+    .filter((line) => /[^\s,;|:-]/.test(line) && !line.startsWith('```'));
 }
 
 function parseDelimitedLines(lines: string[], delimiter: string): Papa.ParseResult<string[]> {
@@ -40,16 +41,30 @@ function findHeaderDelimiter(lines: string[]): string | undefined {
   return bestCount === 0 ? undefined : DELIMITERS[knownHeaderCounts.indexOf(bestCount)];
 }
 
-/** Returns the delimiter on most lines. Commas delimit cells only beside numbers or addresses. */
+/** Distinguishes comma-separated cells from lines of "Family, Given". */
+function isCommaTable(lines: string[]): boolean {
+  const dataLines = lines.filter((line) => line.includes(',') && /[\d@]|","/.test(line));
+  const firstCells = lines[0]?.split(',') ?? [];
+  return (
+    dataLines.length * 2 >= lines.length ||
+    firstCells.some((cell) => getHeaderRole(cell) === 'unrelated')
+  );
+}
+
+/** Returns the delimiter that is on most lines. */
 function findHeaderlessDelimiter(lines: string[]): string | undefined {
-  return DELIMITERS.find((delimiter) => {
-    const isDelimited = (line: string): boolean => line.trim().includes(delimiter);
-    if (!isTrueForMajority(lines, isDelimited)) return false;
-    return (
-      delimiter !== ',' ||
-      lines.filter((line) => isDelimited(line) && /[\d@]|","/.test(line)).length * 2 >= lines.length
-    );
-  });
+  return DELIMITERS.find(
+    (delimiter) =>
+      isTrueForMajority(lines, (line) => line.trim().includes(delimiter)) &&
+      (delimiter !== ',' || isCommaTable(lines)),
+  );
+}
+
+/** Puts a tab between the name and the id in "00417 Sam Lee" and "Sam Lee <sam@example.org>". */
+function separateInlineId(line: string): string {
+  return line
+    .replace(/^(\d{3,}) +(?=\p{L})/u, '$1\t')
+    .replace(/ <([^\s<>@]+@[^\s<>@]+)>[,; ]*$/, '\t$1');
 }
 
 /** Rejects an unquoted comma inside a cell, which would shift the later cells of its row. */
@@ -100,9 +115,10 @@ export function parseRosterText(text: string): ParsedRoster {
   if (lines.length === 0)
     throw new UserFacingError('This roster is empty. Add one name on each line.');
   assertTableSize(lines.length, 1);
+  lines.forEach(assertLineLength);
 
   const headerDelimiter = findHeaderDelimiter(lines);
-  const contentLines = headerDelimiter ? lines : lines.map(removeListMarker);
+  const contentLines = headerDelimiter ? lines : lines.map(removeListMarker).map(separateInlineId);
   const delimiter = headerDelimiter ?? findHeaderlessDelimiter(contentLines);
   const rows = delimiter
     ? readDelimitedRows(contentLines, delimiter)

@@ -66,11 +66,14 @@ function readPaddedDigitCounts(stylesXml: string): number[] {
 /** Writes out the leading zeros that a number format displays, since the reader ignores formats. */
 function padFormattedNumbers(sheetXml: string, digitCounts: number[]): string {
   if (!digitCounts.some(Boolean)) return sheetXml;
-  return sheetXml.replace(/(<c\s[^<>]*>)<v>(\d+)<\/v>/g, (cellXml, tag: string, digits: string) => {
-    const isNumber = ['', 'n'].includes(getAttribute(tag, 't'));
-    const digitCount = digitCounts[Number(getAttribute(tag, 's'))] ?? 0;
-    return isNumber ? `${tag}<v>${digits.padStart(digitCount, '0')}</v>` : cellXml;
-  });
+  return sheetXml.replace(
+    /(<c\s[^<>]*>)<v>(\d+)(?:\.0)?<\/v>/g,
+    (cellXml, tag: string, digits: string) => {
+      const isNumber = ['', 'n'].includes(getAttribute(tag, 't'));
+      const digitCount = digitCounts[Number(getAttribute(tag, 's'))] ?? 0;
+      return isNumber ? `${tag}<v>${digits.padStart(digitCount, '0')}</v>` : cellXml;
+    },
+  );
 }
 
 /**

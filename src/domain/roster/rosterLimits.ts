@@ -1,3 +1,5 @@
+import { quoteExcerpt } from './cells';
+
 import { UserFacingError } from '@/domain/UserFacingError';
 
 const MEGABYTE = 1024 * 1024;
@@ -7,6 +9,7 @@ export const MAX_UNZIPPED_BYTES = 50 * MEGABYTE;
 
 /** Leaves room for the staff and parent rows of an export with the maximum of 1,000 students. */
 const MAX_ROW_COUNT = 10_000;
+const MAX_LINE_LENGTH = 100_000;
 const MAX_CELL_COUNT = 2_000_000;
 
 /** A screen may call this with a picked file's size, before it reads the file. */
@@ -26,6 +29,14 @@ export function assertTableSize(rowCount: number, columnCount: number): void {
   if (rowCount * columnCount > MAX_CELL_COUNT) {
     throw new UserFacingError(
       'This table is too large. The limit is 2 million cells: keep only the names and IDs.',
+    );
+  }
+}
+
+export function assertLineLength(line: string): void {
+  if (line.length > MAX_LINE_LENGTH) {
+    throw new UserFacingError(
+      `The line ${quoteExcerpt(line)} is too long. The limit is 100,000 characters for a line and 200 characters for a name.`,
     );
   }
 }
