@@ -51,7 +51,16 @@ module.exports = defineConfig([
     extends: [typescriptEslint.configs.recommended],
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
-      'import/order': ['error', { alphabetize: { order: 'asc' }, 'newlines-between': 'always' }],
+      'import/order': [
+        'error',
+        {
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          pathGroups: [{ pattern: '{@,@test}/**', group: 'internal' }],
+          pathGroupsExcludedImportTypes: [],
+        },
+      ],
       // The type checker covers these rules, which parse every imported package.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',

@@ -4,11 +4,11 @@ import { bodyLimit } from 'hono/body-limit';
 import { HTTPException } from 'hono/http-exception';
 import { routePath } from 'hono/route';
 
+import { AI_ENDPOINTS, MAX_REQUEST_BYTES, type AiEndpoint } from '@/ai/contract';
+
 import { ModelError, type AiModel, type ModelMethod } from './AiModel';
 import type { ServerLimits } from './configuration';
 import { createLimitMiddlewares } from './requestLimits';
-
-import { AI_ENDPOINTS, MAX_REQUEST_BYTES, type AiEndpoint } from '@/ai/contract';
 
 const AI_ROUTES = '/v1/ai/*';
 /** The conventional status for a request that the client cancelled. It appears only in the log. */

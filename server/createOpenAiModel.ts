@@ -1,6 +1,8 @@
 import OpenAI, { APIError } from 'openai';
 import { z } from 'zod';
 
+import { parseJson } from '@/ai/parseJson';
+
 import { ModelError, type AiModel } from './AiModel';
 import type { ModelConfiguration } from './configuration';
 import {
@@ -10,8 +12,6 @@ import {
   WRITE_COMMENTS_TASK,
   type ModelTask,
 } from './modelTasks';
-
-import { parseJson } from '@/ai/parseJson';
 
 type UserContent = OpenAI.ChatCompletionUserMessageParam['content'];
 

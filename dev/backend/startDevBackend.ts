@@ -3,12 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 
+import { createFakeModel } from './createFakeModel';
 import { DEFAULT_LIMITS, readModelConfiguration } from '../../server/configuration';
 import { createApp } from '../../server/createApp';
 import { createOpenAiModel } from '../../server/createOpenAiModel';
 import { startServer, type RunningServer } from '../../server/startServer';
-
-import { createFakeModel } from './createFakeModel';
 
 /** Long enough to see the progress states. */
 const FAKE_MODEL_DELAY_MS = 800;

@@ -1,6 +1,6 @@
-import type { PageImageStore } from '@/services/imaging';
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 
+import type { PageImageStore } from '@/services/imaging';
 
 export const JPEG_URI_PREFIX = 'data:image/jpeg;base64,';
 const STORAGE_KEY_PREFIX = 'page-image:';

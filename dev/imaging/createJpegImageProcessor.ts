@@ -1,10 +1,10 @@
 import { Buffer } from 'buffer';
 
+import { decode, encode } from 'jpeg-js';
 
 import { readJpegSize } from '@/domain/scanning/jpegSegments';
 import type { RawImage } from '@/domain/scanning/types';
 import type { ImageProcessor, PageImageStore } from '@/services/imaging';
-import { decode, encode } from 'jpeg-js';
 
 // The jpeg-js encoder returns its result through the global Buffer, which only Node defines.
 globalThis.Buffer ??= Buffer;

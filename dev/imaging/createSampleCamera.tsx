@@ -1,14 +1,14 @@
+import { useEffect, useEffectEvent, useImperativeHandle, useState, type ReactElement } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+
 import type {
   Camera,
   CameraPermissionStatus,
   CameraViewProps,
   PageImageStore,
 } from '@/services/imaging';
-import { useEffect, useEffectEvent, useImperativeHandle, useState, type ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
 
 import { getSampleUri, saveSamplePage } from './samples';
-
 
 /** Shows a sample page on a desk, and advances to the next sample after each capture. */
 export function createSampleCamera(store: PageImageStore): Camera {

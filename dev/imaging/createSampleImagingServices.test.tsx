@@ -1,11 +1,11 @@
-import { analyzePage } from '@/domain/scanning/analyzePage';
-import { getHeaderText } from '@/domain/scanning/pageHeader';
 import { act, render } from '@testing-library/react-native';
 import { createRef } from 'react';
 
+import { analyzePage } from '@/domain/scanning/analyzePage';
+import { getHeaderText } from '@/domain/scanning/pageHeader';
+
 import { createSampleImagingServices } from './createSampleImagingServices';
 import { saveSamplePage } from './samples';
-
 
 test('the camera captures the samples in order', async () => {
   const services = createSampleImagingServices();

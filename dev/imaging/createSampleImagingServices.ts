@@ -5,7 +5,6 @@ import { createJpegImageProcessor } from './createJpegImageProcessor';
 import { createSampleCamera } from './createSampleCamera';
 import { createSampleRecognizer } from './samples';
 
-
 /** The sample camera, recognizer and codec. The default store is in memory. */
 export function createSampleImagingServices(
   pageImageStore: PageImageStore = createDataUriImageStore(),

@@ -1,9 +1,9 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 
-import type { RecognizedWord } from '@/domain/scanning/types';
 import { chromium } from '@playwright/test';
 
+import type { RecognizedWord } from '@/domain/scanning/types';
 
 export interface PageContent {
   header: string;

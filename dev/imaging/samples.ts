@@ -1,12 +1,12 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
+
 import { readJpegSize, splitJpegSegments } from '@/domain/scanning/jpegSegments';
 import type { RecognizedWord } from '@/domain/scanning/types';
 import type { PageImageStore, TextRecognizer } from '@/services/imaging';
-import { fromBase64 } from '@exodus/bytes/base64.js';
 
 import { JPEG_URI_PREFIX } from './createDataUriImageStore';
 import { QUARTER_TURN_COMMENT } from './createJpegImageProcessor';
 import samplePages from './samplePages.json';
-
 
 const COMMENT_MARKER = 0xfe;
 const SAMPLE_COMMENT_PREFIX = 'sample-page:';

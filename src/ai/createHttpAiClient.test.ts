@@ -1,6 +1,3 @@
-import { MAX_REQUEST_BYTES } from './contract';
-import { createHttpAiClient } from './createHttpAiClient';
-
 import { buildImage, buildReadPageRequest, PAGE_READING } from '@test/backend/requestBuilders';
 import {
   respondWithJson,
@@ -8,6 +5,9 @@ import {
   respondWithText,
   startMockServer,
 } from '@test/backend/startMockServer';
+
+import { MAX_REQUEST_BYTES } from './contract';
+import { createHttpAiClient } from './createHttpAiClient';
 
 function readPage(
   options,

@@ -1,11 +1,11 @@
-import type { AiOutcome, AiRequestContext } from './AiClient';
-import type { DraftFeedbackRequest } from './contract';
-import { tokenizeGivenName, tokenizeLanguage } from './tokenizeFields';
-
 import type { Assignment } from '@/domain/entities/assignment';
 import type { Mark } from '@/domain/entities/mark';
 import type { Student } from '@/domain/entities/student';
 import { createNameTokenizer } from '@/domain/privacy/createNameTokenizer';
+
+import type { AiOutcome, AiRequestContext } from './AiClient';
+import type { DraftFeedbackRequest } from './contract';
+import { tokenizeGivenName, tokenizeLanguage } from './tokenizeFields';
 
 interface FeedbackDraftInput {
   student: Student;

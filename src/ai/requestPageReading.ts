@@ -1,8 +1,8 @@
-import type { AiOutcome, AiRequestContext } from './AiClient';
-import type { ReadPageRequest } from './contract';
-
 import type { Assignment } from '@/domain/entities/assignment';
 import { createNameTokenizer } from '@/domain/privacy/createNameTokenizer';
+
+import type { AiOutcome, AiRequestContext } from './AiClient';
+import type { ReadPageRequest } from './contract';
 
 interface PageReadingInput {
   assignment: Assignment;

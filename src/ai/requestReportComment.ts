@@ -1,10 +1,10 @@
-import type { AiOutcome, AiRequestContext } from './AiClient';
-import type { WriteCommentsRequest } from './contract';
-import { tokenizeGivenName, tokenizeLanguage } from './tokenizeFields';
-
 import type { Student } from '@/domain/entities/student';
 import type { ClassGrades } from '@/domain/grading/gradeClassRecords';
 import { createNameTokenizer } from '@/domain/privacy/createNameTokenizer';
+
+import type { AiOutcome, AiRequestContext } from './AiClient';
+import type { WriteCommentsRequest } from './contract';
+import { tokenizeGivenName, tokenizeLanguage } from './tokenizeFields';
 
 const WORD_COUNTS = { short: 40, medium: 80, long: 140 };
 

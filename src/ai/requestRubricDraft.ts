@@ -1,7 +1,7 @@
+import { createNameTokenizer } from '@/domain/privacy/createNameTokenizer';
+
 import type { AiOutcome, AiRequestContext } from './AiClient';
 import type { BuildRubricReply } from './contract';
-
-import { createNameTokenizer } from '@/domain/privacy/createNameTokenizer';
 
 /** A rubric without ids. Its points are the model's own values, for the editor to validate. */
 export type RubricDraft = BuildRubricReply;

@@ -1,8 +1,3 @@
-import { requestFeedbackDraft } from './requestFeedbackDraft';
-import { requestPageReading } from './requestPageReading';
-import { requestReportComment } from './requestReportComment';
-import { requestRubricDraft } from './requestRubricDraft';
-
 import { gradeClassRecords } from '@/domain/grading/gradeClassRecords';
 import { buildCriterion, buildImage, PAGE_READING } from '@test/backend/requestBuilders';
 import { collectTextFields, startTestBackend } from '@test/backend/startTestBackend';
@@ -15,6 +10,11 @@ import {
   buildStudent,
   STUDENT_NAMES,
 } from '@test/recordBuilders';
+
+import { requestFeedbackDraft } from './requestFeedbackDraft';
+import { requestPageReading } from './requestPageReading';
+import { requestReportComment } from './requestReportComment';
+import { requestRubricDraft } from './requestRubricDraft';
 
 const ROSTER_NAMES = [...STUDENT_NAMES, 'Will Mark', 'May English'];
 const NAME_PART_PATTERN =

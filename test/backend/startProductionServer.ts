@@ -1,10 +1,9 @@
+import { buildReadPageRequest } from './requestBuilders';
+import { startMockServer } from './startMockServer';
 import { readServerConfiguration } from '../../server/configuration';
 import { createApp } from '../../server/createApp';
 import { createOpenAiModel } from '../../server/createOpenAiModel';
 import { startServer } from '../../server/startServer';
-
-import { buildReadPageRequest } from './requestBuilders';
-import { startMockServer } from './startMockServer';
 
 /** Starts the production server and a mock model server that answers with `responder`. */
 export async function startProductionServer(responder, { environment = {}, timeoutMs } = {}) {

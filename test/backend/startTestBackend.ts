@@ -2,12 +2,12 @@ import { runInThisContext } from 'node:vm';
 
 import { Hono } from 'hono';
 
+import { createHttpAiClient } from '@/ai/createHttpAiClient';
+
 import { createFakeModel } from '../../dev/backend/createFakeModel';
 import { DEFAULT_LIMITS } from '../../server/configuration';
 import { createApp } from '../../server/createApp';
 import { startServer } from '../../server/startServer';
-
-import { createHttpAiClient } from '@/ai/createHttpAiClient';
 
 const ACCESS_KEY = 'test-key';
 

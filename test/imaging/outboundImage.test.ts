@@ -1,13 +1,13 @@
+import { createNameIndex } from '@/domain/privacy/createNameIndex';
+import { analyzePage } from '@/domain/scanning/analyzePage';
+import { createOutboundImage } from '@/domain/scanning/createOutboundImage';
+
 import {
   createOcrImagingPorts,
   readFixturePage,
   recognizeJpegText,
   saveCapture,
 } from './ocrImaging';
-
-import { createNameIndex } from '@/domain/privacy/createNameIndex';
-import { analyzePage } from '@/domain/scanning/analyzePage';
-import { createOutboundImage } from '@/domain/scanning/createOutboundImage';
 
 const ports = createOcrImagingPorts();
 let page;

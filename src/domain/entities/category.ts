@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
-import { idSchema, nameSchema, twoDecimalPercentSchema } from './fields';
-
 import { LIMITS } from '@/domain/limits';
 
+import { idSchema, nameSchema, twoDecimalPercentSchema } from './fields';
 
 export const categorySchema = z.object({
   id: idSchema,

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { LIMITS } from '@/domain/limits';
+
 import {
   criterionScoresSchema,
   idSchema,
@@ -7,9 +9,6 @@ import {
   textSchema,
   timestampSchema,
 } from './fields';
-
-import { LIMITS } from '@/domain/limits';
-
 
 /** One attempt by one student at one assignment. */
 export const markSchema = z.object({

@@ -1,7 +1,6 @@
-import { DEFAULT_GRADE_BOUNDARIES, schoolClassSchema } from './schoolClass';
-
 import { buildClass } from '@test/recordBuilders';
 
+import { DEFAULT_GRADE_BOUNDARIES, schoolClassSchema } from './schoolClass';
 
 test('accepts a penalty with two decimals', () => {
   expect(schoolClassSchema.safeParse(buildClass({ latePenaltyPctPerDay: 4.35 })).success).toBe(

@@ -1,5 +1,3 @@
-import { buildAssignmentCsv } from './buildAssignmentCsv';
-
 import { gradeClassRecords } from '@/domain/grading/gradeClassRecords';
 import {
   buildAssignment,
@@ -9,6 +7,8 @@ import {
   buildStudent,
   buildStudents,
 } from '@test/recordBuilders';
+
+import { buildAssignmentCsv } from './buildAssignmentCsv';
 
 function buildLines(overrides, decimalSeparator = '.') {
   const records = buildClassRecords(overrides);

@@ -1,10 +1,10 @@
-import { type CsvCell, serializeCsv } from './serializeCsv';
-
 import type { Assignment } from '@/domain/entities/assignment';
 import { formatStudentName } from '@/domain/entities/student';
 import type { DecimalSeparator } from '@/domain/format/numbers';
 import type { ClassGrades } from '@/domain/grading/gradeClassRecords';
 import { convertPercentToGrade, getAssignmentScale } from '@/domain/grading/gradingSystems';
+
+import { type CsvCell, serializeCsv } from './serializeCsv';
 
 const HEADER_ROW = ['student', 'raw', 'adjusted', 'mark', 'status', 'standing'];
 

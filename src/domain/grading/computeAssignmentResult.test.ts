@@ -1,6 +1,6 @@
-import { computeAssignmentResult } from './computeAssignmentResult';
-
 import { buildAssignment, buildClass, buildMark } from '@test/recordBuilders';
+
+import { computeAssignmentResult } from './computeAssignmentResult';
 
 /** Computes a result out of 20 at 10% a day, numbering `attempts` from 1. */
 function computeResult(attempts, { currentDate = '2027-03-11', ...ruleOverrides } = {}) {

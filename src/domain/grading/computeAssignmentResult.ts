@@ -1,3 +1,6 @@
+import type { MarkStatus } from '@/domain/entities/mark';
+import type { GradingRules } from '@/domain/entities/schoolClass';
+
 import {
   type AssignmentOutcome,
   type AttemptsEvaluation,
@@ -5,9 +8,6 @@ import {
 } from './evaluateAttempts';
 import { createFraction, type Fraction, roundToPercent, roundToTwoDecimals } from './fraction';
 import type { AssignmentTerms, AttemptInput } from './types';
-
-import type { MarkStatus } from '@/domain/entities/mark';
-import type { GradingRules } from '@/domain/entities/schoolClass';
 
 /** One student's result for one assignment, rounded for display. */
 export interface AssignmentResult {

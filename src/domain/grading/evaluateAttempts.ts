@@ -1,8 +1,8 @@
+import type { GradingRules } from '@/domain/entities/schoolClass';
+
 import { BASIS_POINTS_PER_UNIT, createFraction, type Fraction, toBasisPoints } from './fraction';
 import { computeLatePenaltyPct } from './latePenalty';
 import type { AssignmentTerms, AttemptInput } from './types';
-
-import type { GradingRules } from '@/domain/entities/schoolClass';
 
 /**
  * Why an assignment does or does not count for a student. `scored` and `overdue` (missing, and

@@ -1,7 +1,7 @@
-import { gradeClassRecords } from './gradeClassRecords';
-
 import gradingCases from '@test/fixtures/grading.json';
 import { buildAssignment, buildCategory, buildClassRecords, buildMark } from '@test/recordBuilders';
+
+import { gradeClassRecords } from './gradeClassRecords';
 
 const records = buildClassRecords({
   categories: [

@@ -1,12 +1,12 @@
 import { index } from 'd3-array';
 
+import type { Category } from '@/domain/entities/category';
+import type { ClassRecords } from '@/domain/entities/classRecords';
+
 import { type AssignmentResult, computeAssignmentResult } from './computeAssignmentResult';
 import { rankStudents, type StudentGrade } from './computeClassGrades';
 import { evaluateStudents } from './evaluateStudents';
 import { roundToPercent } from './fraction';
-
-import type { Category } from '@/domain/entities/category';
-import type { ClassRecords } from '@/domain/entities/classRecords';
 
 export interface CategoryResult {
   category: Category;

@@ -1,3 +1,6 @@
+import { DEFAULT_GRADE_BOUNDARIES } from '@/domain/entities/schoolClass';
+import { buildAssignment, buildClass } from '@test/recordBuilders';
+
 import {
   BOUNDARY_GRADE_LABELS,
   convertPercentToGrade,
@@ -5,9 +8,6 @@ import {
   GRADING_SYSTEM_NAMES,
   isBoundarySystem,
 } from './gradingSystems';
-
-import { DEFAULT_GRADE_BOUNDARIES } from '@/domain/entities/schoolClass';
-import { buildAssignment, buildClass } from '@test/recordBuilders';
 
 test.each([
   ['points', [90, 89.9, 80, 70, 60, 59.9], ['A', 'B', 'B', 'C', 'D', 'F']],

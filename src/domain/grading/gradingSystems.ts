@@ -1,7 +1,5 @@
 import { scaleThreshold } from 'd3-scale';
 
-import type { AssignmentResult } from './computeAssignmentResult';
-
 import type { Assignment } from '@/domain/entities/assignment';
 import type { GradeBoundaries, GradingSystem, SchoolClass } from '@/domain/entities/schoolClass';
 import {
@@ -10,6 +8,8 @@ import {
   formatPercent,
   NO_VALUE_TEXT,
 } from '@/domain/format/numbers';
+
+import type { AssignmentResult } from './computeAssignmentResult';
 
 export const GRADING_SYSTEM_NAMES: Record<GradingSystem, string> = {
   points: 'Points with letter grades',

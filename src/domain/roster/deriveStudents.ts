@@ -1,3 +1,6 @@
+import { LIMITS } from '@/domain/limits';
+import { UserFacingError } from '@/domain/UserFacingError';
+
 import { isEmailAddress, quoteExcerpt } from './cells';
 import { findColumnIndexes, getHeaderRole } from './headerRoles';
 import { formatFullName } from './personNames';
@@ -8,9 +11,6 @@ import type {
   RosterStudent,
   RosterTable,
 } from './rosterTypes';
-
-import { UserFacingError } from '@/domain/UserFacingError';
-import { LIMITS } from '@/domain/limits';
 
 /** Returns the row's "Given Family" name, or an empty string. */
 export function readDisplayName(

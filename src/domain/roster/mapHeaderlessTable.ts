@@ -1,11 +1,11 @@
+import { UserFacingError } from '@/domain/UserFacingError';
+
 import { getColumnValues, isEmailAddress, isTrueForMajority, padRows } from './cells';
 import { getHeaderRole } from './headerRoles';
 import { CLASSROOM_SUMMARY_ROW_COUNT } from './mapHeadedTable';
 import { describeTitleLines } from './mapNameList';
 import { hasSeveralWords } from './personNames';
 import type { MappedTable, NameColumns } from './rosterTypes';
-
-import { UserFacingError } from '@/domain/UserFacingError';
 
 export type NameOrder = 'givenFirst' | 'familyFirst';
 

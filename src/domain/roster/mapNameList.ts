@@ -1,9 +1,9 @@
+import { UserFacingError } from '@/domain/UserFacingError';
+
 import { isEmailAddress, quoteExcerpt } from './cells';
 import { isNameHeader } from './headerRoles';
 import { hasSeveralWords, isNameSuffix, isParticle, splitAtCommas } from './personNames';
 import type { MappedTable } from './rosterTypes';
-
-import { UserFacingError } from '@/domain/UserFacingError';
 
 /** Matches "1.", "(2)", "3 -", a bare number under 100, a dash or a bullet. */
 const LIST_MARKER_PATTERN =

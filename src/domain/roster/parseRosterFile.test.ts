@@ -4,11 +4,11 @@ import path from 'node:path';
 import { strToU8, zipSync } from 'fflate';
 import Papa from 'papaparse';
 
-import { parseRosterFile } from './parseRosterFile';
-
 import { UserFacingError } from '@/domain/UserFacingError';
 import { buildSheetXml, buildWorkbook } from '@test/fixtures/rosters/buildWorkbook';
 import expectedByFileName from '@test/fixtures/rosters/expected.json';
+
+import { parseRosterFile } from './parseRosterFile';
 
 const FIXTURE_DIRECTORY = path.join(__dirname, '../../../test/fixtures/rosters');
 const MEGABYTE = 1024 * 1024;

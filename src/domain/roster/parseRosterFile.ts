@@ -1,6 +1,8 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { detect } from 'chardet';
 
+import { UserFacingError } from '@/domain/UserFacingError';
+
 import { quoteExcerpt } from './cells';
 import { isNameHeader } from './headerRoles';
 import { findHeaderRow } from './mapHeadedTable';
@@ -9,8 +11,6 @@ import { parseRosterText } from './parseRosterText';
 import { readWorkbook } from './readWorkbook';
 import { assertRosterSize } from './rosterLimits';
 import type { ParsedRoster } from './rosterTypes';
-
-import { UserFacingError } from '@/domain/UserFacingError';
 
 const ENCODING_SAMPLE_LENGTH = 32 * 1024;
 const SIGNATURE_LENGTH = 12;

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 
+import { studentSchema } from '@/domain/entities/student';
+import { UserFacingError } from '@/domain/UserFacingError';
+
 import { deriveStudents } from './deriveStudents';
 import { parseRosterText } from './parseRosterText';
-
-import { UserFacingError } from '@/domain/UserFacingError';
-import { studentSchema } from '@/domain/entities/student';
 
 const parseNames = (text) => parseRosterText(text).students.map(({ displayName }) => displayName);
 const parseRecords = (text) =>

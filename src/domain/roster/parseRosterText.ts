@@ -1,5 +1,7 @@
 import Papa from 'papaparse';
 
+import { UserFacingError } from '@/domain/UserFacingError';
+
 import { cleanCell, cleanRows, isTrueForMajority, quoteExcerpt } from './cells';
 import { getHeaderRole } from './headerRoles';
 import { findHeaderRow, HEADER_SEARCH_ROW_COUNT } from './mapHeadedTable';
@@ -7,8 +9,6 @@ import { removeListMarker } from './mapNameList';
 import { parseRosterRows } from './parseRosterRows';
 import { assertLineLength, assertRosterSize, assertTableSize } from './rosterLimits';
 import type { ParsedRoster } from './rosterTypes';
-
-import { UserFacingError } from '@/domain/UserFacingError';
 
 /** In order of preference. The comma is last because names contain commas. */
 const DELIMITERS = ['\t', ';', '|', ','];

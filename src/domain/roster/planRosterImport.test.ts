@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { planRosterImport } from './planRosterImport';
-
 import { buildStudent } from '@test/recordBuilders';
+
+import { planRosterImport } from './planRosterImport';
 
 function buildRow(displayName, externalId = null, externalIdType = externalId && 'studentNumber') {
   return { displayName, externalId, externalIdType };

@@ -1,3 +1,7 @@
+import type { Student } from '@/domain/entities/student';
+import { LIMITS } from '@/domain/limits';
+import { UserFacingError } from '@/domain/UserFacingError';
+
 import type { RosterStudent } from './rosterTypes';
 import {
   getExternalIdKey,
@@ -6,10 +10,6 @@ import {
   hasConflictingId,
   isIdMatchPlausible,
 } from './studentIdentity';
-
-import { UserFacingError } from '@/domain/UserFacingError';
-import type { Student } from '@/domain/entities/student';
-import { LIMITS } from '@/domain/limits';
 
 /** `rowIndex` is the row's index in the `rows` argument. */
 type PlannedRow = RosterStudent & { rowIndex: number };

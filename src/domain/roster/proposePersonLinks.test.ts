@@ -1,6 +1,6 @@
-import { proposePersonLinks } from './proposePersonLinks';
-
 import { buildStudent } from '@test/recordBuilders';
+
+import { proposePersonLinks } from './proposePersonLinks';
 
 const ROW = { displayName: 'Sam Lee', externalId: null, externalIdType: null };
 const ROW_WITH_ID = { ...ROW, externalId: '007', externalIdType: 'studentNumber' };

@@ -1,3 +1,5 @@
+import type { Student } from '@/domain/entities/student';
+
 import type { RosterStudent } from './rosterTypes';
 import {
   getExternalIdKey,
@@ -6,8 +8,6 @@ import {
   hasConflictingId,
   isIdMatchPlausible,
 } from './studentIdentity';
-
-import type { Student } from '@/domain/entities/student';
 
 export interface PersonLinkProposal {
   /** The row's index in the `rows` argument. */

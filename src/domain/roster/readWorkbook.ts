@@ -1,10 +1,10 @@
 import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 
+import { UserFacingError } from '@/domain/UserFacingError';
+
 import { cleanRows } from './cells';
 import { assertTableSize, MAX_UNZIPPED_BYTES } from './rosterLimits';
-
-import { UserFacingError } from '@/domain/UserFacingError';
 
 const WORKSHEET_PATH_PATTERN = /^xl\/worksheets\/[^/]+\.xml$/;
 

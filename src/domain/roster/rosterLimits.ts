@@ -1,6 +1,6 @@
-import { quoteExcerpt } from './cells';
-
 import { UserFacingError } from '@/domain/UserFacingError';
+
+import { quoteExcerpt } from './cells';
 
 const MEGABYTE = 1024 * 1024;
 

@@ -1,11 +1,11 @@
-import { buildSampleClass } from './buildSampleClass';
-
 import { assignmentSchema } from '@/domain/entities/assignment';
 import { categorySchema } from '@/domain/entities/category';
 import { markSchema } from '@/domain/entities/mark';
 import { schoolClassSchema } from '@/domain/entities/schoolClass';
 import { personSchema, studentSchema } from '@/domain/entities/student';
 import { gradeClassRecords } from '@/domain/grading/gradeClassRecords';
+
+import { buildSampleClass } from './buildSampleClass';
 
 function buildSample() {
   let idCount = 0;

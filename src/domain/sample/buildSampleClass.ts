@@ -1,15 +1,5 @@
 import { addDays } from 'date-fns/addDays';
 
-import { buildSampleMarks, type SampleStudent } from './buildSampleMarks';
-import {
-  SAMPLE_CATEGORIES,
-  SAMPLE_CRITERIA,
-  SAMPLE_LEVELS,
-  type SampleAssignment,
-  type SampleStudentName,
-  TYPICAL_PCT_BY_STUDENT_NAME,
-} from './sampleContent';
-
 import { type Assignment, ASSIGNMENT_DEFAULTS } from '@/domain/entities/assignment';
 import type { Category } from '@/domain/entities/category';
 import type { ClassRecords } from '@/domain/entities/classRecords';
@@ -21,6 +11,16 @@ import {
 } from '@/domain/entities/schoolClass';
 import type { Person } from '@/domain/entities/student';
 import { toLocalDate } from '@/domain/format/localDates';
+
+import { buildSampleMarks, type SampleStudent } from './buildSampleMarks';
+import {
+  SAMPLE_CATEGORIES,
+  SAMPLE_CRITERIA,
+  SAMPLE_LEVELS,
+  type SampleAssignment,
+  type SampleStudentName,
+  TYPICAL_PCT_BY_STUDENT_NAME,
+} from './sampleContent';
 
 interface SampleOptions {
   generateId: () => string;

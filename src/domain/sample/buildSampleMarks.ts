@@ -1,5 +1,10 @@
 import { least, sum } from 'd3-array';
 
+import type { Assignment } from '@/domain/entities/assignment';
+import { createMarkId, type Mark } from '@/domain/entities/mark';
+import type { Rubric } from '@/domain/entities/rubric';
+import type { Student } from '@/domain/entities/student';
+
 import {
   SAMPLE_CRITERIA,
   SAMPLE_LEVELS,
@@ -7,11 +12,6 @@ import {
   type SampleStudentName,
   TYPICAL_PCT_BY_STUDENT_NAME,
 } from './sampleContent';
-
-import type { Assignment } from '@/domain/entities/assignment';
-import { createMarkId, type Mark } from '@/domain/entities/mark';
-import type { Rubric } from '@/domain/entities/rubric';
-import type { Student } from '@/domain/entities/student';
 
 export type SampleStudent = Student & { displayName: SampleStudentName };
 

@@ -1,9 +1,9 @@
 import { encode } from 'jpeg-js';
 
+import { createOcrImagingPorts, saveCapture } from '@test/imaging/ocrImaging';
+
 import { analyzePage } from './analyzePage';
 import { getHeaderText } from './pageHeader';
-
-import { createOcrImagingPorts, saveCapture } from '@test/imaging/ocrImaging';
 
 async function setUpCapture({ width = 100, height = 200, words = [] } = {}) {
   const ports = {

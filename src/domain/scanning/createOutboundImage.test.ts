@@ -1,8 +1,8 @@
 import { decode, encode } from 'jpeg-js';
 
-import { createOutboundImage } from './createOutboundImage';
-
 import { createNameIndex } from '@/domain/privacy/createNameIndex';
+
+import { createOutboundImage } from './createOutboundImage';
 
 const PAGE = { fileName: 'page.jpg', width: 10, height: 20, words: [] };
 const OPTIONS = { nameIndex: createNameIndex([]), headerHeightRatio: 0.25, manualRegions: [] };

@@ -1,12 +1,12 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 
+import type { NameIndex } from '@/domain/privacy/createNameIndex';
+
 import { findNameRegions } from './findNameRegions';
 import { removeJpegMetadata } from './jpegSegments';
 import { cropHeader, redactRegions } from './pixels';
 import type { ImagingPorts } from './ports';
 import type { AnalyzedPage, ImageSize, PageRegion } from './types';
-
-import type { NameIndex } from '@/domain/privacy/createNameIndex';
 
 export interface RedactionOptions {
   nameIndex: NameIndex;

@@ -1,7 +1,7 @@
+import { createNameIndex } from '@/domain/privacy/createNameIndex';
+
 import { findNameRegions } from './findNameRegions';
 import { getBodyRegions } from './pageHeader';
-
-import { createNameIndex } from '@/domain/privacy/createNameIndex';
 
 const nameIndex = createNameIndex(['Amara Okafor', 'Finn Walter', 'Zoë Lee', '王小明']);
 

@@ -1,10 +1,10 @@
 import { distance } from 'fastest-levenshtein';
 
-import { mergeRegions, padRegion } from './regions';
-import type { AnalyzedPage, PageRegion, PageWord } from './types';
-
 import type { NameIndex } from '@/domain/privacy/createNameIndex';
 import { splitWords } from '@/domain/privacy/splitWords';
+
+import { mergeRegions, padRegion } from './regions';
+import type { AnalyzedPage, PageRegion, PageWord } from './types';
 
 /** Recognizers draw tight boxes that can exclude accents, ascenders and descenders. */
 const PADDING_RATIO = 0.25;

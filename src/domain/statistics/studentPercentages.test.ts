@@ -1,7 +1,7 @@
-import { computeClassAverage, listStudentPercentages } from './studentPercentages';
-
 import { gradeClassRecords } from '@/domain/grading/gradeClassRecords';
 import { buildAssignment, buildClassRecords, buildMark, buildStudent } from '@test/recordBuilders';
+
+import { computeClassAverage, listStudentPercentages } from './studentPercentages';
 
 const grades = gradeClassRecords(
   buildClassRecords({

@@ -1,7 +1,7 @@
-import { computeAverage } from './averages';
-
 import type { Student } from '@/domain/entities/student';
 import type { ClassGrades } from '@/domain/grading/gradeClassRecords';
+
+import { computeAverage } from './averages';
 
 export interface StudentPercentage {
   student: Student;

@@ -1,9 +1,9 @@
+import type { ImagingServices } from '@/services/imaging';
+
 import { createCamera } from './createCamera';
 import { createImageProcessor } from './createImageProcessor';
 import { createPageImageStore } from './createPageImageStore';
 import { createTextRecognizer } from './createTextRecognizer';
-
-import type { ImagingServices } from '@/services/imaging';
 
 /** Imports native modules that Expo Go lacks, so only the production entry point may use it. */
 export function createImagingServices(): ImagingServices {
