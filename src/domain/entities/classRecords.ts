@@ -19,3 +19,9 @@ export interface ClassStructure {
 export interface ClassRecords extends ClassStructure {
   marks: Mark[];
 }
+
+/** One assignment with its class and its own marks. */
+export interface AssignmentRecords extends Omit<ClassStructure, 'assignments'> {
+  assignment: Assignment;
+  marks: Mark[];
+}

@@ -1,0 +1,71 @@
+import type { Database } from '@/database/Database';
+import { getRecords, requireRecord } from '@/database/readRecords';
+import type { Student } from '@/domain/entities/student';
+
+/** Deletes a class, its records, and each of its persons who is in no other class. */
+export function deleteClass(database: Database, classId: string): Promise<void> {
+  return database.commands.run(async (commitChanges) => {
+    const filter = { classId };
+    const students = await getRecords(database, 'students', filter);
+    await commitChanges({
+      classes: { deletedIds: [classId] },
+      students: createDeletion(students),
+      persons: { deletedIds: await getOrphanedPersonIds(database, students) },
+      categories: createDeletion(await getRecords(database, 'categories', filter)),
+      assignments: createDeletion(await getRecords(database, 'assignments', filter)),
+      marks: createDeletion(await getRecords(database, 'marks', filter)),
+      aiResults: createDeletion(await getRecords(database, 'aiResults', filter)),
+      reportComments: createDeletion(await getRecords(database, 'reportComments', filter)),
+      scanPages: createDeletion(await getRecords(database, 'scanPages', filter)),
+    });
+    database.markActions.removeEdits((_edit, action) => action.classId === classId);
+  });
+}
+
+export function deleteStudent(database: Database, studentId: string): Promise<void> {
+  return database.commands.run(async (commitChanges) => {
+    const filter = { studentId };
+    const student = await requireRecord(database, 'students', studentId);
+    const classPages = await getRecords(database, 'scanPages', { classId: student.classId });
+    await commitChanges({
+      students: { deletedIds: [studentId] },
+      persons: { deletedIds: await getOrphanedPersonIds(database, [student]) },
+      marks: createDeletion(await getRecords(database, 'marks', filter)),
+      aiResults: createDeletion(await getRecords(database, 'aiResults', filter)),
+      reportComments: createDeletion(await getRecords(database, 'reportComments', filter)),
+      scanPages: createDeletion(classPages.filter((page) => page.studentId === studentId)),
+    });
+    database.markActions.removeEdits((edit) => edit.studentId === studentId);
+  });
+}
+
+export function deleteAssignment(database: Database, assignmentId: string): Promise<void> {
+  return database.commands.run(async (commitChanges) => {
+    const filter = { assignmentId };
+    await commitChanges({
+      assignments: { deletedIds: [assignmentId] },
+      marks: createDeletion(await getRecords(database, 'marks', filter)),
+      aiResults: createDeletion(await getRecords(database, 'aiResults', filter)),
+      scanPages: createDeletion(await getRecords(database, 'scanPages', filter)),
+    });
+    database.markActions.removeEdits((edit) => edit.assignmentId === assignmentId);
+  });
+}
+
+/** Returns the ids of the persons that no student refers to once `removedStudents` are gone. */
+export async function getOrphanedPersonIds(
+  database: Database,
+  removedStudents: Student[],
+): Promise<string[]> {
+  const removedIds = new Set(removedStudents.map((student) => student.id));
+  const orphanedIds: string[] = [];
+  for (const personId of new Set(removedStudents.map((student) => student.personId))) {
+    const linkedStudents = await getRecords(database, 'students', { personId });
+    if (linkedStudents.every((student) => removedIds.has(student.id))) orphanedIds.push(personId);
+  }
+  return orphanedIds;
+}
+
+function createDeletion(records: { id: string }[]): { deletedIds: string[] } {
+  return { deletedIds: records.map((record) => record.id) };
+}

@@ -1,0 +1,151 @@
+import isEqual from 'fast-deep-equal';
+
+import type { ChangeSet } from '@/database/collections';
+import type { CommitChanges } from '@/database/CommandQueue';
+import type { Database } from '@/database/Database';
+import type { MarkRevision, RelatedChanges } from '@/database/MarkActionLog';
+import { getRecord, getRecords, requireRecord } from '@/database/readRecords';
+import type { Mark } from '@/domain/entities/mark';
+import { applyMarkEdits } from '@/domain/marks/applyMarkEdits';
+import type { MarkAction, MarkEdit } from '@/domain/marks/markAction';
+import { isValidScore } from '@/domain/marks/scoreEntry';
+
+/**
+ * Queues `action`. Mark queries include it at once; if its write fails they drop it again, and
+ * `observeSaveFailures` reports it. Never rejects, and resolves to whether it was saved.
+ */
+export async function submitMarkAction(
+  database: Database,
+  { classId, label, edits }: MarkAction,
+  relatedChanges?: RelatedChanges,
+): Promise<boolean> {
+  if (edits.length === 0) return true;
+  const actionId = database.generateId();
+  database.markActions.addAction({
+    id: actionId,
+    classId,
+    label,
+    edits,
+    relatedChanges,
+    submittedAt: database.getTimestamp(),
+    state: 'pending',
+    isUndoing: false,
+    revisions: [],
+  });
+  try {
+    await database.commands.run((commitChanges) => writeAction(database, actionId, commitChanges));
+    return true;
+  } catch {
+    database.markActions.updateAction(actionId, { state: 'failed' });
+    return false;
+  }
+}
+
+/** Never rejects: whatever fails again stays in `observeSaveFailures`. */
+export async function retryFailedWrites(database: Database): Promise<void> {
+  // This also waits for pending writes, which may supersede a failed edit.
+  await database.commands.replayPendingOperation().catch(() => undefined);
+  const failedActions = database.markActions.actions$.value.filter(
+    (action) => action.state === 'failed',
+  );
+  discardFailedMarkActions(database);
+  await Promise.all(
+    failedActions.map((action) => submitMarkAction(database, action, action.relatedChanges)),
+  );
+}
+
+export function discardFailedMarkActions(database: Database): void {
+  database.markActions.removeEdits((_edit, action) => action.state === 'failed');
+}
+
+/** Reverts a pending or saved action. If the write fails, it rejects and stays undoable. */
+export async function undoMarkAction(database: Database, actionId: string): Promise<void> {
+  database.markActions.updateAction(actionId, { isUndoing: true });
+  try {
+    await database.commands.run((commitChanges) => revertAction(database, actionId, commitChanges));
+  } catch (error) {
+    database.markActions.updateAction(actionId, { isUndoing: false });
+    throw error;
+  }
+}
+
+async function writeAction(
+  database: Database,
+  actionId: string,
+  commitChanges: CommitChanges,
+): Promise<void> {
+  const action = database.markActions.getAction(actionId);
+  if (action === undefined) return;
+  const { classId, edits, relatedChanges, submittedAt } = action;
+  await validateEdits(database, edits);
+
+  const storedMarks = await getEditedAssignmentMarks(database, edits);
+  const editedMarks = applyMarkEdits(storedMarks, edits, { classId, updatedAt: submittedAt });
+  const revisions = diffMarks(storedMarks, editedMarks);
+  await commitChanges({ ...relatedChanges?.onSave, marks: getMarkChanges(revisions, 'after') });
+
+  database.markActions.removeSupersededEdits(edits);
+  database.markActions.updateAction(actionId, { state: 'saved', revisions });
+}
+
+async function revertAction(
+  database: Database,
+  actionId: string,
+  commitChanges: CommitChanges,
+): Promise<void> {
+  const action = database.markActions.getAction(actionId);
+  if (action?.state === 'saved') {
+    const currentById = indexMarks(await getEditedAssignmentMarks(database, action.edits));
+    // A mark that changed after the action, through another assignment's screen, is left alone.
+    const revisions = action.revisions.filter(({ markId, after }) =>
+      isEqual(currentById.get(markId), after),
+    );
+    await commitChanges({
+      ...action.relatedChanges?.onUndo,
+      marks: getMarkChanges(revisions, 'before'),
+    });
+  }
+  database.markActions.removeAction(actionId);
+}
+
+async function validateEdits(database: Database, edits: MarkEdit[]): Promise<void> {
+  for (const { assignmentId, studentId, change } of edits) {
+    const { maxPoints, classId } = await requireRecord(database, 'assignments', assignmentId);
+    const student = await getRecord(database, 'students', studentId);
+    if (student?.classId !== classId) {
+      throw new Error(
+        `studentId ${studentId} is not in the class of assignmentId ${assignmentId}.`,
+      );
+    }
+    if (change.type === 'setScore' && !isValidScore(change.score, maxPoints)) {
+      throw new Error(`score ${change.score} is not a half point from 0 to ${maxPoints}.`);
+    }
+  }
+}
+
+async function getEditedAssignmentMarks(database: Database, edits: MarkEdit[]): Promise<Mark[]> {
+  const assignmentIds = [...new Set(edits.map((edit) => edit.assignmentId))];
+  const markLists = await Promise.all(
+    assignmentIds.map((assignmentId) => getRecords(database, 'marks', { assignmentId })),
+  );
+  return markLists.flat();
+}
+
+function indexMarks(marks: Mark[]): Map<string, Mark> {
+  return new Map(marks.map((mark) => [mark.id, mark]));
+}
+
+function diffMarks(marksBefore: Mark[], marksAfter: Mark[]): MarkRevision[] {
+  const beforeById = indexMarks(marksBefore);
+  const afterById = indexMarks(marksAfter);
+  return [...new Set([...beforeById.keys(), ...afterById.keys()])]
+    .map((markId) => ({ markId, before: beforeById.get(markId), after: afterById.get(markId) }))
+    .filter(({ before, after }) => before !== after);
+}
+
+function getMarkChanges(revisions: MarkRevision[], side: 'before' | 'after'): ChangeSet['marks'] {
+  return {
+    upserts: revisions.flatMap((revision) => revision[side] ?? []),
+    deletedIds: revisions.filter((revision) => !revision[side]).map(({ markId }) => markId),
+  };
+}

@@ -1,0 +1,86 @@
+import type { ComponentType } from 'react';
+
+import type { AiClient } from '@/ai/AiClient';
+import type { DecimalSeparator } from '@/domain/format/numbers';
+
+import type { ImagingServices } from './imaging';
+
+export type SqlParameter = string | number;
+
+export interface SqlConnection {
+  /** Runs one statement that returns no rows. */
+  runStatement(sql: string, parameters?: SqlParameter[]): Promise<void>;
+  getRows<Row>(sql: string, parameters?: SqlParameter[]): Promise<Row[]>;
+  close(): Promise<void>;
+}
+
+export interface SqlDriver {
+  /** Opens `fileName` in the app's private database directory, creating it if absent. */
+  openConnection(fileName: string): Promise<SqlConnection>;
+}
+
+export interface Clock {
+  getCurrentTime(): Date;
+}
+
+export interface IdGenerator {
+  generateId(): string;
+}
+
+export interface Haptics {
+  playFeedback(kind: 'key' | 'success' | 'error'): void;
+}
+
+export interface Locale {
+  languageTag: string;
+  decimalSeparator: DecimalSeparator;
+}
+
+export interface SharedFile {
+  fileName: string;
+  mimeType: string;
+  contents: string | Uint8Array;
+}
+
+export interface Sharing {
+  /** Opens the share sheet. Resolves when it closes, whether or not the user cancelled. */
+  shareFile(file: SharedFile): Promise<void>;
+  /** Deletes the temporary copies that `shareFile` wrote. */
+  deleteSharedFiles(): void;
+}
+
+export type DocumentPickerResult =
+  | { status: 'picked'; fileName: string; bytes: Uint8Array }
+  | { status: 'tooLarge' }
+  | { status: 'cancelled' };
+
+export interface DocumentPicker {
+  /** Does not read a file above `maximumByteCount`, and keeps no copy of the file. */
+  pickDocument(maximumByteCount: number): Promise<DocumentPickerResult>;
+}
+
+export interface Clipboard {
+  copyText(text: string): Promise<void>;
+}
+
+export interface DatePickerProps {
+  value: Date;
+  onSelect: (date: Date) => void;
+  onDismiss: () => void;
+}
+
+/** The device capabilities. An entry point or a test passes them to `App`. */
+export interface Services extends ImagingServices {
+  /** `null` when the build has no backend configured. */
+  aiClient: AiClient | null;
+  sqlDriver: SqlDriver;
+  clock: Clock;
+  idGenerator: IdGenerator;
+  haptics: Haptics;
+  locale: Locale;
+  sharing: Sharing;
+  documentPicker: DocumentPicker;
+  clipboard: Clipboard;
+  /** Displays the system's calendar while mounted: inline on iOS, as a dialog on Android. */
+  DatePicker: ComponentType<DatePickerProps>;
+}
