@@ -1,0 +1,80 @@
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+
+import { undoMarkAction } from '@/database/commands/markCommands';
+import { observeUndoableAction, type MarkFilter } from '@/database/queries/markQueries';
+import type { MarkAction } from '@/domain/marks/markAction';
+import { useServices } from '@/services/ServicesContext';
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+import { createStylesHook, RADII, SIZES, SPACING } from '@/ui/theme';
+import { useToast } from '@/ui/ToastProvider';
+import { Touchable } from '@/ui/Touchable';
+
+import { useDatabase } from './DatabaseContext';
+import { useQuery } from './useQuery';
+
+interface UndoButtonProps {
+  /** The marks on screen. */
+  filter: MarkFilter;
+  /** Renders nothing, instead of a disabled button, when there is no action to undo. */
+  isHiddenWhenEmpty?: boolean;
+  /** Called before the write, to display the reverted mark. */
+  onUndo?: (action: MarkAction) => void;
+}
+
+/** Names and reverts the newest action on the marks that match `filter`. */
+export function UndoButton(props: UndoButtonProps): ReactElement | null {
+  const { filter, isHiddenWhenEmpty = false, onUndo } = props;
+  const styles = useStyles();
+  const database = useDatabase();
+  const { haptics } = useServices();
+  const showToast = useToast();
+  const action = useQuery(observeUndoableAction, filter).data;
+  if (!action && isHiddenWhenEmpty) return null;
+
+  function handlePress(): void {
+    if (!action) return;
+    haptics.playFeedback('key');
+    onUndo?.(action);
+    undoMarkAction(database, action.id).catch(() => {
+      showToast({
+        message: `Could not undo ${action.label}. Tap Undo to try again.`,
+        isError: true,
+      });
+    });
+  }
+
+  return (
+    <Touchable
+      aria-label={action ? `Undo ${action.label}` : 'Undo'}
+      disabled={!action}
+      onPress={handlePress}
+      style={styles.button}
+    >
+      <Icon icon={Undo2} size={18} />
+      <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.label}>
+        Undo{' '}
+        <Text variant="bodyMedium" color="textSecondary" style={styles.actionLabel}>
+          {action?.label}
+        </Text>
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: SPACING.sm,
+    minHeight: SIZES.touchTarget,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.surface,
+  },
+  label: { flexShrink: 1 },
+  actionLabel: { fontSize: 14, lineHeight: 19 },
+}));

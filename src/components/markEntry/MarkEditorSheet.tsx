@@ -1,0 +1,91 @@
+import { useState, type ReactElement } from 'react';
+
+import { useDatabase } from '@/components/DatabaseContext';
+import { submitMarkAction } from '@/database/commands/markCommands';
+import { formatStudentName } from '@/domain/entities/student';
+import { joinDetails } from '@/domain/format/descriptions';
+import type { MarkChange } from '@/domain/marks/markAction';
+import { createCellAction, type MarkCell } from '@/domain/marks/markCell';
+import { getEntryScore } from '@/domain/marks/scoreEntry';
+import { useServices } from '@/services/ServicesContext';
+import { Button } from '@/ui/Button';
+import { Sheet } from '@/ui/Sheet';
+
+import { LateWorkOffer } from './LateWorkOffer';
+import { ScoreEntryDisplay } from './ScoreEntryDisplay';
+import { ScoreKeypad } from './ScoreKeypad';
+import { StatusOptions } from './StatusOptions';
+import { useScoreEntry } from './useScoreEntry';
+
+interface MarkEditorSheetProps {
+  cell: MarkCell;
+  /** Makes the corner key Details instead of Cancel. The sheet closes first. */
+  onOpenDetails?: () => void;
+  onClose: () => void;
+}
+
+/** Edits the score or status of the latest attempt on the keypad, then closes. */
+export function MarkEditorSheet({
+  cell,
+  onOpenDetails,
+  onClose,
+}: MarkEditorSheetProps): ReactElement {
+  const database = useDatabase();
+  const { haptics } = useServices();
+  const [isChoosingStatus, setIsChoosingStatus] = useState(false);
+  const [daysLate, setDaysLate] = useState<number>();
+  const { entry, pressEntryKey, pressEnter } = useScoreEntry(cell.assignment.maxPoints, (score) =>
+    saveChange({ type: 'setScore', score, daysLate }),
+  );
+
+  function saveChange(change: MarkChange): void {
+    void submitMarkAction(database, createCellAction(cell, change));
+    haptics.playFeedback('success');
+    onClose();
+  }
+
+  function pressCornerKey(): void {
+    onClose();
+    onOpenDetails?.();
+  }
+
+  const attemptCount = cell.attempts.length;
+  return (
+    <Sheet
+      title={formatStudentName(cell.student)}
+      subtitle={joinDetails(cell.assignment.title, attemptCount > 1 && `Attempt ${attemptCount}`)}
+      titleTrailing={
+        isChoosingStatus && (
+          <Button
+            label="Keypad"
+            variant="tinted"
+            shape="compact"
+            onPress={() => setIsChoosingStatus(false)}
+          />
+        )
+      }
+      onClose={onClose}
+    >
+      {isChoosingStatus ? (
+        <StatusOptions cell={cell} typedScore={getEntryScore(entry)} onSelect={saveChange} />
+      ) : (
+        <>
+          <ScoreEntryDisplay
+            cell={cell}
+            entry={entry}
+            daysLate={daysLate}
+            hint="Type a score"
+            fontSize={64}
+          />
+          <LateWorkOffer cell={cell} daysLate={daysLate} onChange={setDaysLate} />
+          <ScoreKeypad
+            onEntryKey={pressEntryKey}
+            onEnter={pressEnter}
+            onStatus={() => setIsChoosingStatus(true)}
+            cornerKey={{ label: onOpenDetails ? 'Details' : 'Cancel', onPress: pressCornerKey }}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}

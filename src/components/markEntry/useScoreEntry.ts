@@ -1,0 +1,39 @@
+import { useState } from 'react';
+
+import {
+  applyEntryKey,
+  EMPTY_ENTRY,
+  getEntryScore,
+  type EntryKey,
+  type ScoreEntry,
+} from '@/domain/marks/scoreEntry';
+import { useServices } from '@/services/ServicesContext';
+
+interface ScoreEntryControls {
+  entry: ScoreEntry;
+  pressEntryKey: (key: EntryKey) => void;
+  pressEnter: () => void;
+}
+
+/** Holds a keypad's entry. Enter passes a valid entry to `onScore`, and clears a rejected one. */
+export function useScoreEntry(
+  maxPoints: number,
+  onScore: (score: number) => void,
+): ScoreEntryControls {
+  const { haptics } = useServices();
+  const [entry, setEntry] = useState(EMPTY_ENTRY);
+
+  function pressEntryKey(key: EntryKey): void {
+    const nextEntry = applyEntryKey(entry, key, maxPoints);
+    haptics.playFeedback(nextEntry.isRejected ? 'error' : 'key');
+    setEntry(nextEntry);
+  }
+
+  function pressEnter(): void {
+    const score = getEntryScore(entry);
+    setEntry(EMPTY_ENTRY);
+    if (score !== null) onScore(score);
+  }
+
+  return { entry, pressEntryKey, pressEnter };
+}

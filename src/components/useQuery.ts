@@ -1,0 +1,58 @@
+import { NavigationContext } from '@react-navigation/native';
+import isEqual from 'fast-deep-equal';
+import { use, useCallback, useEffect, useState, useSyncExternalStore } from 'react';
+import type { Observable } from 'rxjs';
+
+import type { Database } from '@/database/Database';
+
+import { useDatabase } from './DatabaseContext';
+
+export type QueryResult<Data> =
+  | { status: 'loading'; data?: undefined }
+  | { status: 'error'; data?: undefined; retry: () => void }
+  | { status: 'ready'; data: Data };
+
+/** Unlike `useIsFocused`, this also works outside a screen, where it returns true. */
+function useIsScreenActive(): boolean {
+  const navigation = use(NavigationContext);
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const removeFocusListener = navigation?.addListener('focus', onChange);
+      const removeBlurListener = navigation?.addListener('blur', onChange);
+      return () => {
+        removeFocusListener?.();
+        removeBlurListener?.();
+      };
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+}
+
+/**
+ * Subscribes to `observe(database, ...args)`, where `observe` is a module-level function and
+ * `args` are compared by value. A covered screen keeps its last result and does no work.
+ */
+export function useQuery<Args extends unknown[], Data>(
+  observe: (database: Database, ...args: Args) => Observable<Data>,
+  ...args: Args
+): QueryResult<Data> {
+  const database = useDatabase();
+  const isActive = useIsScreenActive();
+  const [request, setRequest] = useState({ args });
+  const [response, setResponse] = useState<{ request: object; result: QueryResult<Data> }>();
+  const hasNewArgs = !isEqual(request.args, args);
+  if (hasNewArgs) setRequest({ args });
+
+  useEffect(() => {
+    if (!isActive) return;
+    const retry = (): void => setRequest({ ...request });
+    const subscription = observe(database, ...request.args).subscribe({
+      next: (data) => setResponse({ request, result: { status: 'ready', data } }),
+      error: () => setResponse({ request, result: { status: 'error', retry } }),
+    });
+    return () => subscription.unsubscribe();
+  }, [observe, database, request, isActive]);
+
+  return !hasNewArgs && response?.request === request ? response.result : { status: 'loading' };
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from './Text';
+import { RADII, SPACING, useColors, type Tone } from './theme';
+
+interface BadgeProps {
+  label: string;
+  tone?: Tone;
+  size?: 'regular' | 'large';
+}
+
+export function Badge({ label, tone = 'accent', size = 'regular' }: BadgeProps): ReactElement {
+  return (
+    <View style={[styles[size], { backgroundColor: useColors()[`${tone}Muted`] }]}>
+      <Text variant={size === 'large' ? 'label' : 'badge'} color={tone} numberOfLines={1} isTabular>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  regular: {
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.badge,
+  },
+  large: { paddingHorizontal: SPACING.md, paddingVertical: 6, borderRadius: RADII.badge },
+});

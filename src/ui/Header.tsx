@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { IconButton } from './Button';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+import { SIZES, SPACING } from './theme';
+
+/** False for a list, and for the first screen of a detail pane, whose list is visible beside it. */
+export const HasBackButtonContext = createContext(true);
+
+interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Icon buttons at the top right. */
+  actions?: ReactNode;
+}
+
+interface LargeHeaderProps extends HeaderProps {
+  /** Displayed before the title, such as an avatar. */
+  titleLeading?: ReactNode;
+  /** Displayed after the title, such as a compact button. */
+  titleTrailing?: ReactNode;
+}
+
+/** The header of a list or a detail screen. */
+export function LargeHeader(props: LargeHeaderProps): ReactElement {
+  const { title, subtitle, actions, titleLeading, titleTrailing } = props;
+  const navigation = useNavigation();
+  const hasBackButton = use(HasBackButtonContext);
+  return (
+    <Column gap="xs" style={styles.header}>
+      {hasBackButton && (
+        <Row justify="space-between">
+          <IconButton icon={ChevronLeft} label="Back" onPress={navigation.goBack} />
+          <Row gap="sm">{actions}</Row>
+        </Row>
+      )}
+      <Row gap="sm" style={styles.titleRow}>
+        {titleLeading}
+        <Column isFlexible gap="xs" style={styles.titles}>
+          <Text
+            role={title ? 'heading' : undefined}
+            variant={title.length > 24 ? 'title' : 'display'}
+            numberOfLines={2}
+          >
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text color="textSecondary" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+        {titleTrailing}
+        {!hasBackButton && actions}
+      </Row>
+    </Column>
+  );
+}
+
+/** The header of a form or a full-screen task. `actions` is at most one icon button. */
+export function CompactHeader(props: HeaderProps & { exit?: 'close' | 'back' }): ReactElement {
+  const { title, subtitle, actions, exit = 'close' } = props;
+  const navigation = useNavigation();
+  return (
+    <Row gap="sm" style={styles.header}>
+      {exit === 'close' ? (
+        <IconButton icon={X} label="Close" onPress={navigation.goBack} />
+      ) : (
+        <IconButton icon={ChevronLeft} label="Back" onPress={navigation.goBack} />
+      )}
+      <Column isFlexible align="center">
+        <Text role="heading" variant="headline" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+          >
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      <Row style={styles.compactActions}>{actions}</Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  titleRow: { minHeight: SIZES.touchTarget },
+  titles: { paddingLeft: SPACING.xs },
+  compactActions: { minWidth: SIZES.touchTarget },
+});

@@ -1,0 +1,104 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStylesHook, SIZES, SPACING } from './theme';
+
+/** The content padding of a list that fills a `Screen`. */
+export const LIST_PADDING = { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl };
+
+/** The same, with room to scroll the last row clear of a `FloatingAction`. */
+export const LIST_PADDING_WITH_ACTION = {
+  ...LIST_PADDING,
+  paddingBottom: SIZES.button + SPACING.xxl,
+};
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** The primary action. It stays within thumb reach and above the keyboard. */
+  footer?: ReactNode;
+  /** `scroll` pads and scrolls `children`; `fill` is for a list or a custom layout. */
+  layout?: 'scroll' | 'fill';
+  /** Lifts the limit that keeps lines readable on a tablet. */
+  isFullWidth?: boolean;
+  children?: ReactNode;
+}
+
+/** The root of every screen: background, safe area, scrolling and keyboard avoidance. */
+export function Screen(props: ScreenProps): ReactElement {
+  const { header, footer, layout = 'scroll', isFullWidth = false, children } = props;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const safeArea = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
+  const footerView = footer ? (
+    <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}>
+      {footer}
+    </View>
+  ) : (
+    <View style={{ height: insets.bottom }} />
+  );
+
+  return (
+    <View style={[styles.screen, safeArea]}>
+      <View style={[styles.column, !isFullWidth && styles.limitedColumn]}>
+        {header}
+        {layout === 'scroll' ? (
+          <>
+            <ScrollContent>{children}</ScrollContent>
+            <KeyboardStickyView offset={{ opened: Math.max(insets.bottom - SPACING.md, 0) }}>
+              {footerView}
+            </KeyboardStickyView>
+          </>
+        ) : (
+          <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.column}>
+            <View style={styles.column}>{children}</View>
+            {footerView}
+          </KeyboardAvoidingView>
+        )}
+      </View>
+    </View>
+  );
+}
+
+interface ScrollContentProps {
+  hasFloatingAction?: boolean;
+  children: ReactNode;
+}
+
+/** The padded, scrolling body of a screen. */
+export function ScrollContent({ hasFloatingAction, children }: ScrollContentProps): ReactElement {
+  const padding = hasFloatingAction ? LIST_PADDING_WITH_ACTION : LIST_PADDING;
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={SIZES.button + SPACING.xxl * 2}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[useStyles().scrollContent, padding]}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
+
+/** Positions a floating button at the bottom right of a `fill` screen. */
+export function FloatingAction({ children }: { children: ReactNode }): ReactElement {
+  return <View style={useStyles().floatingAction}>{children}</View>;
+}
+
+const useStyles = createStylesHook((colors) => ({
+  screen: { flex: 1, alignItems: 'center', backgroundColor: colors.background },
+  column: { flex: 1, width: '100%' },
+  limitedColumn: { maxWidth: SIZES.content },
+  scrollContent: { flexGrow: 1, gap: SPACING.md },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    backgroundColor: colors.background,
+  },
+  floatingAction: { position: 'absolute', right: SPACING.lg, bottom: SPACING.lg },
+}));

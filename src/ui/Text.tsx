@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { useColors, type ColorName } from './theme';
+import { TEXT_VARIANTS, type TextVariant } from './typography';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'center' | 'right';
+  /** Gives digits equal widths, for figures. */
+  isTabular?: boolean;
+}
+
+// Text that is already large grows less, so that 200% text still fits a phone.
+const LARGE_TEXT_MINIMUM_SIZE = 22;
+
+export function Text({
+  variant = 'body',
+  color = 'textPrimary',
+  align,
+  isTabular = false,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const colors = useColors();
+  const variantStyle = TEXT_VARIANTS[variant];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={variantStyle.fontSize >= LARGE_TEXT_MINIMUM_SIZE ? 1.4 : 2}
+      style={[
+        variantStyle,
+        { color: colors[color], textAlign: align },
+        isTabular && { fontVariant: ['tabular-nums'] },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

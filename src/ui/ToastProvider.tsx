@@ -1,0 +1,112 @@
+import X from 'lucide-react-native/icons/x';
+import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { createStylesHook, RADII, SHADOWS, SIZES, SPACING } from './theme';
+import { Touchable } from './Touchable';
+
+const TOAST_DURATION_MS = 6000;
+/** Clears a footer button or the tab bar. */
+const BOTTOM_OFFSET = 80;
+
+interface Toast {
+  message: string;
+  action?: { label: string; onPress: () => void };
+  /** An error stays until it is dismissed or replaced. */
+  isError?: boolean;
+}
+
+const ToastContext = createContext<(toast: Toast | null) => void>(() => {
+  throw new Error('useToast requires a ToastProvider ancestor.');
+});
+
+/** Returns a function that replaces the current toast; `null` dismisses it. */
+export function useToast(): (toast: Toast | null) => void {
+  return use(ToastContext);
+}
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const [toast, setToast] = useState<Toast | null>(null);
+
+  useEffect(() => {
+    if (toast === null) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    if (toast.isError) return;
+    const timeoutId = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [toast]);
+
+  return (
+    <ToastContext value={setToast}>
+      <View collapsable={false} style={{ flex: 1 }}>
+        {children}
+      </View>
+      {toast && <ToastView toast={toast} onDismiss={() => setToast(null)} />}
+    </ToastContext>
+  );
+}
+
+function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }): ReactElement {
+  const { message, action, isError } = toast;
+  const styles = useStyles();
+  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  return (
+    <KeyboardStickyView style={[styles.container, { bottom }]}>
+      <Animated.View entering={FadeInDown} style={[styles.toast, isError && styles.errorToast]}>
+        <Text role={isError ? 'alert' : undefined} color="background" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable
+            style={styles.button}
+            onPress={() => {
+              onDismiss();
+              action.onPress();
+            }}
+          >
+            <Text variant="headline" color="background">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+        <Touchable aria-label="Dismiss message" style={styles.button} onPress={onDismiss}>
+          <Icon icon={X} color="background" size={18} />
+        </Touchable>
+      </Animated.View>
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  container: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    width: '100%',
+    maxWidth: 480,
+    paddingLeft: SPACING.lg,
+    borderRadius: RADII.button,
+    backgroundColor: colors.textPrimary,
+    boxShadow: SHADOWS.card,
+  },
+  errorToast: { backgroundColor: colors.danger },
+  message: { flex: 1, paddingVertical: SPACING.md, fontSize: 14, lineHeight: 20 },
+  button: {
+    minWidth: SIZES.touchTarget,
+    minHeight: SIZES.button,
+    paddingHorizontal: SPACING.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));

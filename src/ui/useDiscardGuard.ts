@@ -1,0 +1,31 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+
+import { useConfirmation } from './ConfirmationProvider';
+
+/**
+ * Asks before the screen is closed while `hasUnsavedChanges`. Call the returned function after a
+ * save, before navigating away.
+ */
+export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirmation();
+  const isDisabledRef = useRef(false);
+
+  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+    const canLeave =
+      isDisabledRef.current ||
+      (await requestConfirmation({
+        title: 'Discard your changes?',
+        message: 'They have not been saved.',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+      }));
+    if (canLeave) navigation.dispatch(data.action);
+  });
+
+  return function disableGuard() {
+    isDisabledRef.current = true;
+  };
+}
