@@ -9,6 +9,7 @@ const ES_MODULE_PACKAGES = [
   'lucide-react-native',
   'd3-',
   'internmap',
+  'mingo',
   'p-limit',
   'yocto-queue',
   '@exodus/bytes',

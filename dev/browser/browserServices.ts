@@ -1,0 +1,11 @@
+import type { Services } from '@/services/types';
+
+import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserDocumentPicker, browserSharing } from './browserFiles';
+
+/** Stand-ins for the services that do not run in the browser preview. */
+export const BROWSER_SERVICES: Partial<Services> = {
+  sharing: browserSharing,
+  documentPicker: browserDocumentPicker,
+  DatePicker: BrowserDatePicker,
+};

@@ -1,0 +1,27 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+
+import { createHttpAiClient } from '@/ai/createHttpAiClient';
+import { App } from '@/App';
+import { createExpoServices } from '@/platform/createExpoServices';
+import type { Services } from '@/services/types';
+
+import { BROWSER_SERVICES } from './browser/browserServices';
+import { createDevelopmentImagingServices } from './imaging/createDevelopmentImagingServices';
+
+const isBrowser = Platform.OS === 'web';
+const backendHost = isBrowser ? location.hostname : process.env.EXPO_PUBLIC_DEV_HOST;
+
+const services: Services = {
+  ...createExpoServices(),
+  ...createDevelopmentImagingServices(),
+  ...(isBrowser && BROWSER_SERVICES),
+  aiClient: createHttpAiClient({
+    baseUrl: `http://${backendHost}:${process.env.EXPO_PUBLIC_DEV_BACKEND_PORT}`,
+    accessKey: process.env.EXPO_PUBLIC_DEV_ACCESS_KEY ?? '',
+  }),
+};
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,45 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { CurrentDateProvider } from '@/components/CurrentDateProvider';
+import { SaveFailureLayout } from '@/components/SaveFailureLayout';
+import { SettingsProvider } from '@/components/SettingsProvider';
+import { DatabaseProvider } from '@/features/startup/DatabaseProvider';
+import { AppNavigator } from '@/navigation/AppNavigator';
+import { ServicesContext } from '@/services/ServicesContext';
+import type { Services } from '@/services/types';
+import { useColors } from '@/ui/theme';
+import { ToastProvider } from '@/ui/ToastProvider';
+import { FONT_FILES } from '@/ui/typography';
+
+export function App({ services }: { services: Services }): ReactElement {
+  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: useColors().background }}>
+      <StatusBar style="auto" />
+      {(areFontsLoaded || fontError) && (
+        <ServicesContext value={services}>
+          <SafeAreaProvider>
+            <KeyboardProvider>
+              <ToastProvider>
+                <DatabaseProvider>
+                  <SettingsProvider>
+                    <CurrentDateProvider>
+                      <SaveFailureLayout>
+                        <AppNavigator />
+                      </SaveFailureLayout>
+                    </CurrentDateProvider>
+                  </SettingsProvider>
+                </DatabaseProvider>
+              </ToastProvider>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </ServicesContext>
+      )}
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,90 @@
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Presentation from 'lucide-react-native/icons/presentation';
+import Share from 'lucide-react-native/icons/share';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+
+import { useDatabase } from '@/components/DatabaseContext';
+import { useTask } from '@/components/useTask';
+import { updateClass } from '@/database/commands/classCommands';
+import { deleteClass } from '@/database/commands/deleteCommands';
+import type { ClassRecords } from '@/domain/entities/classRecords';
+import { formatCount } from '@/domain/format/numbers';
+import { useAppNavigation } from '@/navigation/routes';
+import { IconButton } from '@/ui/Button';
+import { useConfirmation } from '@/ui/ConfirmationProvider';
+import { MenuButton, type MenuItem } from '@/ui/MenuSheet';
+
+export function ClassActions({ records }: { records: ClassRecords }): ReactElement {
+  const { schoolClass, students, assignments, marks } = records;
+  const classId = schoolClass.id;
+  const database = useDatabase();
+  const navigation = useAppNavigation();
+  const requestConfirmation = useConfirmation();
+  const { runTask } = useTask();
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: `Delete ${schoolClass.name}?`,
+      message: `This erases ${formatCount(students.length, 'student')}, ${formatCount(assignments.length, 'assignment')} and ${formatCount(marks.length, 'mark')}, with their comments and scans. It cannot be undone.`,
+      confirmLabel: 'Delete class',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    navigation.goBack();
+    runTask(() => deleteClass(database, classId), `${schoolClass.name} was not deleted.`);
+  }
+
+  function toggleArchived(): void {
+    const archived = !schoolClass.archived;
+    runTask(() => updateClass(database, classId, { archived }), 'The class was not changed.');
+  }
+
+  const items: MenuItem[] = [
+    {
+      label: 'Export and print',
+      icon: Share,
+      onPress: () => navigation.navigate('Export', { classId }),
+    },
+    {
+      label: 'Read back grades',
+      icon: Presentation,
+      onPress: () => navigation.navigate('ReadBack', { classId }),
+    },
+    {
+      label: 'Report comments',
+      icon: MessageSquareText,
+      onPress: () => navigation.navigate('ReportComments', { classId }),
+    },
+    {
+      label: 'Start next term',
+      icon: CalendarPlus,
+      onPress: () => navigation.navigate('NextTerm', { classId }),
+    },
+    {
+      label: 'Edit class',
+      icon: Pencil,
+      onPress: () => navigation.navigate('ClassForm', { classId }),
+    },
+    schoolClass.archived
+      ? { label: 'Restore class', icon: ArchiveRestore, onPress: toggleArchived }
+      : { label: 'Archive class', icon: Archive, onPress: toggleArchived },
+    { label: 'Delete class', icon: Trash2, isDestructive: true, onPress: confirmDeletion },
+  ];
+
+  return (
+    <>
+      <IconButton
+        icon={SlidersHorizontal}
+        label="Class settings"
+        onPress={() => navigation.navigate('ClassSettings', { classId })}
+      />
+      <MenuButton label="Class actions" title={schoolClass.name} items={items} />
+    </>
+  );
+}

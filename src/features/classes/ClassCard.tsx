@@ -1,0 +1,100 @@
+import { sum } from 'd3-array';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+
+import { ClassAvatar } from '@/components/ClassAvatar';
+import { useClassGrades } from '@/components/useClassGrades';
+import { useFormatters } from '@/components/useFormatters';
+import { useQuery } from '@/components/useQuery';
+import { observeClassRecords } from '@/database/queries/classQueries';
+import type { ClassRecords } from '@/domain/entities/classRecords';
+import type { SchoolClass } from '@/domain/entities/schoolClass';
+import { describeClass, joinDetails } from '@/domain/format/descriptions';
+import { computeClassProgress } from '@/domain/marks/markingProgress';
+import { computeClassAverage } from '@/domain/statistics/studentPercentages';
+import { useDetailPane } from '@/navigation/routes';
+import { Badge } from '@/ui/Badge';
+import { Icon } from '@/ui/Icon';
+import { Column, Row } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+import { createStylesHook, RADII, SPACING } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+
+/** The name is painted at once; the figures follow when the class's marks have loaded. */
+export function ClassCard({ schoolClass }: { schoolClass: SchoolClass }): ReactElement {
+  const styles = useStyles();
+  const { selectedRoute, openDetail } = useDetailPane();
+  const classId = schoolClass.id;
+  const records = useQuery(observeClassRecords, classId).data;
+  const isSelected =
+    selectedRoute?.name === 'ClassDetail' && selectedRoute.params.classId === classId;
+
+  return (
+    <Touchable
+      aria-selected={isSelected}
+      onPress={() => openDetail({ name: 'ClassDetail', params: { classId } })}
+      style={[styles.card, isSelected && styles.selectedCard]}
+    >
+      <Row gap="md">
+        <ClassAvatar schoolClass={schoolClass} />
+        <Column isFlexible>
+          <Text variant="headline" numberOfLines={2} style={styles.name}>
+            {schoolClass.name}
+          </Text>
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            {records
+              ? describeClass(schoolClass, records.students)
+              : joinDetails(schoolClass.term, schoolClass.section)}
+          </Text>
+        </Column>
+        <Icon icon={ChevronRight} color="textSecondary" size={18} />
+      </Row>
+      <Row justify="space-between" gap="sm" isWrapping style={styles.figures}>
+        {records && <ClassFigures records={records} />}
+      </Row>
+    </Touchable>
+  );
+}
+
+function ClassFigures({ records }: { records: ClassRecords }): ReactElement {
+  const { formatPercent } = useFormatters();
+  const average = computeClassAverage(useClassGrades(records));
+  const progress = computeClassProgress(records);
+  const unmarkedCount = sum(progress, (item) => item.unmarkedCount);
+  const hasMarkedWork = progress.some((item) => item.doneCount > 0);
+  return (
+    <>
+      {average === null ? (
+        <Text variant="caption" color="textSecondary">
+          No marks yet
+        </Text>
+      ) : (
+        <Text variant="caption" color="textSecondary">
+          <Text variant="headline" isTabular>
+            {formatPercent(average)}
+          </Text>{' '}
+          average
+        </Text>
+      )}
+      {unmarkedCount > 0 && <Badge label={`${unmarkedCount} to mark`} />}
+      {unmarkedCount === 0 && hasMarkedWork && <Badge label="All marked" tone="success" />}
+    </>
+  );
+}
+
+const SELECTION_BORDER_WIDTH = 2;
+
+const useStyles = createStylesHook((colors) => ({
+  card: {
+    gap: SPACING.md,
+    marginBottom: SPACING.md,
+    padding: SPACING.lg - SELECTION_BORDER_WIDTH,
+    borderWidth: SELECTION_BORDER_WIDTH,
+    borderColor: colors.surface,
+    borderRadius: RADII.card,
+    backgroundColor: colors.surface,
+  },
+  selectedCard: { borderColor: colors.accent },
+  name: { fontSize: 18, lineHeight: 24 },
+  figures: { minHeight: 24 },
+}));

@@ -1,0 +1,82 @@
+import { FlashList } from '@shopify/flash-list';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import { useState, type ReactElement } from 'react';
+
+import { HideMarksButton } from '@/components/HideMarksButton';
+import { QueryBoundary } from '@/components/QueryBoundary';
+import { useQuery } from '@/components/useQuery';
+import { observeClasses } from '@/database/queries/classQueries';
+import type { SchoolClass } from '@/domain/entities/schoolClass';
+import { formatCount } from '@/domain/format/numbers';
+import { useDetailPane } from '@/navigation/routes';
+import { Button, IconButton } from '@/ui/Button';
+import { SectionTitle } from '@/ui/Card';
+import { LargeHeader } from '@/ui/Header';
+import { LIST_PADDING, Screen } from '@/ui/Screen';
+
+import { ClassCard } from './ClassCard';
+import { ContinueMarkingCard } from './ContinueMarkingCard';
+import { FirstClassScreen } from './FirstClassScreen';
+import { groupClassesByTerm } from './groupClassesByTerm';
+
+export function ClassListScreen(): ReactElement {
+  const { openDetail } = useDetailPane();
+  const query = useQuery(observeClasses);
+  if (query.data?.length === 0) return <FirstClassScreen />;
+
+  const actions = (
+    <>
+      <HideMarksButton />
+      <IconButton
+        icon={Search}
+        label="Find a student"
+        onPress={() => openDetail({ name: 'StudentSearch' })}
+      />
+      <IconButton
+        icon={Plus}
+        label="Add a class"
+        variant="primary"
+        onPress={() => openDetail({ name: 'ClassForm', params: {} })}
+      />
+    </>
+  );
+  return (
+    <Screen layout="fill" header={<LargeHeader title="Classes" actions={query.data && actions} />}>
+      <QueryBoundary query={query}>{(classes) => <ClassList classes={classes} />}</QueryBoundary>
+    </Screen>
+  );
+}
+
+function ClassList({ classes }: { classes: SchoolClass[] }): ReactElement {
+  const [isArchiveVisible, setIsArchiveVisible] = useState(false);
+  const archivedCount = classes.filter((schoolClass) => schoolClass.archived).length;
+  const items = groupClassesByTerm(classes, isArchiveVisible);
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={LIST_PADDING}
+      ListHeaderComponent={<ContinueMarkingCard />}
+      renderItem={({ item }) =>
+        item.type === 'term' ? (
+          <SectionTitle title={item.title} />
+        ) : (
+          <ClassCard schoolClass={item.schoolClass} />
+        )
+      }
+      ListFooterComponent={
+        archivedCount > 0 ? (
+          <Button
+            label={`${isArchiveVisible ? 'Hide' : 'Show'} ${formatCount(archivedCount, 'archived class', 'archived classes')}`}
+            variant="muted"
+            shape="compact"
+            onPress={() => setIsArchiveVisible(!isArchiveVisible)}
+          />
+        ) : null
+      }
+    />
+  );
+}

@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+
+import { LargeHeader } from '@/ui/Header';
+import { Screen } from '@/ui/Screen';
+
+export function MarkListScreen(): ReactElement {
+  return <Screen header={<LargeHeader title="Mark" />} />;
+}

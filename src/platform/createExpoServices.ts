@@ -1,0 +1,32 @@
+import { setStringAsync } from 'expo-clipboard';
+import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+
+import type { ImagingServices } from '@/services/imaging';
+import type { Services } from '@/services/types';
+
+import { expoDocumentPicker } from './expoDocumentPicker';
+import { expoHaptics } from './expoHaptics';
+import { expoSharing } from './expoSharing';
+import { expoSqlDriver } from './expoSqlDriver';
+import { NativeDatePicker } from './NativeDatePicker';
+
+/** Creates the services that need only modules that Expo Go includes. */
+export function createExpoServices(): Omit<Services, 'aiClient' | keyof ImagingServices> {
+  const [{ languageTag, decimalSeparator }] = getLocales();
+  return {
+    sqlDriver: expoSqlDriver,
+    clock: { getCurrentTime: () => new Date() },
+    idGenerator: { generateId: randomUUID },
+    haptics: expoHaptics,
+    locale: { languageTag, decimalSeparator: decimalSeparator === ',' ? ',' : '.' },
+    sharing: expoSharing,
+    documentPicker: expoDocumentPicker,
+    clipboard: {
+      async copyText(text) {
+        if (!(await setStringAsync(text))) throw new Error('setStringAsync returned false.');
+      },
+    },
+    DatePicker: NativeDatePicker,
+  };
+}

@@ -1,0 +1,28 @@
+import { View } from 'react-native';
+
+import type { Services, SharedFile } from '@/services/types';
+
+import { createDatabaseServices } from './databaseServices';
+import { createSampleImagingServices } from '../dev/imaging/createSampleImagingServices';
+
+/** Real SQLite, sample pages, and `jest.fn` stand-ins for the other device capabilities. */
+export function createTestServices(overrides: Partial<Services> = {}) {
+  const services = {
+    ...createDatabaseServices(),
+    ...createSampleImagingServices(),
+    aiClient: null,
+    haptics: { playFeedback: jest.fn() },
+    locale: { languageTag: 'en-GB', decimalSeparator: '.' as const },
+    sharing: {
+      shareFile: jest.fn<Promise<void>, [SharedFile]>(async () => {}),
+      deleteSharedFiles: jest.fn(),
+    },
+    documentPicker: { pickDocument: jest.fn().mockResolvedValue({ status: 'cancelled' }) },
+    clipboard: { copyText: jest.fn().mockResolvedValue(undefined) },
+    // Choose a date with fireEvent(screen.getByLabelText('Calendar'), 'select', date).
+    DatePicker: (props) => <View aria-label="Calendar" {...props} />,
+  };
+  return { ...services, ...overrides } as typeof services;
+}
+
+export type TestServices = ReturnType<typeof createTestServices>;
