@@ -19,6 +19,8 @@ export function createTestServices(overrides: Partial<Services> = {}) {
     },
     documentPicker: { pickDocument: jest.fn().mockResolvedValue({ status: 'cancelled' }) },
     clipboard: { copyText: jest.fn().mockResolvedValue(undefined) },
+    connectivity: { isConnected: jest.fn().mockResolvedValue(true) },
+    systemSettings: { openAppSettings: jest.fn().mockResolvedValue(undefined) },
     // Choose a date with fireEvent(screen.getByLabelText('Calendar'), 'select', date).
     DatePicker: (props) => <View aria-label="Calendar" {...props} />,
   };

@@ -7,5 +7,8 @@ import { browserDocumentPicker, browserSharing } from './browserFiles';
 export const BROWSER_SERVICES: Partial<Services> = {
   sharing: browserSharing,
   documentPicker: browserDocumentPicker,
+  systemSettings: {
+    openAppSettings: async () => alert('On a phone, this opens the system settings.'),
+  },
   DatePicker: BrowserDatePicker,
 };

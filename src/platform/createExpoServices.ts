@@ -1,6 +1,8 @@
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
+import { getNetworkStateAsync } from 'expo-network';
+import { Linking } from 'react-native';
 
 import type { ImagingServices } from '@/services/imaging';
 import type { Services } from '@/services/types';
@@ -27,6 +29,8 @@ export function createExpoServices(): Omit<Services, 'aiClient' | keyof ImagingS
         if (!(await setStringAsync(text))) throw new Error('setStringAsync returned false.');
       },
     },
+    connectivity: { isConnected: async () => (await getNetworkStateAsync()).isConnected !== false },
+    systemSettings: { openAppSettings: () => Linking.openSettings() },
     DatePicker: NativeDatePicker,
   };
 }

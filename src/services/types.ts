@@ -63,6 +63,15 @@ export interface Clipboard {
   copyText(text: string): Promise<void>;
 }
 
+export interface Connectivity {
+  isConnected(): Promise<boolean>;
+}
+
+export interface SystemSettings {
+  /** Opens this app's page in the system settings. */
+  openAppSettings(): Promise<void>;
+}
+
 export interface DatePickerProps {
   value: Date;
   onSelect: (date: Date) => void;
@@ -81,6 +90,8 @@ export interface Services extends ImagingServices {
   sharing: Sharing;
   documentPicker: DocumentPicker;
   clipboard: Clipboard;
+  connectivity: Connectivity;
+  systemSettings: SystemSettings;
   /** Displays the system's calendar while mounted: inline on iOS, as a dialog on Android. */
   DatePicker: ComponentType<DatePickerProps>;
 }

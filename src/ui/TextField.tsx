@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
@@ -15,6 +15,8 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   errorMessage?: string;
   /** A unit, such as "%". */
   suffix?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
@@ -24,6 +26,8 @@ export function TextField({
   hint,
   errorMessage,
   suffix,
+  leading,
+  trailing,
   onFocus,
   onBlur,
   ...inputProps
@@ -40,6 +44,7 @@ export function TextField({
         </Text>
       )}
       <View style={[styles.box, isFocused && styles.focused, !!errorMessage && styles.invalid]}>
+        {leading && <View style={styles.leading}>{leading}</View>}
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.textSecondary}
@@ -60,6 +65,7 @@ export function TextField({
             {suffix}
           </Text>
         )}
+        {trailing}
       </View>
       {note !== undefined && (
         <Text
@@ -127,5 +133,6 @@ const useStyles = createStylesHook((colors) => ({
     outlineStyle: 'solid',
   },
   multilineInput: { minHeight: 148, maxHeight: 320, textAlignVertical: 'top' },
+  leading: { marginLeft: SPACING.lg, marginRight: -SPACING.sm },
   suffix: { paddingRight: SPACING.lg },
 }));

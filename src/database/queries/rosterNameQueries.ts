@@ -1,0 +1,19 @@
+import type { Database } from '@/database/Database';
+import { getRecords } from '@/database/readRecords';
+
+/**
+ * Returns the names that must not leave the device: those in every current class and in `classId`,
+ * archived students included.
+ */
+export async function getProtectedNames(
+  database: Database,
+  classId: string | null,
+): Promise<string[]> {
+  const classes = await getRecords(database, 'classes');
+  const rosters = await Promise.all(
+    classes
+      .filter(({ id, archived }) => !archived || id === classId)
+      .map(({ id }) => getRecords(database, 'students', { classId: id })),
+  );
+  return [...new Set(rosters.flat().map((student) => student.displayName))];
+}
