@@ -20,7 +20,8 @@ const DIGIT_ROWS: Digit[][] = [
 interface ScoreKeypadProps {
   onEntryKey: (key: EntryKey) => void;
   onEnter: () => void;
-  onStatus: () => void;
+  /** Without it there is no Status key. */
+  onStatus?: () => void;
   /** The bottom corner key, such as Skip. */
   cornerKey: { label: string; onPress: () => void };
 }
@@ -68,7 +69,7 @@ export function ScoreKeypad(props: ScoreKeypadProps): ReactElement {
             onPress={() => onEntryKey('backspace')}
           />,
         )}
-        {renderRow(<Key variant="function" label="Status" onPress={onStatus} />)}
+        {onStatus && renderRow(<Key variant="function" label="Status" onPress={onStatus} />)}
         <View style={{ flex: 1 }}>
           <Key variant="primary" icon={ArrowRight} label="Enter" onPress={onEnter} />
         </View>
