@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import { AssignmentDetailScreen } from '@/features/assignments/AssignmentDetailScreen';
 import { ClassDetailScreen } from '@/features/classDetail/ClassDetailScreen';
 import { ClassFormScreen } from '@/features/classes/ClassFormScreen';
 
@@ -10,6 +11,7 @@ type ScreenComponents<Name extends keyof RootParams> = {
 };
 
 export const PANE_SCREENS: ScreenComponents<keyof PaneScreenParams> = {
+  AssignmentDetail: AssignmentDetailScreen,
   ClassDetail: ClassDetailScreen,
   ClassForm: ClassFormScreen,
 };

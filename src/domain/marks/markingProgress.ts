@@ -38,3 +38,8 @@ export function computeClassProgress(
     ...computeMarkingProgress(records.students, marksByAssignment.get(assignment.id) ?? []),
   }));
 }
+
+/** False for a class with no active students, where marking has yet to start. */
+export function isFullyMarked({ studentCount, unmarkedCount }: MarkingProgress): boolean {
+  return studentCount > 0 && unmarkedCount === 0;
+}

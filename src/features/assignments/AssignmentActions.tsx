@@ -1,0 +1,62 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useDatabase } from '@/components/DatabaseContext';
+import { UndoButton } from '@/components/UndoButton';
+import { useTask } from '@/components/useTask';
+import { deleteAssignment } from '@/database/commands/deleteCommands';
+import type { AssignmentRecords } from '@/domain/entities/classRecords';
+import { formatCount } from '@/domain/format/numbers';
+import { useAppNavigation } from '@/navigation/routes';
+import { useConfirmation } from '@/ui/ConfirmationProvider';
+import { MenuButton, type MenuItem } from '@/ui/MenuSheet';
+
+/** Fits between the back and menu buttons of a 320-point screen. */
+const UNDO_BUTTON_MAXIMUM_WIDTH = 184;
+
+export function AssignmentActions({ records }: { records: AssignmentRecords }): ReactElement {
+  const { assignment, marks } = records;
+  const { id: assignmentId, classId, title } = assignment;
+  const database = useDatabase();
+  const navigation = useAppNavigation();
+  const requestConfirmation = useConfirmation();
+  const { runTask } = useTask();
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: `Delete ${title}?`,
+      message: `This erases the assignment and ${formatCount(marks.length, 'mark')}, with any feedback and scans. It cannot be undone.`,
+      confirmLabel: 'Delete assignment',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    navigation.goBack();
+    runTask(() => deleteAssignment(database, assignmentId), `${title} was not deleted.`);
+  }
+
+  const items: MenuItem[] = [
+    {
+      label: 'Edit assignment',
+      icon: Pencil,
+      onPress: () => navigation.navigate('AssignmentForm', { classId, assignmentId }),
+    },
+    {
+      label: assignment.rubric ? 'Edit rubric' : 'Add rubric',
+      icon: ListChecks,
+      onPress: () => navigation.navigate('RubricEditor', { assignmentId }),
+    },
+    { label: 'Delete assignment', icon: Trash2, isDestructive: true, onPress: confirmDeletion },
+  ];
+
+  return (
+    <>
+      <View style={{ maxWidth: UNDO_BUTTON_MAXIMUM_WIDTH }}>
+        <UndoButton filter={{ assignmentId }} isHiddenWhenEmpty />
+      </View>
+      <MenuButton label="Assignment actions" title={title} items={items} />
+    </>
+  );
+}

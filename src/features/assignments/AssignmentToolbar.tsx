@@ -1,0 +1,85 @@
+import CopyCheck from 'lucide-react-native/icons/copy-check';
+import Presentation from 'lucide-react-native/icons/presentation';
+import Printer from 'lucide-react-native/icons/printer';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactElement } from 'react';
+
+import type { AssignmentRecords } from '@/domain/entities/classRecords';
+import type { MarkingProgress } from '@/domain/marks/markingProgress';
+import { useAppNavigation } from '@/navigation/routes';
+import { Icon } from '@/ui/Icon';
+import { Row } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+import { createStylesHook, RADII, SPACING } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+
+import { BulkScoreSheet } from './BulkScoreSheet';
+
+interface AssignmentToolbarProps {
+  records: AssignmentRecords;
+  progress: MarkingProgress;
+  hasMarks: boolean;
+}
+
+export function AssignmentToolbar({
+  records,
+  progress,
+  hasMarks,
+}: AssignmentToolbarProps): ReactElement {
+  const { id: assignmentId, classId } = records.assignment;
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const [isBulkScoreOpen, setIsBulkScoreOpen] = useState(false);
+  const openExport = (): void => navigation.navigate('Export', { classId, assignmentId });
+
+  const actions = [
+    {
+      label: 'Score all',
+      icon: CopyCheck,
+      isDisabled: progress.unmarkedCount === 0,
+      onPress: () => setIsBulkScoreOpen(true),
+    },
+    {
+      label: 'Scan stack',
+      icon: ScanLine,
+      onPress: () => navigation.navigate('BatchScan', { assignmentId }),
+    },
+    {
+      label: 'Read back',
+      icon: Presentation,
+      onPress: () => navigation.navigate('ReadBack', { classId, assignmentId }),
+    },
+    { label: 'Export', icon: Share, isDisabled: !hasMarks, onPress: openExport },
+    { label: 'Print', icon: Printer, onPress: openExport },
+  ];
+
+  return (
+    <Row align="stretch" style={styles.toolbar}>
+      {actions.map(({ label, icon, isDisabled, onPress }) => (
+        <Touchable key={label} disabled={isDisabled} onPress={onPress} style={styles.action}>
+          <Icon icon={icon} color="accent" />
+          <Text variant="badge" align="center" maxFontSizeMultiplier={1.3} style={styles.label}>
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+      {isBulkScoreOpen && (
+        <BulkScoreSheet records={records} onClose={() => setIsBulkScoreOpen(false)} />
+      )}
+    </Row>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  toolbar: { gap: 6 },
+  action: {
+    flex: 1,
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingVertical: SPACING.md,
+    borderRadius: RADII.button,
+    backgroundColor: colors.surface,
+  },
+  label: { letterSpacing: -0.2 },
+}));
