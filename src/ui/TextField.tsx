@@ -13,6 +13,8 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   isLabelHidden?: boolean;
   hint?: string;
   errorMessage?: string;
+  /** Outlines the field as invalid, where the caller displays the error text elsewhere. */
+  isInvalid?: boolean;
   /** A unit, such as "%". */
   suffix?: string;
   leading?: ReactNode;
@@ -25,6 +27,7 @@ export function TextField({
   isLabelHidden = false,
   hint,
   errorMessage,
+  isInvalid = !!errorMessage,
   suffix,
   leading,
   trailing,
@@ -43,7 +46,7 @@ export function TextField({
           {label}
         </Text>
       )}
-      <View style={[styles.box, isFocused && styles.focused, !!errorMessage && styles.invalid]}>
+      <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
         {leading && <View style={styles.leading}>{leading}</View>}
         <TextInput
           aria-label={label}
