@@ -4,6 +4,7 @@ import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { createContext, use } from 'react';
 
 import type { Rubric } from '@/domain/entities/rubric';
+import type { BoundarySystem } from '@/domain/grading/gradingSystems';
 
 export type ClassSegment = 'roster' | 'assignments' | 'categories';
 
@@ -12,7 +13,7 @@ export type PaneScreenParams = {
   ClassDetail: { classId: string; segment?: ClassSegment };
   ClassForm: { classId?: string };
   ClassSettings: { classId: string };
-  BoundaryEditor: { classId: string };
+  BoundaryEditor: { classId: string; system: BoundarySystem };
   CategoryForm: { classId: string; categoryId?: string };
   NextTerm: { classId: string };
 
