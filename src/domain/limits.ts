@@ -1,6 +1,9 @@
 export const LIMITS = {
   studentsPerClass: 1000,
   assignmentsPerClass: 1000,
+  categoriesPerClass: 50,
+  criteriaPerRubric: 30,
+  levelsPerCriterion: 20,
   maxPoints: 1000,
   daysLate: 365,
   nameLength: 200,

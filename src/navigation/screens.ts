@@ -3,6 +3,11 @@ import type { ComponentType } from 'react';
 import { AssignmentDetailScreen } from '@/features/assignments/AssignmentDetailScreen';
 import { ClassDetailScreen } from '@/features/classDetail/ClassDetailScreen';
 import { ClassFormScreen } from '@/features/classes/ClassFormScreen';
+import { BoundaryEditorScreen } from '@/features/classSettings/BoundaryEditorScreen';
+import { CategoryFormScreen } from '@/features/classSettings/CategoryFormScreen';
+import { ClassSettingsScreen } from '@/features/classSettings/ClassSettingsScreen';
+import { NextTermScreen } from '@/features/classSettings/NextTermScreen';
+import { MarkingSettingsScreen } from '@/features/settings/MarkingSettingsScreen';
 
 import type { FullScreenParams, PaneScreenParams, RootParams, ScreenProps } from './routes';
 
@@ -14,6 +19,11 @@ export const PANE_SCREENS: ScreenComponents<keyof PaneScreenParams> = {
   AssignmentDetail: AssignmentDetailScreen,
   ClassDetail: ClassDetailScreen,
   ClassForm: ClassFormScreen,
+  MarkingSettings: MarkingSettingsScreen,
+  ClassSettings: ClassSettingsScreen,
+  BoundaryEditor: BoundaryEditorScreen,
+  CategoryForm: CategoryFormScreen,
+  NextTerm: NextTermScreen,
 };
 
 export const FULL_SCREENS: ScreenComponents<keyof FullScreenParams> = {};

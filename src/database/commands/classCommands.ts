@@ -33,6 +33,36 @@ export function createClass(
   });
 }
 
+/**
+ * Creates a class with the rules, categories and active students of `classId`, each student linked
+ * to the same person, and archives `classId`. Resolves to the new id.
+ */
+export function copyClassToTerm(
+  database: Database,
+  classId: string,
+  details: Pick<ClassDetails, 'name' | 'term'>,
+): Promise<string> {
+  return database.commands.run(async (commitChanges) => {
+    const sourceClass = await requireRecord(database, 'classes', classId);
+    const sourceStudents = await getRecords(database, 'students', { classId });
+    const template = await getClassTemplate(database, classId);
+    const { schoolClass, categories } = buildClassFromTemplate(database, template, {
+      ...details,
+      section: sourceClass.section,
+      colorIndex: sourceClass.colorIndex,
+    });
+    const students = sourceStudents
+      .filter((student) => !student.archived)
+      .map((student) => ({ ...student, id: database.generateId(), classId: schoolClass.id }));
+    await commitChanges({
+      classes: { upserts: [schoolClass, { ...sourceClass, archived: true }] },
+      categories: { upserts: categories },
+      students: { upserts: students },
+    });
+    return schoolClass.id;
+  });
+}
+
 interface ClassTemplate {
   rules: GradingRules & Pick<SchoolClass, 'gradingSystem' | 'gradeBoundaries'>;
   categories: Omit<Category, 'id' | 'classId'>[];

@@ -1,0 +1,163 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactElement } from 'react';
+import { useController, useForm, type Control } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+
+import { useDatabase } from '@/components/DatabaseContext';
+import { ScreenQueryBoundary } from '@/components/QueryBoundary';
+import { useFormatters } from '@/components/useFormatters';
+import { useQuery } from '@/components/useQuery';
+import { useTask } from '@/components/useTask';
+import { updateClass } from '@/database/commands/classCommands';
+import { observeClass } from '@/database/queries/classQueries';
+import { createDecimalTextSchema } from '@/domain/entities/decimalText';
+import { oneDecimalPercentSchema } from '@/domain/entities/fields';
+import {
+  DEFAULT_GRADE_BOUNDARIES,
+  gradeBoundariesSchema,
+  type SchoolClass,
+} from '@/domain/entities/schoolClass';
+import {
+  BOUNDARY_GRADE_LABELS,
+  GRADING_SYSTEM_NAMES,
+  type BoundarySystem,
+} from '@/domain/grading/gradingSystems';
+import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
+import { Button } from '@/ui/Button';
+import { RowGroup } from '@/ui/Card';
+import { CompactHeader } from '@/ui/Header';
+import { Notice } from '@/ui/Notice';
+import { Screen } from '@/ui/Screen';
+import { Column, Row } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+import { TextField } from '@/ui/TextField';
+import { SIZES, SPACING } from '@/ui/theme';
+import { useDiscardGuard } from '@/ui/useDiscardGuard';
+
+const minimumsSchema = z.array(createDecimalTextSchema(oneDecimalPercentSchema));
+
+export function BoundaryEditorScreen({ route }: ScreenProps<'BoundaryEditor'>): ReactElement {
+  const { classId, system } = route.params;
+  return (
+    <ScreenQueryBoundary query={useQuery(observeClass, classId)}>
+      {(schoolClass) => <BoundaryForm schoolClass={schoolClass} system={system} />}
+    </ScreenQueryBoundary>
+  );
+}
+
+interface BoundaryFormProps {
+  schoolClass: SchoolClass;
+  system: BoundarySystem;
+}
+
+function BoundaryForm({ schoolClass, system }: BoundaryFormProps): ReactElement {
+  const database = useDatabase();
+  const navigation = useAppNavigation();
+  const { formatNumber } = useFormatters();
+  const { runTask, isRunning } = useTask();
+  const { control, handleSubmit, reset, formState } = useForm({
+    resolver: zodResolver(
+      z.object({ minimums: minimumsSchema.pipe(gradeBoundariesSchema.shape[system]) }),
+    ),
+    mode: 'onBlur',
+    defaultValues: { minimums: schoolClass.gradeBoundaries[system].map(formatNumber) },
+  });
+  const disableDiscardGuard = useDiscardGuard(formState.isDirty);
+
+  async function saveBoundaries(minimums: number[]): Promise<void> {
+    const gradeBoundaries = { ...schoolClass.gradeBoundaries, [system]: minimums };
+    await updateClass(database, schoolClass.id, { gradeBoundaries });
+    disableDiscardGuard();
+    navigation.goBack();
+  }
+
+  function fillDefaults(): void {
+    const minimums = DEFAULT_GRADE_BOUNDARIES[system].map(formatNumber);
+    reset({ minimums }, { keepDefaultValues: true });
+  }
+
+  const submitForm = handleSubmit(({ minimums }) =>
+    runTask(() => saveBoundaries(minimums), 'The boundaries were not saved.'),
+  );
+  const labels = BOUNDARY_GRADE_LABELS[system];
+
+  return (
+    <Screen
+      header={
+        <CompactHeader
+          title={`${GRADING_SYSTEM_NAMES[system]} boundaries`}
+          subtitle={schoolClass.name}
+        />
+      }
+      footer={<Button label="Save boundaries" isBusy={isRunning} onPress={submitForm} />}
+    >
+      <Notice message="The defaults are only a starting point. Boundaries change by subject and year, so enter the lowest percentage for each grade from your exam board or school." />
+      <RowGroup>
+        {labels.slice(0, -1).map((grade, index) => (
+          <BoundaryRow key={grade} control={control} grade={grade} index={index} />
+        ))}
+        <Row gap="md" justify="space-between" style={styles.row}>
+          <Text variant="headline">Grade {labels.at(-1)}</Text>
+          <Text color="textSecondary">Anything lower</Text>
+        </Row>
+      </RowGroup>
+      <Button
+        label="Use the defaults"
+        icon={RotateCcw}
+        variant="secondary"
+        onPress={fillDefaults}
+      />
+    </Screen>
+  );
+}
+
+interface BoundaryRowProps {
+  control: Control<{ minimums: string[] }, unknown, { minimums: number[] }>;
+  grade: string;
+  index: number;
+}
+
+function BoundaryRow({ control, grade, index }: BoundaryRowProps): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+    // A change can also invalidate, or correct, the next row.
+  } = useController({ control, name: `minimums.${index}`, rules: { deps: 'minimums' } });
+  return (
+    <Row gap="md" style={styles.row}>
+      <Column isFlexible>
+        <Text variant="headline">Grade {grade}</Text>
+        {error && (
+          <Text role="alert" variant="caption" color="danger">
+            {error.message}
+          </Text>
+        )}
+      </Column>
+      <Text aria-hidden color="textSecondary" maxFontSizeMultiplier={1.2}>
+        from
+      </Text>
+      <View style={styles.field}>
+        <TextField
+          ref={ref}
+          label={`Grade ${grade} from`}
+          isLabelHidden
+          suffix="%"
+          keyboardType="decimal-pad"
+          selectTextOnFocus
+          maxFontSizeMultiplier={1.3}
+          isInvalid={error !== undefined}
+          value={value}
+          onChangeText={onChange}
+          onBlur={onBlur}
+        />
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: SIZES.row, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  field: { width: 112 },
+});
