@@ -8,6 +8,7 @@ import { CategoryFormScreen } from '@/features/classSettings/CategoryFormScreen'
 import { ClassSettingsScreen } from '@/features/classSettings/ClassSettingsScreen';
 import { NextTermScreen } from '@/features/classSettings/NextTermScreen';
 import { MarkingSettingsScreen } from '@/features/settings/MarkingSettingsScreen';
+import { ClassGridScreen } from '@/features/grid/ClassGridScreen';
 
 import type { FullScreenParams, PaneScreenParams, RootParams, ScreenProps } from './routes';
 
@@ -24,6 +25,7 @@ export const PANE_SCREENS: ScreenComponents<keyof PaneScreenParams> = {
   BoundaryEditor: BoundaryEditorScreen,
   CategoryForm: CategoryFormScreen,
   NextTerm: NextTermScreen,
+  ClassGrid: ClassGridScreen,
 };
 
 export const FULL_SCREENS: ScreenComponents<keyof FullScreenParams> = {};
