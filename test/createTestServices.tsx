@@ -18,7 +18,10 @@ export function createTestServices(overrides: Partial<Services> = {}) {
       deleteSharedFiles: jest.fn(),
     },
     documentPicker: { pickDocument: jest.fn().mockResolvedValue({ status: 'cancelled' }) },
-    clipboard: { copyText: jest.fn().mockResolvedValue(undefined) },
+    clipboard: {
+      copyText: jest.fn().mockResolvedValue(undefined),
+      readText: jest.fn().mockResolvedValue(''),
+    },
     connectivity: { isConnected: jest.fn().mockResolvedValue(true) },
     systemSettings: { openAppSettings: jest.fn().mockResolvedValue(undefined) },
     // Choose a date with fireEvent(screen.getByLabelText('Calendar'), 'select', date).

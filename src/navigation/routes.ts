@@ -19,6 +19,8 @@ export type PaneScreenParams = {
 
   AddStudents: { classId: string };
   StudentForm: { studentId: string };
+  StudentLink: { studentId: string };
+  RosterOrder: { classId: string };
   StudentSearch: undefined;
   StudentHistory: { studentId: string };
   GradeBreakdown: { studentId: string };

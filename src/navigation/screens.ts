@@ -7,6 +7,7 @@ import { BoundaryEditorScreen } from '@/features/classSettings/BoundaryEditorScr
 import { CategoryFormScreen } from '@/features/classSettings/CategoryFormScreen';
 import { ClassSettingsScreen } from '@/features/classSettings/ClassSettingsScreen';
 import { NextTermScreen } from '@/features/classSettings/NextTermScreen';
+import { AddStudentsScreen } from '@/features/roster/AddStudentsScreen';
 import { MarkingSettingsScreen } from '@/features/settings/MarkingSettingsScreen';
 import { ClassGridScreen } from '@/features/grid/ClassGridScreen';
 
@@ -26,6 +27,7 @@ export const PANE_SCREENS: ScreenComponents<keyof PaneScreenParams> = {
   CategoryForm: CategoryFormScreen,
   NextTerm: NextTermScreen,
   ClassGrid: ClassGridScreen,
+  AddStudents: AddStudentsScreen,
 };
 
 export const FULL_SCREENS: ScreenComponents<keyof FullScreenParams> = {};

@@ -1,4 +1,4 @@
-import { setStringAsync } from 'expo-clipboard';
+import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { getNetworkStateAsync } from 'expo-network';
@@ -25,6 +25,7 @@ export function createExpoServices(): Omit<Services, 'aiClient' | keyof ImagingS
     sharing: expoSharing,
     documentPicker: expoDocumentPicker,
     clipboard: {
+      readText: () => getStringAsync(),
       async copyText(text) {
         if (!(await setStringAsync(text))) throw new Error('setStringAsync returned false.');
       },

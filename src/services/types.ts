@@ -61,6 +61,8 @@ export interface DocumentPicker {
 
 export interface Clipboard {
   copyText(text: string): Promise<void>;
+  /** Resolves to an empty string if the clipboard holds no text or the user denies access. */
+  readText(): Promise<string>;
 }
 
 export interface Connectivity {

@@ -1,7 +1,6 @@
 import type { Student } from '@/domain/entities/student';
-import { LIMITS } from '@/domain/limits';
-import { UserFacingError } from '@/domain/UserFacingError';
 
+import { assertClassSize } from './rosterLimits';
 import type { RosterStudent } from './rosterTypes';
 import {
   getExternalIdKey,
@@ -12,18 +11,18 @@ import {
 } from './studentIdentity';
 
 /** `rowIndex` is the row's index in the `rows` argument. */
-type PlannedRow = RosterStudent & { rowIndex: number };
+type PlannedRow<Row = RosterStudent> = Row & { rowIndex: number };
 
-export interface RosterImportPlan {
+export interface RosterImportPlan<Row> {
   /** `needsLabel` is set when another new row or an active student has the same name. */
-  newRows: (PlannedRow & { needsLabel: boolean })[];
+  newRows: (PlannedRow<Row> & { needsLabel: boolean })[];
   /** Rows already in the class. `student` may be archived. */
-  existingRows: (PlannedRow & { student: Student })[];
+  existingRows: (PlannedRow<Row> & { student: Student })[];
   /** Rows with the id and name of an earlier row, as in an export with one row per section. */
-  repeatedRows: PlannedRow[];
+  repeatedRows: PlannedRow<Row>[];
 }
 
-function findRepeatedRows(rows: PlannedRow[]): Set<PlannedRow> {
+function findRepeatedRows<Row extends RosterStudent>(rows: Row[]): Set<Row> {
   const groups = groupByKey(rows, (row) =>
     row.externalId === null ? null : `${getExternalIdKey(row)}\n${getNameKey(row)}`,
   );
@@ -61,21 +60,17 @@ function matchRows(rows: PlannedRow[], students: readonly Student[]): Map<Planne
  * second Sam Lee is new. `classStudents` includes the archived students.
  * @throws UserFacingError if the new rows would take the class over its limit.
  */
-export function planRosterImport(
-  rows: readonly RosterStudent[],
+export function planRosterImport<Row extends RosterStudent>(
+  rows: readonly Row[],
   classStudents: readonly Student[],
-): RosterImportPlan {
+): RosterImportPlan<Row> {
   const allRows = rows.map((row, rowIndex) => ({ ...row, rowIndex }));
   const repeatedRows = findRepeatedRows(allRows);
   const distinctRows = allRows.filter((row) => !repeatedRows.has(row));
   const matches = matchRows(distinctRows, classStudents);
   const newRows = distinctRows.filter((row) => !matches.has(row));
 
-  if (classStudents.length + newRows.length > LIMITS.studentsPerClass) {
-    throw new UserFacingError(
-      'This would give the class more than 1,000 students, which is the limit.',
-    );
-  }
+  assertClassSize(classStudents.length + newRows.length);
 
   const activeStudents = classStudents.filter((student) => !student.archived);
   const recordsByName = groupByKey<RosterStudent>([...activeStudents, ...newRows], getNameKey);

@@ -1,10 +1,11 @@
+import { LIMITS } from '@/domain/limits';
 import { UserFacingError } from '@/domain/UserFacingError';
 
 import { quoteExcerpt } from './cells';
 
 const MEGABYTE = 1024 * 1024;
 
-const MAX_ROSTER_BYTES = 5 * MEGABYTE;
+export const MAX_ROSTER_BYTES = 5 * MEGABYTE;
 export const MAX_UNZIPPED_BYTES = 50 * MEGABYTE;
 
 /** Leaves room for the staff and parent rows of an export with the maximum of 1,000 students. */
@@ -12,10 +13,18 @@ const MAX_ROW_COUNT = 10_000;
 const MAX_LINE_LENGTH = 100_000;
 const MAX_CELL_COUNT = 2_000_000;
 
-/** A screen may call this with a picked file's size, before it reads the file. */
+export const ROSTER_TOO_LARGE_MESSAGE = 'This roster is too large. The limit is 5 MB.';
+
 export function assertRosterSize(byteCount: number): void {
-  if (byteCount > MAX_ROSTER_BYTES) {
-    throw new UserFacingError('This roster is too large. The limit is 5 MB.');
+  if (byteCount > MAX_ROSTER_BYTES) throw new UserFacingError(ROSTER_TOO_LARGE_MESSAGE);
+}
+
+/** `studentCount` includes the archived students. */
+export function assertClassSize(studentCount: number): void {
+  if (studentCount > LIMITS.studentsPerClass) {
+    throw new UserFacingError(
+      'This would give the class more than 1,000 students, which is the limit.',
+    );
   }
 }
 

@@ -1,0 +1,148 @@
+import { max, sort } from 'd3-array';
+
+import type { ChangeSet } from '@/database/collections';
+import type { Database } from '@/database/Database';
+import { getRecords, requireRecord } from '@/database/readRecords';
+import type { Person, Student } from '@/domain/entities/student';
+import { assertClassSize } from '@/domain/roster/rosterLimits';
+import { UserFacingError } from '@/domain/UserFacingError';
+
+export type StudentDetails = Pick<
+  Student,
+  'displayName' | 'label' | 'externalId' | 'externalIdType'
+>;
+
+/** `personId` links the student to an existing person; `null` creates one. */
+export type NewStudent = StudentDetails & { personId: string | null };
+
+/** Appends `newStudents` to the roster, all or none. Resolves to their ids. */
+export function addStudents(
+  database: Database,
+  classId: string,
+  newStudents: NewStudent[],
+): Promise<string[]> {
+  return database.commands.run(async (commitChanges) => {
+    await requireRecord(database, 'classes', classId);
+    const classStudents = await getRecords(database, 'students', { classId });
+    assertClassSize(classStudents.length + newStudents.length);
+    const linkedPersonIds = newStudents.flatMap(({ personId }) => personId ?? []);
+    await validateLinks(database, linkedPersonIds, classStudents);
+
+    const firstIndex = (max(classStudents, ({ rosterIndex }) => rosterIndex) ?? -1) + 1;
+    const students = newStudents.map((newStudent, index): Student => ({
+      ...newStudent,
+      id: database.generateId(),
+      classId,
+      personId: newStudent.personId ?? database.generateId(),
+      rosterIndex: firstIndex + index,
+      archived: false,
+    }));
+    await commitChanges({
+      persons: { upserts: students.map(createPerson) },
+      students: { upserts: students },
+    });
+    return students.map(({ id }) => id);
+  });
+}
+
+/** Also renames the student's person. The person's students in other classes keep their names. */
+export function updateStudent(
+  database: Database,
+  studentId: string,
+  fields: Partial<StudentDetails & Pick<Student, 'archived'>>,
+): Promise<void> {
+  return database.commands.run(async (commitChanges) => {
+    const storedStudent = await requireRecord(database, 'students', studentId);
+    const student = { ...storedStudent, ...fields };
+    const isRenamed = student.displayName !== storedStudent.displayName;
+    await commitChanges({
+      persons: { upserts: isRenamed ? [createPerson(student)] : [] },
+      students: { upserts: [student] },
+    });
+  });
+}
+
+/**
+ * Puts the roster in the order of `studentIds`, followed by the students that it omits. Ids that
+ * are no longer in the class are ignored, so that an earlier order can always be restored.
+ */
+export function setRosterOrder(
+  database: Database,
+  classId: string,
+  studentIds: string[],
+): Promise<void> {
+  return database.commands.run(async (commitChanges) => {
+    const indexesById = new Map(studentIds.map((id, index) => [id, index]));
+    const orderedStudents = sort(
+      await getRecords(database, 'students', { classId }),
+      ({ id }) => indexesById.get(id) ?? studentIds.length,
+      ({ rosterIndex }) => rosterIndex,
+    );
+    const movedStudents = orderedStudents.flatMap((student, rosterIndex) =>
+      student.rosterIndex === rosterIndex ? [] : [{ ...student, rosterIndex }],
+    );
+    await commitChanges({ students: { upserts: movedStudents } });
+  });
+}
+
+/** Moves a student to the existing person `personId`. */
+export function linkStudent(
+  database: Database,
+  studentId: string,
+  personId: string,
+): Promise<void> {
+  return database.commands.run(async (commitChanges) => {
+    const student = await requireRecord(database, 'students', studentId);
+    const classStudents = await getRecords(database, 'students', { classId: student.classId });
+    await validateLinks(database, [personId], classStudents);
+    await commitChanges({
+      persons: await getPreviousPersonChanges(database, student),
+      students: { upserts: [{ ...student, personId }] },
+    });
+  });
+}
+
+/** Moves a student to a new person. The marks of every class stay with their own student. */
+export function unlinkStudent(database: Database, studentId: string): Promise<void> {
+  return database.commands.run(async (commitChanges) => {
+    const student = await requireRecord(database, 'students', studentId);
+    const unlinkedStudent = { ...student, personId: database.generateId() };
+    const { upserts, deletedIds } = await getPreviousPersonChanges(database, student);
+    await commitChanges({
+      persons: { upserts: [...upserts, createPerson(unlinkedStudent)], deletedIds },
+      students: { upserts: [unlinkedStudent] },
+    });
+  });
+}
+
+function createPerson({ personId, displayName }: Student): Person {
+  return { id: personId, displayName };
+}
+
+/** Rejects unless each of `personIds` exists and would have one student in the class. */
+async function validateLinks(
+  database: Database,
+  personIds: string[],
+  classStudents: Student[],
+): Promise<void> {
+  const enrolledPersonIds = new Set(classStudents.map(({ personId }) => personId));
+  for (const personId of personIds) {
+    await requireRecord(database, 'persons', personId);
+    if (enrolledPersonIds.has(personId)) {
+      throw new UserFacingError('That record is already linked to a student in this class.');
+    }
+    enrolledPersonIds.add(personId);
+  }
+}
+
+/** Deletes the person that `student` leaves, or renames it after a student who remains. */
+async function getPreviousPersonChanges(
+  database: Database,
+  student: Student,
+): Promise<Required<NonNullable<ChangeSet['persons']>>> {
+  const linkedStudents = await getRecords(database, 'students', { personId: student.personId });
+  const remainingStudent = linkedStudents.find(({ id }) => id !== student.id);
+  return remainingStudent
+    ? { upserts: [createPerson(remainingStudent)], deletedIds: [] }
+    : { upserts: [], deletedIds: [student.personId] };
+}
