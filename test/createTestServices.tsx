@@ -17,6 +17,10 @@ export function createTestServices(overrides: Partial<Services> = {}) {
       shareFile: jest.fn<Promise<void>, [SharedFile]>(async () => {}),
       deleteSharedFiles: jest.fn(),
     },
+    printing: {
+      printDocument: jest.fn().mockResolvedValue(undefined),
+      sharePdf: jest.fn().mockResolvedValue(undefined),
+    },
     documentPicker: { pickDocument: jest.fn().mockResolvedValue({ status: 'cancelled' }) },
     clipboard: {
       copyText: jest.fn().mockResolvedValue(undefined),

@@ -4,6 +4,7 @@ import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { createContext, use } from 'react';
 
 import type { Rubric } from '@/domain/entities/rubric';
+import type { SchoolSystem } from '@/domain/export/listExportWarnings';
 import type { BoundarySystem } from '@/domain/grading/gradingSystems';
 
 export type ClassSegment = 'roster' | 'assignments' | 'categories';
@@ -38,7 +39,9 @@ export type PaneScreenParams = {
   OutstandingWork: { classId?: string };
   /** Exports and printouts of a class, or of `assignmentId` alone. */
   Export: { classId: string; assignmentId?: string };
+  SchoolSystemExport: { system: SchoolSystem; classId: string; assignmentId?: string };
   ReportComments: { classId: string };
+  ReportCommentEditor: { classId: string; studentId: string };
   FeedbackDraft: { assignmentId: string; studentId: string };
   AiResultDetail: { aiResultId: string };
 

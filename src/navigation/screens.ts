@@ -10,6 +10,8 @@ import { NextTermScreen } from '@/features/classSettings/NextTermScreen';
 import { AddStudentsScreen } from '@/features/roster/AddStudentsScreen';
 import { MarkingSettingsScreen } from '@/features/settings/MarkingSettingsScreen';
 import { ClassGridScreen } from '@/features/grid/ClassGridScreen';
+import { ExportScreen } from '@/features/export/ExportScreen';
+import { SchoolSystemExportScreen } from '@/features/export/SchoolSystemExportScreen';
 
 import type { FullScreenParams, PaneScreenParams, RootParams, ScreenProps } from './routes';
 
@@ -28,6 +30,8 @@ export const PANE_SCREENS: ScreenComponents<keyof PaneScreenParams> = {
   NextTerm: NextTermScreen,
   ClassGrid: ClassGridScreen,
   AddStudents: AddStudentsScreen,
+  Export: ExportScreen,
+  SchoolSystemExport: SchoolSystemExportScreen,
 };
 
 export const FULL_SCREENS: ScreenComponents<keyof FullScreenParams> = {};

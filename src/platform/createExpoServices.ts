@@ -9,6 +9,7 @@ import type { Services } from '@/services/types';
 
 import { expoDocumentPicker } from './expoDocumentPicker';
 import { expoHaptics } from './expoHaptics';
+import { expoPrinting } from './expoPrinting';
 import { expoSharing } from './expoSharing';
 import { expoSqlDriver } from './expoSqlDriver';
 import { NativeDatePicker } from './NativeDatePicker';
@@ -23,6 +24,7 @@ export function createExpoServices(): Omit<Services, 'aiClient' | keyof ImagingS
     haptics: expoHaptics,
     locale: { languageTag, decimalSeparator: decimalSeparator === ',' ? ',' : '.' },
     sharing: expoSharing,
+    printing: expoPrinting,
     documentPicker: expoDocumentPicker,
     clipboard: {
       readText: () => getStringAsync(),

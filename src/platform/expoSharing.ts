@@ -8,8 +8,10 @@ function getExportDirectory(): Directory {
 }
 
 function deleteSharedFiles(): void {
-  const directory = getExportDirectory();
-  if (directory.exists) directory.delete();
+  // expo-print writes its PDFs to "Print" and never deletes them.
+  for (const directory of [getExportDirectory(), new Directory(Paths.cache, 'Print')]) {
+    if (directory.exists) directory.delete();
+  }
 }
 
 export const expoSharing: Sharing = {

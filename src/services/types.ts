@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { AiClient } from '@/ai/AiClient';
 import type { DecimalSeparator } from '@/domain/format/numbers';
+import type { PrintDocument } from '@/domain/print/printDocument';
 
 import type { ImagingServices } from './imaging';
 
@@ -45,8 +46,16 @@ export interface SharedFile {
 export interface Sharing {
   /** Opens the share sheet. Resolves when it closes, whether or not the user cancelled. */
   shareFile(file: SharedFile): Promise<void>;
-  /** Deletes the temporary copies that `shareFile` wrote. */
+  /** Deletes the temporary copies that `shareFile` and `Printing.sharePdf` wrote. */
   deleteSharedFiles(): void;
+}
+
+/** Both methods resolve when the user cancels. */
+export interface Printing {
+  /** Opens the system's print dialog. */
+  printDocument(printDocument: PrintDocument): Promise<void>;
+  /** Renders a PDF and opens the share sheet. */
+  sharePdf(printDocument: PrintDocument): Promise<void>;
 }
 
 export type DocumentPickerResult =
@@ -90,6 +99,7 @@ export interface Services extends ImagingServices {
   haptics: Haptics;
   locale: Locale;
   sharing: Sharing;
+  printing: Printing;
   documentPicker: DocumentPicker;
   clipboard: Clipboard;
   connectivity: Connectivity;

@@ -19,17 +19,19 @@ export interface MenuItem {
 
 interface MenuProps {
   title: string;
+  subtitle?: string;
   items: MenuItem[];
 }
 
 /** A sheet of actions. It closes before the chosen action runs. */
 export function MenuSheet({
   title,
+  subtitle,
   items,
   onClose,
 }: MenuProps & { onClose: () => void }): ReactElement {
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} subtitle={subtitle} onClose={onClose}>
       <RowGroup>
         {items.map((item) => (
           <ListRow

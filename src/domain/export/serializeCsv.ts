@@ -32,3 +32,19 @@ export function serializeCsv(
   });
   return BYTE_ORDER_MARK + csvText;
 }
+
+/**
+ * Serializes `cells` for pasting into a spreadsheet column: exactly one line each, with an
+ * apostrophe before a formula, and before a quote, which would join the lines that follow.
+ */
+export function serializeColumn(
+  cells: readonly CsvCell[],
+  decimalSeparator: DecimalSeparator,
+): string {
+  const lines = cells.map((cell) => {
+    if (typeof cell === 'number') return formatNumber(cell, decimalSeparator);
+    const text = (cell ?? '').replace(/\s+/g, ' ').trim();
+    return FORMULA_PATTERN.test(text) || text.startsWith('"') ? `'${text}` : text;
+  });
+  return lines.join('\n');
+}

@@ -1,0 +1,70 @@
+import type { SchoolClass } from '@/domain/entities/schoolClass';
+import { createExportFileName } from '@/domain/export/createExportFileName';
+import { joinDetails } from '@/domain/format/descriptions';
+import { parseLocalDate } from '@/domain/format/localDates';
+import type { DecimalSeparator } from '@/domain/format/numbers';
+
+import { buildHtml, type Html } from './html';
+
+export const PAGE_MARGIN_PT = 36;
+
+export interface PrintContext {
+  /** The local date, as YYYY-MM-DD. */
+  currentDate: string;
+  languageTag: string;
+  decimalSeparator: DecimalSeparator;
+}
+
+export interface PrintDocument {
+  /** The name of the PDF, with its extension. */
+  fileName: string;
+  html: string;
+}
+
+// The heights in pagedTable.ts and textMetrics.ts follow from these sizes.
+const STYLES = buildHtml`
+@page { margin: ${PAGE_MARGIN_PT}pt; }
+* { box-sizing: border-box; margin: 0; }
+html { -webkit-text-size-adjust: none; text-size-adjust: none; }
+body { color: #000; background: #fff; font: 10pt/12pt Helvetica, Arial, sans-serif; overflow-wrap: anywhere; }
+section + section { page-break-before: always; }
+header { padding-bottom: 8pt; white-space: pre-line; }
+h1 { font-size: 15pt; line-height: 18pt; padding-bottom: 2pt; }
+.paragraph { padding-bottom: 8pt; white-space: pre-line; }
+.strong { font-weight: bold; }
+table { width: 100%; table-layout: fixed; border-collapse: collapse; }
+tr { page-break-inside: avoid; }
+th, td { padding: 1pt 3pt; border: 0.75pt solid #000; text-align: left; white-space: pre-line; }
+th { vertical-align: bottom; border-bottom-width: 1.5pt; }
+td { vertical-align: top; }
+.center { text-align: center; }
+.vertical { display: inline-block; writing-mode: vertical-rl; transform: rotate(180deg); text-align: left; vertical-align: bottom; font-weight: normal; }
+.name-header { height: 64pt; margin-bottom: 24pt; overflow: hidden; border-bottom: 1.5pt solid #000; font-weight: bold; line-height: 1.2; }
+.answer-line { height: 24pt; border-bottom: 0.75pt solid #000; }
+`;
+
+/** Wraps `pages`, each of which starts a new sheet. `nameParts` form the file name. */
+export function createPrintDocument(nameParts: string[], pages: Html[]): PrintDocument {
+  const { markup } = buildHtml`<!DOCTYPE html>
+<html>
+<head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
+<title>${joinDetails(...nameParts)}</title>
+<style>${STYLES}</style>
+</head>
+<body>${pages.map((page) => buildHtml`<section>${page}</section>`)}</body>
+</html>`;
+  return { fileName: createExportFileName(nameParts, 'pdf'), html: markup };
+}
+
+/** Formats the current date with its year: "11 March 2027". */
+export function formatPrintDate({ currentDate, languageTag }: PrintContext): string {
+  const dateFormat = new Intl.DateTimeFormat(languageTag, { dateStyle: 'long' });
+  return dateFormat.format(parseLocalDate(currentDate));
+}
+
+export function formatClassTitle({ name, term, section }: SchoolClass): string {
+  return joinDetails(name, term, section);
+}
