@@ -1,12 +1,15 @@
 import type { ComponentType } from 'react';
 
 import { AssignmentDetailScreen } from '@/features/assignments/AssignmentDetailScreen';
+import { AssignmentFormScreen } from '@/features/assignments/AssignmentFormScreen';
 import { ClassDetailScreen } from '@/features/classDetail/ClassDetailScreen';
 import { ClassFormScreen } from '@/features/classes/ClassFormScreen';
 import { BoundaryEditorScreen } from '@/features/classSettings/BoundaryEditorScreen';
 import { CategoryFormScreen } from '@/features/classSettings/CategoryFormScreen';
 import { ClassSettingsScreen } from '@/features/classSettings/ClassSettingsScreen';
 import { NextTermScreen } from '@/features/classSettings/NextTermScreen';
+import { ClassGridScreen } from '@/features/grid/ClassGridScreen';
+import { MarkDetailScreen } from '@/features/markDetail/MarkDetailScreen';
 import { AddStudentsScreen } from '@/features/roster/AddStudentsScreen';
 import { MarkingSettingsScreen } from '@/features/settings/MarkingSettingsScreen';
 import { ClassGridScreen } from '@/features/grid/ClassGridScreen';
@@ -21,6 +24,8 @@ type ScreenComponents<Name extends keyof RootParams> = {
 
 export const PANE_SCREENS: ScreenComponents<keyof PaneScreenParams> = {
   AssignmentDetail: AssignmentDetailScreen,
+  AssignmentForm: AssignmentFormScreen,
+  MarkDetail: MarkDetailScreen,
   ClassDetail: ClassDetailScreen,
   ClassForm: ClassFormScreen,
   MarkingSettings: MarkingSettingsScreen,

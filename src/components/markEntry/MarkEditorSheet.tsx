@@ -19,14 +19,17 @@ import { useScoreEntry } from './useScoreEntry';
 
 interface MarkEditorSheetProps {
   cell: MarkCell;
+  /** The attempt to edit, which must be the last of `cell.attempts`. Defaults to the latest stored. */
+  attempt?: number;
   /** Makes the corner key Details instead of Cancel. The sheet closes first. */
   onOpenDetails?: () => void;
   onClose: () => void;
 }
 
-/** Edits the score or status of the latest attempt on the keypad, then closes. */
+/** Edits the score or status of one attempt on the keypad, then closes. */
 export function MarkEditorSheet({
   cell,
+  attempt,
   onOpenDetails,
   onClose,
 }: MarkEditorSheetProps): ReactElement {
@@ -39,7 +42,7 @@ export function MarkEditorSheet({
   );
 
   function saveChange(change: MarkChange): void {
-    void submitMarkAction(database, createCellAction(cell, change));
+    void submitMarkAction(database, createCellAction(cell, change, attempt));
     haptics.playFeedback('success');
     onClose();
   }

@@ -6,7 +6,11 @@ import { observeRecords } from '@/database/readRecords';
 import type { Mark } from '@/domain/entities/mark';
 import { applyMarkEdits } from '@/domain/marks/applyMarkEdits';
 
-export type MarkFilter = { classId: string } | { assignmentId: string } | { studentId: string };
+export type MarkFilter =
+  | { classId: string }
+  | { assignmentId: string }
+  | { studentId: string }
+  | { assignmentId: string; studentId: string };
 
 function hasSameItems<Item>(left: Item[], right: Item[]): boolean {
   return left.length === right.length && left.every((item, index) => item === right[index]);
@@ -24,10 +28,10 @@ function observeActions(
 
 function getMatchingEdits(action: LoggedMarkAction, filter: MarkFilter): LoggedMarkAction['edits'] {
   if ('classId' in filter) return action.classId === filter.classId ? action.edits : [];
-  return action.edits.filter((edit) =>
-    'assignmentId' in filter
-      ? edit.assignmentId === filter.assignmentId
-      : edit.studentId === filter.studentId,
+  return action.edits.filter(
+    (edit) =>
+      (!('assignmentId' in filter) || edit.assignmentId === filter.assignmentId) &&
+      (!('studentId' in filter) || edit.studentId === filter.studentId),
   );
 }
 

@@ -30,6 +30,18 @@ export const assignmentSchema = z.object({
 });
 export type Assignment = z.infer<typeof assignmentSchema>;
 
+/** The fields that the teacher edits on the assignment form. */
+export const assignmentDetailsSchema = assignmentSchema.pick({
+  title: true,
+  categoryId: true,
+  maxPoints: true,
+  dueDate: true,
+  rubric: true,
+  gradingSystem: true,
+  answerKey: true,
+});
+export type AssignmentDetails = z.infer<typeof assignmentDetailsSchema>;
+
 export const ASSIGNMENT_DEFAULTS = {
   dueDate: null,
   rubric: null,

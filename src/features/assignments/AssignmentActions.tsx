@@ -1,11 +1,11 @@
+import Copy from 'lucide-react-native/icons/copy';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactElement } from 'react';
 
 import { useDatabase } from '@/components/DatabaseContext';
-import { UndoButton } from '@/components/UndoButton';
+import { HeaderUndoButton } from '@/components/HeaderUndoButton';
 import { useTask } from '@/components/useTask';
 import { deleteAssignment } from '@/database/commands/deleteCommands';
 import type { AssignmentRecords } from '@/domain/entities/classRecords';
@@ -14,8 +14,7 @@ import { useAppNavigation } from '@/navigation/routes';
 import { useConfirmation } from '@/ui/ConfirmationProvider';
 import { MenuButton, type MenuItem } from '@/ui/MenuSheet';
 
-/** Fits between the back and menu buttons of a 320-point screen. */
-const UNDO_BUTTON_MAXIMUM_WIDTH = 184;
+import { CopyAssignmentSheet } from './CopyAssignmentSheet';
 
 export function AssignmentActions({ records }: { records: AssignmentRecords }): ReactElement {
   const { assignment, marks } = records;
@@ -24,6 +23,7 @@ export function AssignmentActions({ records }: { records: AssignmentRecords }): 
   const navigation = useAppNavigation();
   const requestConfirmation = useConfirmation();
   const { runTask } = useTask();
+  const [isCopyOpen, setIsCopyOpen] = useState(false);
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -48,15 +48,15 @@ export function AssignmentActions({ records }: { records: AssignmentRecords }): 
       icon: ListChecks,
       onPress: () => navigation.navigate('RubricEditor', { assignmentId }),
     },
+    { label: 'Copy to other classes', icon: Copy, onPress: () => setIsCopyOpen(true) },
     { label: 'Delete assignment', icon: Trash2, isDestructive: true, onPress: confirmDeletion },
   ];
 
   return (
     <>
-      <View style={{ maxWidth: UNDO_BUTTON_MAXIMUM_WIDTH }}>
-        <UndoButton filter={{ assignmentId }} isHiddenWhenEmpty />
-      </View>
+      <HeaderUndoButton filter={{ assignmentId }} />
       <MenuButton label="Assignment actions" title={title} items={items} />
+      {isCopyOpen && <CopyAssignmentSheet records={records} onClose={() => setIsCopyOpen(false)} />}
     </>
   );
 }
