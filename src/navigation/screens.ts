@@ -15,6 +15,9 @@ import { MarkingSettingsScreen } from '@/features/settings/MarkingSettingsScreen
 import { ClassGridScreen } from '@/features/grid/ClassGridScreen';
 import { ExportScreen } from '@/features/export/ExportScreen';
 import { SchoolSystemExportScreen } from '@/features/export/SchoolSystemExportScreen';
+import { ClassGridScreen } from '@/features/grid/ClassGridScreen';
+import { MarkingQueueScreen } from '@/features/queue/MarkingQueueScreen';
+import { MarkingSettingsScreen } from '@/features/settings/MarkingSettingsScreen';
 
 import type { FullScreenParams, PaneScreenParams, RootParams, ScreenProps } from './routes';
 
@@ -39,4 +42,6 @@ export const PANE_SCREENS: ScreenComponents<keyof PaneScreenParams> = {
   SchoolSystemExport: SchoolSystemExportScreen,
 };
 
-export const FULL_SCREENS: ScreenComponents<keyof FullScreenParams> = {};
+export const FULL_SCREENS: ScreenComponents<keyof FullScreenParams> = {
+  MarkingQueue: MarkingQueueScreen,
+};

@@ -19,30 +19,38 @@ interface KeyProps {
   /** Defaults to `label`. */
   accessibleName?: string;
   variant?: 'number' | 'function' | 'primary';
+  /** Uses smaller text, for rows of more than five keys. */
+  isNarrow?: boolean;
+  isSelected?: boolean;
+  isDisabled?: boolean;
   onPress: () => void;
 }
 
 /** A keypad key that fills its cell. */
 export function Key(props: KeyProps): ReactElement {
   const { label, icon, accessibleName = label, variant = 'number', onPress } = props;
+  const { isNarrow = false, isSelected, isDisabled } = props;
   const styles = useStyles();
   const color = variant === 'primary' ? 'onAccent' : 'textPrimary';
   return (
     <Touchable
       aria-label={accessibleName}
-      hitSlop={SPACING.xs}
+      aria-selected={isSelected}
+      disabled={isDisabled}
+      hitSlop={isNarrow ? 0 : SPACING.xs}
       onPress={() => onPress()}
       style={[styles.key, styles[variant]]}
     >
       {icon && <Icon icon={icon} color={color} size={24} />}
       {label !== undefined && (
         <Text
-          variant="label"
+          variant={isNarrow ? 'badge' : 'label'}
           color={color}
           numberOfLines={1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={1.3}
           isTabular
-          style={variant === 'number' && styles.numberLabel}
+          style={variant === 'number' && [styles.numberLabel, isNarrow && styles.narrowNumberLabel]}
         >
           {label}
         </Text>
@@ -63,4 +71,5 @@ const useStyles = createStylesHook((colors) => ({
   function: { backgroundColor: colors.surfaceMuted },
   primary: { backgroundColor: colors.accent },
   numberLabel: { fontFamily: FONT_FAMILIES.medium, fontSize: 26, lineHeight: 32 },
+  narrowNumberLabel: { fontSize: 22 },
 }));

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -88,12 +88,14 @@ interface ScoreEntryDisplayProps {
   daysLate?: number;
   /** Displayed when there is no score or status. */
   hint: string;
+  /** Replaces the percentage and status while the input is incomplete. */
+  pendingText?: string;
   fontSize: number;
 }
 
 /** The typed entry, or else the saved score, with its percentage, grade and status. */
 export function ScoreEntryDisplay(props: ScoreEntryDisplayProps): ReactElement {
-  const { cell, entry, daysLate, hint, fontSize } = props;
+  const { cell, entry, daysLate, hint, pendingText, fontSize } = props;
   const { assignment, schoolClass, attempts } = cell;
   const { formatNumber, formatScore, formatPercent, formatGrade } = useFormatters();
   const currentDate = useCurrentDate();
@@ -104,18 +106,23 @@ export function ScoreEntryDisplay(props: ScoreEntryDisplayProps): ReactElement {
   const isScoreCounted = isTyping || savedStatus === 'none' || savedStatus === 'late';
   const score = isScoreCounted ? (entry.value ?? latestAttempt?.rawScore ?? null) : null;
 
+  const rejectionText = `More than ${formatNumber(assignment.maxPoints)}. Not saved`;
+
+  useEffect(() => {
+    if (entry.isRejected) AccessibilityInfo.announceForAccessibility(rejectionText);
+  }, [entry.isRejected, rejectionText]);
+
   function renderSummary(): ReactElement {
     if (entry.isRejected) {
-      const label = `More than ${formatNumber(assignment.maxPoints)}. Not saved`;
-      return <Badge size="large" tone="danger" label={label} />;
+      return <Badge size="large" tone="danger" label={rejectionText} />;
     }
-    if (score === null && savedStatus !== 'none') {
+    if (pendingText === undefined && score === null && savedStatus !== 'none') {
       return <StatusBadge size="large" status={savedStatus} />;
     }
-    if (score === null) {
+    if (pendingText !== undefined || score === null) {
       return (
         <Text variant="caption" color="textSecondary" align="center">
-          {hint}
+          {pendingText ?? hint}
         </Text>
       );
     }

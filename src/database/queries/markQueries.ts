@@ -55,16 +55,26 @@ export function observeMarks(database: Database, filter: MarkFilter): Observable
   );
 }
 
+function isUndoable(action: LoggedMarkAction, filter: MarkFilter): boolean {
+  return (
+    action.state !== 'failed' && !action.isUndoing && getMatchingEdits(action, filter).length > 0
+  );
+}
+
+/** Returns the current value of `observeUndoableAction`. */
+export function getUndoableAction(database: Database, filter: MarkFilter): LoggedMarkAction | null {
+  return (
+    database.markActions.actions$.value.filter((action) => isUndoable(action, filter)).at(-1) ??
+    null
+  );
+}
+
 /** Emits the newest action that Undo would revert among the marks that match `filter`. */
 export function observeUndoableAction(
   database: Database,
   filter: MarkFilter,
 ): Observable<LoggedMarkAction | null> {
-  return observeActions(
-    database,
-    (action) =>
-      action.state !== 'failed' && !action.isUndoing && getMatchingEdits(action, filter).length > 0,
-  ).pipe(
+  return observeActions(database, (action) => isUndoable(action, filter)).pipe(
     map((actions) => actions.at(-1) ?? null),
     distinctUntilChanged((left, right) => left?.id === right?.id),
   );

@@ -26,6 +26,8 @@ export const assignmentSchema = z.object({
   /** The fraction of a scanned page's height, from the top, that is never sent. */
   headerHeightRatio: z.number().gt(0).lt(1),
   queueOrder: z.enum(['roster', 'shuffled']),
+  /** The marking queue resumes at the first unmarked paper from this student on. */
+  queueStartStudentId: idSchema.optional(),
   createdAt: timestampSchema,
 });
 export type Assignment = z.infer<typeof assignmentSchema>;

@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ClassAvatar } from '@/components/ClassAvatar';
+import { useFormatters } from '@/components/useFormatters';
+import { joinDetails } from '@/domain/format/descriptions';
+import type { UnfinishedAssignment } from '@/domain/queue/markingBacklog';
+import { useAppNavigation, useDetailPane } from '@/navigation/routes';
+import { Button } from '@/ui/Button';
+import { ProgressBar } from '@/ui/Progress';
+import { Column, Row } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+import { createStylesHook, RADII, SPACING } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+import { useIsTwoPane } from '@/ui/useIsTwoPane';
+
+/** The title opens the queue on a phone, and the assignment's marks beside the list on a tablet. */
+export function UnfinishedAssignmentCard({ item }: { item: UnfinishedAssignment }): ReactElement {
+  const { assignment, schoolClass, doneCount, studentCount, nextStudentName } = item;
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const isTwoPane = useIsTwoPane();
+  const { selectedRoute, openDetail } = useDetailPane();
+  const { formatDate } = useFormatters();
+  const params = { assignmentId: assignment.id };
+  const isSelected =
+    selectedRoute?.name === 'AssignmentDetail' &&
+    selectedRoute.params.assignmentId === assignment.id;
+  const actionLabel = doneCount === 0 ? 'Start' : 'Continue';
+
+  function openQueue(): void {
+    navigation.navigate('MarkingQueue', params);
+  }
+
+  return (
+    <View style={[styles.card, isSelected && styles.selectedCard]}>
+      <Touchable
+        aria-selected={isSelected}
+        onPress={isTwoPane ? () => openDetail({ name: 'AssignmentDetail', params }) : openQueue}
+        style={styles.titleButton}
+      >
+        <Row gap="md">
+          <ClassAvatar schoolClass={schoolClass} size={44} />
+          <Column isFlexible>
+            <Text variant="headline" numberOfLines={2}>
+              {assignment.title}
+            </Text>
+            <Text variant="caption" color="textSecondary" numberOfLines={2}>
+              {joinDetails(
+                schoolClass.name,
+                assignment.dueDate && `Due ${formatDate(assignment.dueDate)}`,
+              )}
+            </Text>
+          </Column>
+        </Row>
+        <ProgressBar ratio={doneCount / studentCount} />
+      </Touchable>
+      <Row gap="md">
+        <Column isFlexible>
+          <Text variant="label" isTabular>
+            {doneCount} of {studentCount} done
+          </Text>
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            Next: {nextStudentName}
+          </Text>
+        </Column>
+        <Button
+          label={actionLabel}
+          accessibleName={`${actionLabel} marking ${assignment.title}, ${schoolClass.name}`}
+          variant={doneCount === 0 ? 'tinted' : 'primary'}
+          shape="compact"
+          onPress={openQueue}
+        />
+      </Row>
+    </View>
+  );
+}
+
+const SELECTION_BORDER_WIDTH = 2;
+
+const useStyles = createStylesHook((colors) => ({
+  card: {
+    gap: SPACING.md,
+    marginBottom: SPACING.md,
+    padding: SPACING.lg - SELECTION_BORDER_WIDTH,
+    borderWidth: SELECTION_BORDER_WIDTH,
+    borderColor: colors.surface,
+    borderRadius: RADII.card,
+    backgroundColor: colors.surface,
+  },
+  selectedCard: { borderColor: colors.accent },
+  titleButton: { gap: SPACING.md },
+}));

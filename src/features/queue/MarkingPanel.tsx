@@ -1,0 +1,115 @@
+import { useSelector } from '@xstate/react';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ScoreKeypad } from '@/components/markEntry/ScoreKeypad';
+import { useSettings } from '@/components/SettingsProvider';
+import { formatStudentName } from '@/domain/entities/student';
+import type { QueuePaper } from '@/domain/queue/queuePapers';
+import { Column } from '@/ui/Stack';
+import { SPACING } from '@/ui/theme';
+
+import { CardStack } from './CardStack';
+import { LastEntry } from './LastEntry';
+import { OneTapKeypad } from './OneTapKeypad';
+import { PaperCard } from './PaperCard';
+import { ProgressStrip } from './ProgressStrip';
+import type { QueueActor } from './queueMachine';
+import { QueueToolbar } from './QueueToolbar';
+import { RubricKeypad } from './RubricKeypad';
+import { StatusSheet } from './StatusSheet';
+import { StudentPickerSheet } from './StudentPickerSheet';
+import type { InputMode } from './useInputMode';
+
+/** About the reach of one thumb. */
+const KEYPAD_MAXIMUM_WIDTH = 400;
+
+interface MarkingPanelProps {
+  actor: QueueActor;
+  papers: QueuePaper[];
+  /** The current one of `papers`. */
+  paper: QueuePaper;
+  inputMode: InputMode;
+}
+
+/** The current card with its controls. It does not subscribe to the draft, so a digit skips it. */
+export function MarkingPanel({ actor, papers, paper, inputMode }: MarkingPanelProps): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
+  const isLeftHanded = useSettings().keypadHand === 'left';
+  const paddingBottom = Math.max(SPACING.sm - useSafeAreaInsets().bottom, 0);
+  const isStatusSheetOpen = useSelector(actor, (state) =>
+    state.matches({ marking: 'statusSheet' }),
+  );
+  const isPickerOpen = useSelector(actor, (state) => state.matches({ marking: 'studentPicker' }));
+  const paperIndex = papers.indexOf(paper);
+  const { rubric, maxPoints } = paper.assignment;
+
+  const announcement = `${formatStudentName(paper.student)}, ${paperIndex + 1} of ${papers.length}`;
+  useEffect(() => {
+    if (!isPickerOpen) AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement, isPickerOpen]);
+
+  function renderKeypad(): ReactElement {
+    if (inputMode === 'rubric' && rubric) {
+      return <RubricKeypad key={paper.student.id} actor={actor} paper={paper} rubric={rubric} />;
+    }
+    if (inputMode === 'oneTap') return <OneTapKeypad actor={actor} maxPoints={maxPoints} />;
+    return (
+      <ScoreKeypad
+        onEntryKey={(key) => actor.send({ type: 'pressEntryKey', key })}
+        onEnter={() => actor.send({ type: 'pressEnter' })}
+        onStatus={() => actor.send({ type: 'openStatusSheet' })}
+        cornerKey={{ label: 'Skip', onPress: () => actor.send({ type: 'skipPaper' }) }}
+      />
+    );
+  }
+
+  const rowDirection = isLeftHanded ? 'row-reverse' : 'row';
+  const portraitControls = { alignSelf: isLeftHanded ? 'flex-start' : 'flex-end' } as const;
+  return (
+    <View style={[styles.panel, { paddingBottom }, isLandscape && { flexDirection: rowDirection }]}>
+      <Column isFlexible style={styles.cardColumn}>
+        <ProgressStrip papers={papers} currentIndex={paperIndex} />
+        <CardStack
+          cardIndex={paperIndex}
+          cardKey={paper.student.id}
+          remainingCount={papers.length - paperIndex - 1}
+          heading={<LastEntry papers={papers} currentPaper={paper} />}
+          onSwipeLeft={() => actor.send({ type: 'skipPaper' })}
+          onSwipeRight={() => actor.send({ type: 'goBack' })}
+          onLongPress={() => actor.send({ type: 'openStatusSheet' })}
+        >
+          <PaperCard actor={actor} paper={paper} inputMode={inputMode} isFirst={paperIndex === 0} />
+        </CardStack>
+      </Column>
+      <View
+        style={[
+          styles.controls,
+          isLandscape && styles.landscapeControls,
+          !isLandscape && width > 480 && [styles.wideControls, portraitControls],
+        ]}
+      >
+        <QueueToolbar
+          actor={actor}
+          paper={paper}
+          hasUnmarked={papers.some((item) => item.isUnmarked)}
+        />
+        {renderKeypad()}
+      </View>
+      {isStatusSheetOpen && <StatusSheet actor={actor} paper={paper} />}
+      {isPickerOpen && (
+        <StudentPickerSheet actor={actor} assignmentId={paper.assignment.id} papers={papers} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flex: 1, columnGap: SPACING.lg, rowGap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  cardColumn: { minHeight: 150 },
+  controls: { flexShrink: 1, justifyContent: 'flex-end', gap: SPACING.sm },
+  landscapeControls: { width: '48%', maxWidth: KEYPAD_MAXIMUM_WIDTH },
+  wideControls: { width: '100%', maxWidth: KEYPAD_MAXIMUM_WIDTH + SPACING.xxl * 2 },
+});

@@ -1,0 +1,260 @@
+import { act, screen, waitFor, within } from '@testing-library/react-native';
+
+import { longPressCard, openQueue } from '@test/queueActions';
+import {
+  buildAssignment,
+  buildClass,
+  buildClassRecords,
+  buildStudents,
+} from '@test/recordBuilders';
+import { renderApp } from '@test/renderApp';
+import { enterScore, press, pressKeys } from '@test/userActions';
+
+const CLASS_OF_30 = buildStudents(
+  Array.from({ length: 30 }, (_, index) => `${'ABCDEFGHIJ'[index % 10]}da Pupil${index + 1}`),
+);
+const TWO_DIGIT_SCORES = CLASS_OF_30.map((_, index) => 10 + (index % 11));
+const SCORES_OF_30 = Object.fromEntries(
+  CLASS_OF_30.map((student, index) => [student.id, TWO_DIGIT_SCORES[index]]),
+);
+
+async function renderQueue(records = buildClassRecords(), settings = {}) {
+  const services = await renderApp({ classes: [records], settings });
+  await openQueue();
+  return services;
+}
+
+function readScores(sqlDriver) {
+  const marks = sqlDriver.readStoredRecords('marks');
+  return Object.fromEntries(marks.map((mark) => [mark.studentId, mark.rawScore]));
+}
+
+function expectScores(sqlDriver, expectedScores) {
+  return waitFor(() => expect(readScores(sqlDriver)).toEqual(expectedScores));
+}
+
+function getCard() {
+  return within(screen.getByTestId('paper-card'));
+}
+
+function createTapCounter() {
+  const counter = {
+    tapCount: 0,
+    async tap(...labels) {
+      counter.tapCount += labels.length;
+      await pressKeys(...labels);
+    },
+  };
+  return counter;
+}
+
+test('check 2: 15 and Enter saves the mark and shows the second card as 2/3', async () => {
+  const { sqlDriver } = await renderQueue();
+
+  await enterScore(15);
+
+  expect(getCard().getByText('Ben Carter')).toBeOnTheScreen();
+  expect(screen.getByText('2/3')).toBeOnTheScreen();
+  await expectScores(sqlDriver, { student1: 15 });
+});
+
+test('check 3: 25 out of 20 is rejected and nothing is saved', async () => {
+  const { sqlDriver, haptics } = await renderQueue();
+
+  await pressKeys('2', '5');
+  expect(screen.getByText('More than 20. Not saved')).toBeOnTheScreen();
+  await pressKeys('Enter');
+
+  expect(haptics.playFeedback).toHaveBeenCalledWith('error');
+  expect(screen.getByText('1/3')).toBeOnTheScreen();
+  // Writes are serialized, so a stored 25 would be visible by the time that this 9 is.
+  await pressKeys('Skip', '9', 'Enter');
+  await expectScores(sqlDriver, { student2: 9 });
+});
+
+test('check 4: a long press and Late shows the late badge and advances', async () => {
+  const { sqlDriver } = await renderQueue();
+
+  await longPressCard();
+  await press('Late');
+
+  expect(screen.getByText('2/3')).toBeOnTheScreen();
+  expect(within(screen.getByTestId('last-entry')).getByText('late')).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(sqlDriver.readStoredRecords('marks')).toMatchObject([
+      { studentId: 'student1', status: 'late', daysLate: 1 },
+    ]),
+  );
+});
+
+test('check 7: 20/20, three days late at 10% a day, is 70%', async () => {
+  const schoolClass = buildClass({ latePenaltyPctPerDay: 10, latePenaltyCapPct: 50 });
+  await renderQueue(buildClassRecords({ schoolClass }));
+
+  await pressKeys('2', '0', 'Status', 'Increase days late', 'Increase days late');
+  await press('Late');
+  await pressKeys('Previous paper');
+
+  expect(getCard().getByText('70% · C')).toBeOnTheScreen();
+});
+
+describe('slow and failed writes', () => {
+  test('the next card appears before the write has finished', async () => {
+    const { sqlDriver } = await renderQueue();
+    const unblockWrites = sqlDriver.blockWrites();
+
+    await enterScore(15);
+
+    expect(getCard().getByText('Ben Carter')).toBeOnTheScreen();
+    expect(readScores(sqlDriver)).toEqual({});
+    await act(async () => unblockWrites());
+  });
+
+  test('three fast entries during blocked writes reach the right students', async () => {
+    const { sqlDriver } = await renderQueue();
+    const unblockWrites = sqlDriver.blockWrites();
+
+    await pressKeys('1', '5', 'Enter', '7', 'Enter', '2', '0', 'Enter');
+    await act(async () => unblockWrites());
+
+    await expectScores(sqlDriver, { student1: 15, student2: 7, student3: 20 });
+  });
+
+  test('a failed write names the student and leaves the paper unmarked', async () => {
+    const { sqlDriver } = await renderQueue();
+    sqlDriver.failWrites('marks');
+
+    await enterScore(15);
+
+    expect(await screen.findByText('Not saved: Amara Okafor')).toBeOnTheScreen();
+    expect(screen.queryByTestId('last-entry')).toBeNull();
+    await pressKeys('Previous paper');
+    expect(getCard().getByLabelText('No score out of 20')).toBeOnTheScreen();
+  });
+
+  test('Retry saves a mark whose write failed', async () => {
+    const { sqlDriver } = await renderQueue();
+    const restoreWrites = sqlDriver.failWrites('marks');
+    await enterScore(15);
+    await screen.findByText('Not saved: Amara Okafor');
+
+    restoreWrites();
+    await press('Retry');
+
+    await expectScores(sqlDriver, { student1: 15 });
+    expect(screen.queryByText(/Not saved/)).toBeNull();
+  });
+});
+
+describe('tap counts', () => {
+  const records = buildClassRecords({ students: CLASS_OF_30 });
+
+  test('30 two-digit scores take 90 taps on the keypad', async () => {
+    const { sqlDriver } = await renderQueue(records);
+    const counter = createTapCounter();
+
+    for (const score of TWO_DIGIT_SCORES) await counter.tap(...String(score), 'Enter');
+
+    await expectScores(sqlDriver, SCORES_OF_30);
+    expect(counter.tapCount).toBe(90);
+  });
+
+  test('30 two-digit scores take 30 taps with one-tap scores', async () => {
+    const { sqlDriver } = await renderQueue(records, { isOneTapScoringEnabled: true });
+    const counter = createTapCounter();
+
+    for (const score of TWO_DIGIT_SCORES) await counter.tap(String(score));
+
+    await expectScores(sqlDriver, SCORES_OF_30);
+    expect(counter.tapCount).toBe(30);
+  });
+
+  test('30 papers in any order take at most 90 taps without scrolling the picker', async () => {
+    const { sqlDriver } = await renderQueue(records, { isOneTapScoringEnabled: true });
+    const counter = createTapCounter();
+    const visibleTileCount = 10;
+    const isTileVisible = (name) =>
+      screen
+        .getAllByLabelText(/^.da Pupil\d+$/)
+        .slice(0, visibleTileCount)
+        .includes(screen.getByLabelText(name));
+    const findRangeLabel = (name) =>
+      screen
+        .getAllByText(/^[A-Z]–[A-Z]$/)
+        .map((text) => text.props.children)
+        .find((label) => label[0] <= name[0] && name[0] <= label[2]);
+
+    await counter.tap('Mark in any order');
+    for (let step = 0; step < 30; step++) {
+      const { id, displayName } = CLASS_OF_30[(step * 7 + 9) % 30];
+      if (!isTileVisible(displayName)) await counter.tap(findRangeLabel(displayName));
+      expect(isTileVisible(displayName)).toBe(true);
+      await counter.tap(displayName, String(SCORES_OF_30[id]));
+    }
+
+    await expectScores(sqlDriver, SCORES_OF_30);
+    expect(counter.tapCount).toBeLessThanOrEqual(90);
+  });
+
+  test('a paper with four criteria takes five taps and is totalled automatically', async () => {
+    const levels = [1, 2, 3, 4].map((points) => ({ label: `Level ${points}`, points }));
+    const criteria = ['Aim', 'Method', 'Analysis', 'Conclusion'].map((name) => ({
+      id: name,
+      name,
+      levels,
+    }));
+    const assignment = buildAssignment({
+      maxPoints: 16,
+      rubric: { id: 'rubric1', title: 'Lab', criteria },
+    });
+    const { sqlDriver } = await renderQueue(buildClassRecords({ assignments: [assignment] }));
+    const counter = createTapCounter();
+
+    await counter.tap('Aim: Level 4, 4', 'Method: Level 3, 3', 'Analysis: Level 2, 2');
+    await counter.tap('Conclusion: Level 3, 3', 'Enter');
+
+    await waitFor(() =>
+      expect(sqlDriver.readStoredRecords('marks')).toMatchObject([
+        { rawScore: 12, criterionScores: { Aim: 4, Method: 3, Analysis: 2, Conclusion: 3 } },
+      ]),
+    );
+    expect(counter.tapCount).toBe(5);
+  });
+});
+
+describe('rendering', () => {
+  /** React gives an element a new props object whenever its parent renders again. */
+  async function countRenderedElements(performAction) {
+    const listElements = (root) => root.findAll(() => true);
+    const propsBefore = new Set(listElements(screen.UNSAFE_root).map((element) => element.props));
+    await performAction();
+    const countRendered = (root) =>
+      listElements(root).filter((element) => !propsBefore.has(element.props)).length;
+    const entryCount = countRendered(screen.UNSAFE_getAllByProps({ testID: 'paper-entry' })[0]);
+    return { entryCount, otherCount: countRendered(screen.UNSAFE_root) - entryCount };
+  }
+
+  async function renderIdleQueue() {
+    const { sqlDriver } = await renderQueue();
+    await waitFor(() =>
+      expect(sqlDriver.readStoredRecords('settings')[0].lastQueueAssignmentId).toBe('assignment1'),
+    );
+  }
+
+  test('a digit renders only the entry again', async () => {
+    await renderIdleQueue();
+
+    const { entryCount, otherCount } = await countRenderedElements(() => pressKeys('1'));
+
+    expect(entryCount).toBeGreaterThan(0);
+    expect(otherCount).toBe(0);
+  });
+
+  test('the render count detects the wider update for a new card', async () => {
+    await renderIdleQueue();
+
+    const { otherCount } = await countRenderedElements(() => pressKeys('Skip'));
+
+    expect(otherCount).toBeGreaterThan(0);
+  });
+});
