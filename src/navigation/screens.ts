@@ -8,15 +8,12 @@ import { BoundaryEditorScreen } from '@/features/classSettings/BoundaryEditorScr
 import { CategoryFormScreen } from '@/features/classSettings/CategoryFormScreen';
 import { ClassSettingsScreen } from '@/features/classSettings/ClassSettingsScreen';
 import { NextTermScreen } from '@/features/classSettings/NextTermScreen';
-import { ClassGridScreen } from '@/features/grid/ClassGridScreen';
-import { MarkDetailScreen } from '@/features/markDetail/MarkDetailScreen';
-import { AddStudentsScreen } from '@/features/roster/AddStudentsScreen';
-import { MarkingSettingsScreen } from '@/features/settings/MarkingSettingsScreen';
-import { ClassGridScreen } from '@/features/grid/ClassGridScreen';
 import { ExportScreen } from '@/features/export/ExportScreen';
 import { SchoolSystemExportScreen } from '@/features/export/SchoolSystemExportScreen';
 import { ClassGridScreen } from '@/features/grid/ClassGridScreen';
+import { MarkDetailScreen } from '@/features/markDetail/MarkDetailScreen';
 import { MarkingQueueScreen } from '@/features/queue/MarkingQueueScreen';
+import { AddStudentsScreen } from '@/features/roster/AddStudentsScreen';
 import { MarkingSettingsScreen } from '@/features/settings/MarkingSettingsScreen';
 
 import type { FullScreenParams, PaneScreenParams, RootParams, ScreenProps } from './routes';
