@@ -14,6 +14,10 @@ import { ClassGridScreen } from '@/features/grid/ClassGridScreen';
 import { MarkDetailScreen } from '@/features/markDetail/MarkDetailScreen';
 import { MarkingQueueScreen } from '@/features/queue/MarkingQueueScreen';
 import { AddStudentsScreen } from '@/features/roster/AddStudentsScreen';
+import { AddStudentsScreen } from '@/features/roster/AddStudentsScreen';
+import { RubricBuilderScreen } from '@/features/rubrics/RubricBuilderScreen';
+import { RubricEditorScreen } from '@/features/rubrics/RubricEditorScreen';
+import { RubricListScreen } from '@/features/rubrics/RubricListScreen';
 import { MarkingSettingsScreen } from '@/features/settings/MarkingSettingsScreen';
 
 import type { FullScreenParams, PaneScreenParams, RootParams, ScreenProps } from './routes';
@@ -28,6 +32,9 @@ export const PANE_SCREENS: ScreenComponents<keyof PaneScreenParams> = {
   MarkDetail: MarkDetailScreen,
   ClassDetail: ClassDetailScreen,
   ClassForm: ClassFormScreen,
+  RubricList: RubricListScreen,
+  RubricEditor: RubricEditorScreen,
+  RubricBuilder: RubricBuilderScreen,
   MarkingSettings: MarkingSettingsScreen,
   ClassSettings: ClassSettingsScreen,
   BoundaryEditor: BoundaryEditorScreen,

@@ -1,7 +1,7 @@
 import { map, type Observable } from 'rxjs';
 
 import type { Database } from '@/database/Database';
-import { observeRecords } from '@/database/readRecords';
+import { observeRecord, observeRecords } from '@/database/readRecords';
 import type { Rubric } from '@/domain/entities/rubric';
 
 /** Emits the reusable rubrics, ordered by title. */
@@ -9,4 +9,8 @@ export function observeRubrics(database: Database): Observable<Rubric[]> {
   return observeRecords(database, 'rubrics').pipe(
     map((rubrics) => [...rubrics].sort((left, right) => left.title.localeCompare(right.title))),
   );
+}
+
+export function observeRubric(database: Database, rubricId: string): Observable<Rubric | null> {
+  return observeRecord(database, 'rubrics', rubricId);
 }

@@ -1,10 +1,8 @@
 import fc from 'fast-check';
 
-import { computeRubricScore, getCriterionMaximum, getRubricMaximum } from './rubricScore';
+import { buildCriterion } from '@test/rubricBuilders';
 
-function buildCriterion(id: string, points: number[]) {
-  return { id, name: id, levels: points.map((value) => ({ label: `${value}`, points: value })) };
-}
+import { computeRubricScore, getCriterionMaximum, getRubricMaximum } from './rubricScore';
 
 const rubric = {
   criteria: [buildCriterion('method', [0, 4, 2]), buildCriterion('results', [4, 2.5, 0])],

@@ -7,7 +7,7 @@ export function getCriterionMaximum(criterion: Pick<Criterion, 'levels'>): numbe
   return max(criterion.levels, (level) => level.points) ?? 0;
 }
 
-export function getRubricMaximum(rubric: Pick<Rubric, 'criteria'>): number {
+export function getRubricMaximum(rubric: { criteria: Pick<Criterion, 'levels'>[] }): number {
   return sum(rubric.criteria, getCriterionMaximum);
 }
 
