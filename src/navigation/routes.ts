@@ -24,7 +24,8 @@ export type PaneScreenParams = {
   RosterOrder: { classId: string };
   StudentSearch: undefined;
   StudentHistory: { studentId: string };
-  GradeBreakdown: { studentId: string };
+  /** Starts with only the marks of `categoryId` listed, if given. */
+  GradeBreakdown: { studentId: string; categoryId?: string };
 
   AssignmentDetail: { assignmentId: string };
   AssignmentForm: { classId: string; assignmentId?: string };

@@ -19,6 +19,10 @@ import { RubricBuilderScreen } from '@/features/rubrics/RubricBuilderScreen';
 import { RubricEditorScreen } from '@/features/rubrics/RubricEditorScreen';
 import { RubricListScreen } from '@/features/rubrics/RubricListScreen';
 import { MarkingSettingsScreen } from '@/features/settings/MarkingSettingsScreen';
+import { AddStudentsScreen } from '@/features/roster/AddStudentsScreen';
+import { MarkingSettingsScreen } from '@/features/settings/MarkingSettingsScreen';
+import { GradeBreakdownScreen } from '@/features/student/GradeBreakdownScreen';
+import { StudentHistoryScreen } from '@/features/student/StudentHistoryScreen';
 
 import type { FullScreenParams, PaneScreenParams, RootParams, ScreenProps } from './routes';
 
@@ -41,6 +45,8 @@ export const PANE_SCREENS: ScreenComponents<keyof PaneScreenParams> = {
   CategoryForm: CategoryFormScreen,
   NextTerm: NextTermScreen,
   ClassGrid: ClassGridScreen,
+  GradeBreakdown: GradeBreakdownScreen,
+  StudentHistory: StudentHistoryScreen,
   AddStudents: AddStudentsScreen,
   Export: ExportScreen,
   SchoolSystemExport: SchoolSystemExportScreen,

@@ -36,7 +36,7 @@ export function observeCategories(database: Database, classId: string): Observab
   );
 }
 
-function observeAssignments(database: Database, classId: string): Observable<Assignment[]> {
+export function observeAssignments(database: Database, classId: string): Observable<Assignment[]> {
   return observeRecords(database, 'assignments', { classId }).pipe(
     map((assignments) =>
       sort(
