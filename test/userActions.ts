@@ -1,9 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+/** Does not await the handler, which may itself be waiting for the next tap. */
+function tapControl(control) {
+  return act(async () => void fireEvent.press(control));
+}
+
 /** Waits for an enabled control and taps it. A string `name` matches its label or one whole text. */
 export async function press(name: string | RegExp, role = 'button') {
   const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(control));
+  await tapControl(control);
 }
 
 export async function fillField(label: string, text: string) {
@@ -15,7 +20,7 @@ export async function fillField(label: string, text: string) {
 export async function pressKeys(...labels: string[]) {
   for (const label of labels) {
     const key = await screen.findByLabelText(label);
-    await act(async () => fireEvent.press(key));
+    await tapControl(key);
   }
 }
 

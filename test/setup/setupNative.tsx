@@ -35,12 +35,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 // With Node's global Buffer present, this library assumes that Expo's UTF-8-only TextDecoder is
 // Node's. Loading it without Buffer selects the JavaScript decoders that a phone uses.
-jest.mock('@exodus/bytes/encoding.js', () => {
-  const { Buffer } = globalThis;
-  globalThis.Buffer = undefined;
-  try {
-    return jest.requireActual('@exodus/bytes/encoding.js');
-  } finally {
-    globalThis.Buffer = Buffer;
-  }
-});
+const nodeBuffer = globalThis.Buffer;
+globalThis.Buffer = undefined;
+require('@exodus/bytes/encoding.js');
+globalThis.Buffer = nodeBuffer;
