@@ -13,6 +13,7 @@ const ES_MODULE_PACKAGES = [
   'p-limit',
   'yocto-queue',
   '@exodus/bytes',
+  'fflate',
 ];
 
 const sharedOptions = {

@@ -10,6 +10,7 @@ import type { Services } from '@/services/types';
 
 import { BROWSER_SERVICES } from './browser/browserServices';
 import { createDevelopmentImagingServices } from './imaging/createDevelopmentImagingServices';
+import { javaScriptCipher } from './javaScriptCipher';
 
 const isBrowser = Platform.OS === 'web';
 const backendHost = isBrowser ? location.hostname : process.env.EXPO_PUBLIC_DEV_HOST;
@@ -18,6 +19,7 @@ const services: Services = {
   ...createExpoServices(),
   ...createDevelopmentImagingServices(),
   ...(isBrowser && BROWSER_SERVICES),
+  cipher: javaScriptCipher,
   aiClient: createHttpAiClient({
     baseUrl: `http://${backendHost}:${process.env.EXPO_PUBLIC_DEV_BACKEND_PORT}`,
     accessKey: process.env.EXPO_PUBLIC_DEV_ACCESS_KEY ?? '',

@@ -31,6 +31,11 @@ export class PreviewDriver {
     await this.press('Enter');
   }
 
+  /** Returns from a screen that a tab's list opened. On a tablet the list is already visible. */
+  async leaveDetail() {
+    if (this.page.viewportSize().width < 768) await this.press('Back');
+  }
+
   async addSampleClass() {
     await this.press('Try a sample class');
     await this.expectText(/to mark/);

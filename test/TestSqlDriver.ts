@@ -37,6 +37,12 @@ export class TestSqlDriver implements SqlDriver {
     };
   }
 
+  async deleteDatabase(fileName: string) {
+    for (const suffix of ['', '-wal', '-shm']) {
+      rmSync(path.join(this.directory, fileName + suffix), { force: true });
+    }
+  }
+
   /** Fails writes, or only those to `collectionName`, until the returned function is called. */
   failWrites(collectionName = '') {
     this.beforeWrite = (sql) => {

@@ -1,5 +1,8 @@
+import nodeCrypto from 'node:crypto';
+
 import { View } from 'react-native';
 
+import { createCipher } from '@/platform/createCipher';
 import type { Services, SharedFile } from '@/services/types';
 
 import { createDatabaseServices } from './databaseServices';
@@ -28,6 +31,8 @@ export function createTestServices(overrides: Partial<Services> = {}) {
     },
     connectivity: { isConnected: jest.fn().mockResolvedValue(true) },
     systemSettings: { openAppSettings: jest.fn().mockResolvedValue(undefined) },
+    cipher: createCipher(nodeCrypto),
+    temporaryFiles: { deleteTemporaryFiles: jest.fn() },
     // Choose a date with fireEvent(screen.getByLabelText('Calendar'), 'select', date).
     DatePicker: (props) => <View aria-label="Calendar" {...props} />,
   };

@@ -5,6 +5,8 @@ import type { Database } from '@/database/Database';
 import type { ClassRecords } from '@/domain/entities/classRecords';
 
 import { TestSqlDriver } from './TestSqlDriver';
+import { createDataUriImageStore } from '../dev/imaging/createDataUriImageStore';
+
 
 /** Creates what `openDatabase` needs. The clock starts on 11 March 2027, local time, and runs. */
 export function createDatabaseServices(sqlDriver = new TestSqlDriver()) {
@@ -12,6 +14,8 @@ export function createDatabaseServices(sqlDriver = new TestSqlDriver()) {
   return {
     sqlDriver,
     clock: { getCurrentTime: () => new Date(Date.now() + clockOffsetMs) },
+    pageImageStore: createDataUriImageStore(),
+    sharing: { shareFile: async () => {}, deleteSharedFiles: () => {} },
     idGenerator: { generateId: () => randomUUID() },
   };
 }

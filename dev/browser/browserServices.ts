@@ -12,5 +12,6 @@ export const BROWSER_SERVICES: Partial<Services> = {
   systemSettings: {
     openAppSettings: async () => alert('On a phone, this opens the system settings.'),
   },
+  temporaryFiles: { deleteTemporaryFiles: () => undefined },
   DatePicker: BrowserDatePicker,
 };

@@ -13,6 +13,8 @@ export interface Formatters {
   /** For a number that is not a result, such as a maximum, a weight or a typed entry. */
   formatNumber: (value: number) => string;
   formatDate: (localDate: string) => string;
+  /** Formats the local day, month and year of an ISO `timestamp`. */
+  formatTimestamp: (timestamp: string) => string;
   /** These three are for results, which "Hide marks" masks. */
   formatScore: (score: number) => string;
   formatPercent: (percent: number | null) => string;
@@ -29,6 +31,12 @@ export function useFormatters(): Formatters {
     return {
       formatNumber: (value) => formatNumber(value, decimalSeparator),
       formatDate: (localDate) => formatShortDate(localDate, languageTag),
+      formatTimestamp: (timestamp) =>
+        new Date(timestamp).toLocaleDateString(languageTag, {
+          day: 'numeric',
+          month: 'short',
+          year: 'numeric',
+        }),
       formatScore: (score) => maskResult(formatNumber(score, decimalSeparator)),
       formatPercent: (percent) => maskResult(formatPercent(percent, decimalSeparator)),
       formatGrade: (percent, scale) =>

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { BehaviorSubject } from 'rxjs';
+import { BehaviorSubject, Subject } from 'rxjs';
 
 import {
   COLLECTION_NAMES,
@@ -20,6 +20,9 @@ const OPERATION_ID = 'pending';
 export class CommandQueue {
   /** True while a stored operation is only partly applied because a write failed. */
   readonly hasStalledOperation$ = new BehaviorSubject(false);
+
+  /** Emits each change once it is durable. */
+  readonly committedChanges$ = new Subject<ChangeSet>();
 
   private readonly enqueue = pLimit(1);
 
@@ -50,9 +53,14 @@ export class CommandQueue {
     const [firstName, ...otherNames] = COLLECTION_NAMES.filter((name) => name in changes);
     if (firstName === undefined) return;
     if (otherNames.length === 0) {
-      return writeCollection(this.collections[firstName], changes[firstName] ?? {});
+      await writeCollection(this.collections[firstName], changes[firstName] ?? {});
+    } else {
+      await this.commitOperation(changes);
     }
+    this.committedChanges$.next(changes);
+  }
 
+  private async commitOperation(changes: ChangeSet): Promise<void> {
     const formatVersion = getFormatVersion(this.migrations);
     const operation: PendingOperation = { id: OPERATION_ID, formatVersion, changes };
     await writeCollection(this.collections.pendingOperations, { upserts: [operation] });

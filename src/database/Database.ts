@@ -1,3 +1,5 @@
+import type { Services, SqlConnection } from '@/services/types';
+
 import type { Collections } from './collections';
 import type { CommandQueue } from './CommandQueue';
 import type { MarkActionLog } from './MarkActionLog';
@@ -7,6 +9,10 @@ export interface Database {
   collections: Collections;
   commands: CommandQueue;
   markActions: MarkActionLog;
+  /** The files that hold or repeat the records' data, which a deletion must also remove. */
+  files: Pick<Services, 'pageImageStore' | 'sharing'>;
+  /** Gives `operation` sole use of the connection. It must not call RxDB. */
+  runSql<Result>(operation: (connection: SqlConnection) => Promise<Result>): Promise<Result>;
   generateId(): string;
   getTimestamp(): string;
   /** Waits for queued commands, then releases the file. */

@@ -16,16 +16,22 @@ addRxPlugin(RxDBMigrationSchemaPlugin);
 export const DATABASE_FILE_NAME = 'gradebook.db';
 const MIGRATION_BATCH_SIZE = 500;
 
+export type DatabaseServices = Pick<
+  Services,
+  'sqlDriver' | 'clock' | 'idGenerator' | 'pageImageStore' | 'sharing'
+>;
+
 export class NewerDatabaseError extends Error {
   override name = 'NewerDatabaseError';
 }
 
 /** Opens, migrates and repairs the gradebook. On failure it rejects and leaves the file in place. */
 export async function openDatabase(
-  { sqlDriver, clock, idGenerator }: Pick<Services, 'sqlDriver' | 'clock' | 'idGenerator'>,
+  { sqlDriver, clock, idGenerator, pageImageStore, sharing }: DatabaseServices,
   migrations: Migration[] = MIGRATIONS,
 ): Promise<Database> {
   const connection = await sqlDriver.openConnection(DATABASE_FILE_NAME);
+  const enqueue = pLimit(1);
   let rxDatabase: { close(): Promise<unknown> } | undefined;
 
   async function closeConnection(): Promise<void> {
@@ -37,7 +43,7 @@ export async function openDatabase(
     await prepareConnection(connection, getFormatVersion(migrations));
     const openedDatabase = await createRxDatabase<Collections>({
       name: 'gradebook',
-      storage: createSqliteStorage(connection, pLimit(1)),
+      storage: createSqliteStorage(connection, enqueue),
       multiInstance: false,
       // RxDB only compares schema hashes for equality, and its default needs Web Crypto.
       hashFunction: (input) => Promise.resolve(String(input)),
@@ -58,6 +64,8 @@ export async function openDatabase(
       collections,
       commands,
       markActions: new MarkActionLog(),
+      files: { pageImageStore, sharing },
+      runSql: (operation) => enqueue(() => operation(connection)),
       generateId: () => idGenerator.generateId(),
       getTimestamp: () => clock.getCurrentTime().toISOString(),
       close: () => commands.waitUntilIdle().then(closeConnection),

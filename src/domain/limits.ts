@@ -9,4 +9,6 @@ export const LIMITS = {
   nameLength: 200,
   textLength: 20_000,
   pagesPerPaper: 4,
+  backupBytes: 100_000_000,
+  decompressedBackupBytes: 300_000_000,
 } as const;

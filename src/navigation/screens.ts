@@ -2,24 +2,26 @@ import type { ComponentType } from 'react';
 
 import { AssignmentDetailScreen } from '@/features/assignments/AssignmentDetailScreen';
 import { AssignmentFormScreen } from '@/features/assignments/AssignmentFormScreen';
+import { BackupScreen } from '@/features/backup/BackupScreen';
+import { RestoreScreen } from '@/features/backup/RestoreScreen';
 import { ClassDetailScreen } from '@/features/classDetail/ClassDetailScreen';
 import { ClassFormScreen } from '@/features/classes/ClassFormScreen';
 import { BoundaryEditorScreen } from '@/features/classSettings/BoundaryEditorScreen';
 import { CategoryFormScreen } from '@/features/classSettings/CategoryFormScreen';
 import { ClassSettingsScreen } from '@/features/classSettings/ClassSettingsScreen';
 import { NextTermScreen } from '@/features/classSettings/NextTermScreen';
+import { DeleteAllScreen } from '@/features/deleteAll/DeleteAllScreen';
 import { ExportScreen } from '@/features/export/ExportScreen';
 import { SchoolSystemExportScreen } from '@/features/export/SchoolSystemExportScreen';
+import { FeedbackDraftScreen } from '@/features/feedback/FeedbackDraftScreen';
 import { ClassGridScreen } from '@/features/grid/ClassGridScreen';
 import { MarkDetailScreen } from '@/features/markDetail/MarkDetailScreen';
 import { MarkingQueueScreen } from '@/features/queue/MarkingQueueScreen';
 import { AddStudentsScreen } from '@/features/roster/AddStudentsScreen';
-import { AddStudentsScreen } from '@/features/roster/AddStudentsScreen';
 import { RubricBuilderScreen } from '@/features/rubrics/RubricBuilderScreen';
 import { RubricEditorScreen } from '@/features/rubrics/RubricEditorScreen';
 import { RubricListScreen } from '@/features/rubrics/RubricListScreen';
-import { MarkingSettingsScreen } from '@/features/settings/MarkingSettingsScreen';
-import { AddStudentsScreen } from '@/features/roster/AddStudentsScreen';
+import { AiSettingsScreen } from '@/features/settings/AiSettingsScreen';
 import { MarkingSettingsScreen } from '@/features/settings/MarkingSettingsScreen';
 import { GradeBreakdownScreen } from '@/features/student/GradeBreakdownScreen';
 import { StudentHistoryScreen } from '@/features/student/StudentHistoryScreen';
@@ -34,6 +36,11 @@ export const PANE_SCREENS: ScreenComponents<keyof PaneScreenParams> = {
   AssignmentDetail: AssignmentDetailScreen,
   AssignmentForm: AssignmentFormScreen,
   MarkDetail: MarkDetailScreen,
+  AiSettings: AiSettingsScreen,
+  Backup: BackupScreen,
+  DeleteAll: DeleteAllScreen,
+  FeedbackDraft: FeedbackDraftScreen,
+  Restore: RestoreScreen,
   ClassDetail: ClassDetailScreen,
   ClassForm: ClassFormScreen,
   RubricList: RubricListScreen,

@@ -12,10 +12,14 @@ import { expoHaptics } from './expoHaptics';
 import { expoPrinting } from './expoPrinting';
 import { expoSharing } from './expoSharing';
 import { expoSqlDriver } from './expoSqlDriver';
+import { expoTemporaryFiles } from './expoTemporaryFiles';
 import { NativeDatePicker } from './NativeDatePicker';
 
 /** Creates the services that need only modules that Expo Go includes. */
-export function createExpoServices(): Omit<Services, 'aiClient' | keyof ImagingServices> {
+export function createExpoServices(): Omit<
+  Services,
+  'aiClient' | 'cipher' | keyof ImagingServices
+> {
   const [{ languageTag, decimalSeparator }] = getLocales();
   return {
     sqlDriver: expoSqlDriver,
@@ -34,6 +38,7 @@ export function createExpoServices(): Omit<Services, 'aiClient' | keyof ImagingS
     },
     connectivity: { isConnected: async () => (await getNetworkStateAsync()).isConnected !== false },
     systemSettings: { openAppSettings: () => Linking.openSettings() },
+    temporaryFiles: expoTemporaryFiles,
     DatePicker: NativeDatePicker,
   };
 }

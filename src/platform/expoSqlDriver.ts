@@ -1,4 +1,4 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import type { SqlDriver } from '@/services/types';
 
@@ -12,5 +12,13 @@ export const expoSqlDriver: SqlDriver = {
       getRows: (sql, parameters = []) => database.getAllAsync(sql, parameters),
       close: () => database.closeAsync(),
     };
+  },
+
+  async deleteDatabase(fileName) {
+    await deleteDatabaseAsync(fileName);
+    // A clean close has already removed these, in which case the calls reject.
+    await Promise.allSettled(
+      ['-wal', '-shm'].map((suffix) => deleteDatabaseAsync(fileName + suffix)),
+    );
   },
 };

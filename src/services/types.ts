@@ -18,6 +18,8 @@ export interface SqlConnection {
 export interface SqlDriver {
   /** Opens `fileName` in the app's private database directory, creating it if absent. */
   openConnection(fileName: string): Promise<SqlConnection>;
+  /** Deletes a closed database with its `-wal` and `-shm` files. */
+  deleteDatabase(fileName: string): Promise<void>;
 }
 
 export interface Clock {
@@ -74,6 +76,31 @@ export interface Clipboard {
   readText(): Promise<string>;
 }
 
+export interface CipherParameters {
+  key: Uint8Array;
+  nonce: Uint8Array;
+  /** Authenticated but not encrypted. */
+  associatedData: Uint8Array;
+}
+
+/** scrypt and AES-256-GCM. A ciphertext ends with its 16-byte authentication tag. */
+export interface Cipher {
+  generateRandomBytes(byteCount: number): Uint8Array;
+  deriveKey(
+    passphrase: Uint8Array,
+    salt: Uint8Array,
+    options: { N: number; r: number; p: number; byteCount: number },
+  ): Promise<Uint8Array>;
+  encrypt(plaintext: Uint8Array, parameters: CipherParameters): Uint8Array;
+  /** Throws if authentication fails. */
+  decrypt(ciphertext: Uint8Array, parameters: CipherParameters): Uint8Array;
+}
+
+export interface TemporaryFiles {
+  /** Deletes the copies of picked files, images and PDFs that libraries leave in the cache. */
+  deleteTemporaryFiles(): void;
+}
+
 export interface Connectivity {
   isConnected(): Promise<boolean>;
 }
@@ -103,6 +130,8 @@ export interface Services extends ImagingServices {
   documentPicker: DocumentPicker;
   clipboard: Clipboard;
   connectivity: Connectivity;
+  cipher: Cipher;
+  temporaryFiles: TemporaryFiles;
   systemSettings: SystemSettings;
   /** Displays the system's calendar while mounted: inline on iOS, as a dialog on Android. */
   DatePicker: ComponentType<DatePickerProps>;

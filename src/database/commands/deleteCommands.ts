@@ -1,4 +1,5 @@
 import type { Database } from '@/database/Database';
+import { eraseDeletedData } from '@/database/erasure';
 import { getRecords, requireRecord } from '@/database/readRecords';
 import type { Student } from '@/domain/entities/student';
 
@@ -19,6 +20,7 @@ export function deleteClass(database: Database, classId: string): Promise<void> 
       scanPages: createDeletion(await getRecords(database, 'scanPages', filter)),
     });
     database.markActions.removeEdits((_edit, action) => action.classId === classId);
+    await eraseDeletedData(database);
   });
 }
 
@@ -36,6 +38,7 @@ export function deleteStudent(database: Database, studentId: string): Promise<vo
       scanPages: createDeletion(classPages.filter((page) => page.studentId === studentId)),
     });
     database.markActions.removeEdits((edit) => edit.studentId === studentId);
+    await eraseDeletedData(database);
   });
 }
 
@@ -49,6 +52,7 @@ export function deleteAssignment(database: Database, assignmentId: string): Prom
       scanPages: createDeletion(await getRecords(database, 'scanPages', filter)),
     });
     database.markActions.removeEdits((edit) => edit.assignmentId === assignmentId);
+    await eraseDeletedData(database);
   });
 }
 

@@ -12,6 +12,10 @@ import type { SqlConnection } from '@/services/types';
 import { DocumentTable } from './DocumentTable';
 import { SqliteStorageInstance } from './SqliteStorageInstance';
 
+export function getTableName(collectionName: string, schemaVersion: number): string {
+  return `${collectionName}-${schemaVersion}`;
+}
+
 /**
  * An RxDB storage with one table per collection and schema version. `enqueue` must have a
  * concurrency of 1, so that a write's conflict check and its statement are not interleaved.
@@ -32,7 +36,7 @@ export function createSqliteStorage(
         .flat()
         .filter((field) => field !== primaryPath && !field.startsWith('_'));
       const table = new DocumentTable<Doc>(connection, {
-        tableName: `${collectionName}-${schema.version}`,
+        tableName: getTableName(collectionName, schema.version),
         primaryPath,
         indexedFields,
       });

@@ -26,7 +26,8 @@ export const settingsSchema = z.object({
   isAppLockEnabled: z.boolean(),
   areMarksHidden: z.boolean(),
   lastBackupAt: timestampSchema.nullable(),
-  backupReminderDismissedAt: timestampSchema.nullable(),
+  /** The first change since the last backup, or the last dismissal of the reminder. */
+  backupReminderStartedAt: timestampSchema.nullable(),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
@@ -46,5 +47,5 @@ export const DEFAULT_SETTINGS: Settings = {
   isAppLockEnabled: false,
   areMarksHidden: false,
   lastBackupAt: null,
-  backupReminderDismissedAt: null,
+  backupReminderStartedAt: null,
 };

@@ -15,6 +15,7 @@ import { SectionTitle } from '@/ui/Card';
 import { LargeHeader } from '@/ui/Header';
 import { LIST_PADDING, Screen } from '@/ui/Screen';
 
+import { BackupReminder } from './BackupReminder';
 import { ClassCard } from './ClassCard';
 import { ContinueMarkingCard } from './ContinueMarkingCard';
 import { FirstClassScreen } from './FirstClassScreen';
@@ -59,7 +60,12 @@ function ClassList({ classes }: { classes: SchoolClass[] }): ReactElement {
       getItemType={(item) => item.type}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={LIST_PADDING}
-      ListHeaderComponent={<ContinueMarkingCard />}
+      ListHeaderComponent={
+        <>
+          <ContinueMarkingCard />
+          <BackupReminder />
+        </>
+      }
       renderItem={({ item }) =>
         item.type === 'term' ? (
           <SectionTitle title={item.title} />

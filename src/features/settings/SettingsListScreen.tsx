@@ -11,7 +11,6 @@ import type { ReactElement } from 'react';
 
 import { useSettings } from '@/components/SettingsProvider';
 import { useFormatters } from '@/components/useFormatters';
-import { toLocalDate } from '@/domain/format/localDates';
 import { GRADING_SYSTEM_NAMES } from '@/domain/grading/gradingSystems';
 import { useDetailPane, type PaneRoute } from '@/navigation/routes';
 import { IconAvatar } from '@/ui/Avatar';
@@ -44,8 +43,8 @@ function SettingsRow({ screenName, icon, tone, ...text }: SettingsRowProps): Rea
 
 export function SettingsListScreen(): ReactElement {
   const { defaultGradingSystem, isAiEnabled, isAppLockEnabled, lastBackupAt } = useSettings();
-  const { formatDate } = useFormatters();
-  const lastBackupDate = lastBackupAt && formatDate(toLocalDate(new Date(lastBackupAt)));
+  const { formatTimestamp } = useFormatters();
+  const lastBackupDate = lastBackupAt && formatTimestamp(lastBackupAt);
   return (
     <Screen header={<LargeHeader title="Settings" />}>
       <Section title="Marking">

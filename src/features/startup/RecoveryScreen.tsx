@@ -27,7 +27,7 @@ export function RecoveryScreen({ error, onRetry }: RecoveryScreenProps): ReactEl
           icon={TriangleAlert}
           tone="danger"
           title="Could not open your gradebook"
-          message="Nothing has been deleted. Free some space or restart your device, then try again. Uninstalling the app would erase your marks."
+          message="Nothing has been deleted. Free some space or restart your device, then try again. If it never opens and you have a backup, reinstall the app and restore that."
         />
       )}
     </Screen>

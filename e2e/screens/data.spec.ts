@@ -1,0 +1,66 @@
+import { test } from '../previewDriver';
+
+const PASSPHRASE = 'correct horse';
+
+test('backup, delete all and restore', async ({ app, page }) => {
+  async function chooseFile(file) {
+    const chooserOpened = page.waitForEvent('filechooser');
+    await app.press('Choose a backup file');
+    await (await chooserOpened).setFiles(file);
+  }
+
+  await app.addSampleClass();
+  await app.press('Settings', 'tab');
+  await app.press(/^AI assistance/);
+  await app.saveScreenshot('data-ai-settings');
+  await app.leaveDetail();
+
+  await app.press(/^Back up/);
+  await app.press('Create backup');
+  await app.saveScreenshot('data-backup-error');
+  await page.getByLabel('Passphrase', { exact: true }).fill(PASSPHRASE);
+  await page.getByLabel('Repeat the passphrase').fill(PASSPHRASE);
+  const downloadStarted = page.waitForEvent('download');
+  await app.press('Create backup');
+  const backupPath = await (await downloadStarted).path();
+  await app.saveScreenshot('data-backup-confirm');
+  await app.press('Yes, it is saved');
+  await app.leaveDetail();
+
+  await app.press(/^Delete all data/);
+  await app.fillField('Type DELETE to confirm', 'DELETE');
+  await app.saveScreenshot('data-delete-all');
+  await app.press('Delete everything');
+  await app.expectText('Add your first class');
+  await app.saveScreenshot('data-deleted');
+  await app.press('Dismiss message');
+
+  await app.press('Restore a backup');
+  await app.saveScreenshot('data-restore');
+  await chooseFile({ name: 'marks.csv', mimeType: 'text/csv', buffer: Buffer.from('student,raw') });
+  await app.expectText('Nothing was changed');
+  await app.saveScreenshot('data-restore-error');
+  await chooseFile(backupPath);
+  await page.getByLabel('Passphrase').fill('wrong horse');
+  await app.press('Open backup');
+  await app.expectText('not the passphrase');
+  await app.saveScreenshot('data-restore-passphrase');
+  await page.getByLabel('Passphrase').fill(PASSPHRASE);
+  await app.press('Open backup');
+  await app.expectText(/Backup from/);
+  await app.saveScreenshot('data-restore-summary');
+  await app.press('Restore this backup');
+  await app.press('Replace and restore');
+  await app.expectText(/to mark/);
+
+  await page.clock.setSystemTime(Date.now() + 15 * 24 * 3600 * 1000);
+  await app.press(/^10B Biology/);
+  await app.press('Class actions');
+  await app.press('Delete class');
+  await app.press('Delete class');
+  await app.addSampleClass();
+  await page.clock.setSystemTime(Date.now() + 30 * 24 * 3600 * 1000);
+  await page.reload();
+  await app.expectText('Time for a backup');
+  await app.saveScreenshot('data-reminder');
+});

@@ -1,0 +1,84 @@
+import { buildFullGradebook, convertToChanges, PAGE_IMAGE_NAMES } from '@test/buildFullGradebook';
+import { findFilesContaining } from '@test/findFilesContaining';
+import { openTestDatabase, reopenTestDatabase } from '@test/openTestDatabase';
+
+import { deleteAssignment, deleteClass, deleteStudent } from './commands/deleteCommands';
+import { submitMarkAction, undoMarkAction } from './commands/markCommands';
+import { cleanUpAfterLaunch } from './erasure';
+import { getRecords } from './readRecords';
+
+async function openFullGradebook(imageNames = PAGE_IMAGE_NAMES) {
+  const opened = await openTestDatabase();
+  await opened.database.commands.run((commitChanges) =>
+    commitChanges(convertToChanges(buildFullGradebook())),
+  );
+  for (const name of imageNames)
+    await opened.services.pageImageStore.writeImage(name, new Uint8Array(1));
+  return opened;
+}
+
+test('deleting an assignment deletes its page images', async () => {
+  const { database, services } = await openFullGradebook();
+
+  await deleteAssignment(database, 'assignment1');
+
+  expect(await services.pageImageStore.listFileNames()).toEqual([]);
+});
+
+test("deleting a student keeps another student's page images", async () => {
+  const { database, services } = await openFullGradebook();
+
+  await deleteStudent(database, 'student2');
+
+  expect(await services.pageImageStore.listFileNames()).toEqual(PAGE_IMAGE_NAMES);
+});
+
+test('a mark can be saved again after its deleted record was erased', async () => {
+  const { database } = await openFullGradebook();
+  const submitScore = (score) =>
+    submitMarkAction(database, {
+      classId: 'class1',
+      label: 'Chloé',
+      edits: [
+        { assignmentId: 'assignment1', studentId: 'student3', change: { type: 'setScore', score } },
+      ],
+    });
+  await submitScore(5);
+  await undoMarkAction(database, database.markActions.actions$.value[0].id);
+  await deleteStudent(database, 'student2');
+
+  await submitScore(9);
+
+  expect(await getRecords(database, 'marks', { studentId: 'student3' })).toMatchObject([
+    { rawScore: 9 },
+  ]);
+});
+
+describe('cleanUpAfterLaunch', () => {
+  test('erases a deletion that was interrupted', async () => {
+    const { database, sqlDriver } = await openFullGradebook();
+    const restoreWrites = sqlDriver.failWrites('marks');
+    await deleteClass(database, 'class1');
+    restoreWrites();
+
+    await cleanUpAfterLaunch(await reopenTestDatabase());
+
+    expect(findFilesContaining(sqlDriver.directory, 'Okafor')).toEqual([]);
+  });
+
+  test('deletes only the images that no record refers to', async () => {
+    const { database, services } = await openFullGradebook([...PAGE_IMAGE_NAMES, 'abandoned.jpg']);
+
+    await cleanUpAfterLaunch(database);
+
+    expect(await services.pageImageStore.listFileNames()).toEqual(PAGE_IMAGE_NAMES);
+  });
+
+  test('deletes an unfinished scan whose image is absent', async () => {
+    const { database, sqlDriver } = await openFullGradebook([]);
+
+    await cleanUpAfterLaunch(database);
+
+    expect(sqlDriver.readStoredRecords('scanPages')).toEqual([]);
+  });
+});

@@ -1,0 +1,89 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { ClassAvatar } from '@/components/ClassAvatar';
+import { useMaintenance } from '@/components/DatabaseContext';
+import { useFormatters } from '@/components/useFormatters';
+import { useQuery } from '@/components/useQuery';
+import type { BackupContents } from '@/database/backup/backupContents';
+import { restoreBackup } from '@/database/backup/restoreBackup';
+import { observeClasses } from '@/database/queries/classQueries';
+import { describeClass, joinDetails } from '@/domain/format/descriptions';
+import { formatCount } from '@/domain/format/numbers';
+import { useServices } from '@/services/ServicesContext';
+import { Button } from '@/ui/Button';
+import { Card, RowGroup, Section } from '@/ui/Card';
+import { useConfirmation } from '@/ui/ConfirmationProvider';
+import { ListRow } from '@/ui/ListRow';
+import { Screen } from '@/ui/Screen';
+import { StatRow } from '@/ui/StatRow';
+
+interface BackupSummaryStepProps {
+  header: ReactNode;
+  backup: BackupContents;
+}
+
+export function BackupSummaryStep({ header, backup }: BackupSummaryStepProps): ReactElement {
+  const services = useServices();
+  const runMaintenance = useMaintenance();
+  const requestConfirmation = useConfirmation();
+  const { formatTimestamp } = useFormatters();
+  const currentClasses = useQuery(observeClasses).data;
+  const { classes, students, marks } = backup.records;
+
+  async function confirmRestore(): Promise<void> {
+    const classCount = formatCount(currentClasses?.length ?? 0, 'class', 'classes');
+    const isConfirmed = await requestConfirmation({
+      title: 'Replace what is on this device?',
+      message: `The backup replaces the ${classCount} here, with all marks, rubrics and settings. It cannot be undone.`,
+      confirmLabel: 'Replace and restore',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    runMaintenance({
+      title: 'Restoring your backup',
+      successMessage: 'Your backup has been restored.',
+      failureMessage:
+        'Could not restore the backup. Your data is unchanged. Free some space and try again.',
+      run: (reportProgress) => restoreBackup(services, backup, reportProgress),
+    });
+  }
+
+  const stats = [
+    { label: 'Classes', value: String(classes.length) },
+    { label: 'Students', value: String(students.length) },
+    { label: 'Marks', value: String(marks.length) },
+  ];
+  return (
+    <Screen
+      header={header}
+      footer={
+        <Button label="Restore this backup" isDisabled={!currentClasses} onPress={confirmRestore} />
+      }
+    >
+      <Section
+        title={`Backup from ${formatTimestamp(backup.createdAt)}`}
+        footnote="Page images are not part of a backup."
+      >
+        <Card>
+          <StatRow stats={stats} />
+        </Card>
+      </Section>
+      <RowGroup>
+        {classes.map((schoolClass) => (
+          <ListRow
+            key={schoolClass.id}
+            title={schoolClass.name}
+            subtitle={joinDetails(
+              schoolClass.archived && 'Archived',
+              describeClass(
+                schoolClass,
+                students.filter(({ classId }) => classId === schoolClass.id),
+              ),
+            )}
+            leading={<ClassAvatar schoolClass={schoolClass} size={40} />}
+          />
+        ))}
+      </RowGroup>
+    </Screen>
+  );
+}

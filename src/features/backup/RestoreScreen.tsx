@@ -1,0 +1,82 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactElement } from 'react';
+
+import { useTask } from '@/components/useTask';
+import type { BackupContents } from '@/database/backup/backupContents';
+import { createBackupError } from '@/database/backup/backupErrors';
+import { checkBackupFile } from '@/database/backup/readBackup';
+import { LIMITS } from '@/domain/limits';
+import { UserFacingError } from '@/domain/UserFacingError';
+import { useServices } from '@/services/ServicesContext';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { LargeHeader } from '@/ui/Header';
+import { Screen } from '@/ui/Screen';
+
+import { BackupSummaryStep } from './BackupSummaryStep';
+import { PassphraseStep, type PickedBackup } from './PassphraseStep';
+
+type RestoreStep =
+  | { name: 'pickFile'; errorMessage?: string }
+  | { name: 'enterPassphrase'; file: PickedBackup }
+  | { name: 'confirm'; backup: BackupContents };
+
+export function RestoreScreen(): ReactElement {
+  const { documentPicker } = useServices();
+  const { runTask, isRunning } = useTask();
+  const [step, setStep] = useState<RestoreStep>({ name: 'pickFile' });
+  const header = <LargeHeader title="Restore" />;
+
+  async function pickFile(): Promise<void> {
+    const result = await documentPicker.pickDocument(LIMITS.backupBytes);
+    if (result.status === 'cancelled') return;
+    try {
+      if (result.status === 'tooLarge') throw createBackupError('tooLarge');
+      checkBackupFile(result.bytes);
+      setStep({ name: 'enterPassphrase', file: result });
+    } catch (error) {
+      if (!(error instanceof UserFacingError)) throw error;
+      setStep({ name: 'pickFile', errorMessage: error.message });
+    }
+  }
+
+  if (step.name === 'confirm') return <BackupSummaryStep header={header} backup={step.backup} />;
+  if (step.name === 'enterPassphrase') {
+    return (
+      <PassphraseStep
+        header={header}
+        file={step.file}
+        onRead={(backup) => setStep({ name: 'confirm', backup })}
+        onChooseAnother={() => setStep({ name: 'pickFile' })}
+      />
+    );
+  }
+  return (
+    <Screen
+      header={header}
+      footer={
+        <Button
+          label="Choose a backup file"
+          isBusy={isRunning}
+          onPress={() => runTask(pickFile, 'Could not open that file.')}
+        />
+      }
+    >
+      {step.errorMessage === undefined ? (
+        <EmptyState
+          icon={ArchiveRestore}
+          title="Bring back your gradebook"
+          message="You will see what the backup holds before anything changes."
+        />
+      ) : (
+        <EmptyState
+          icon={TriangleAlert}
+          tone="danger"
+          title="Nothing was changed"
+          message={step.errorMessage}
+        />
+      )}
+    </Screen>
+  );
+}

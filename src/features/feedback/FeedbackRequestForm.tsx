@@ -1,0 +1,114 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import type { AiFailure } from '@/ai/AiClient';
+import { requestFeedbackDraft } from '@/ai/requestFeedbackDraft';
+import { AiFailureNotice } from '@/components/ai/AiFailureViews';
+import { useAiAvailability } from '@/components/ai/useAiAvailability';
+import { useAiRequest } from '@/components/ai/useAiRequest';
+import { useSettings, useUpdateSettings } from '@/components/SettingsProvider';
+import { useFormatters } from '@/components/useFormatters';
+import type { FeedbackSource } from '@/database/queries/feedbackQueries';
+import { optionalNameSchema, textSchema } from '@/domain/entities/fields';
+import { joinDetails } from '@/domain/format/descriptions';
+import { getLatestAttempt } from '@/domain/marks/attempts';
+import { useAppNavigation } from '@/navigation/routes';
+import { IconAvatar } from '@/ui/Avatar';
+import { Button } from '@/ui/Button';
+import { RowGroup } from '@/ui/Card';
+import { ListRow } from '@/ui/ListRow';
+import { Screen } from '@/ui/Screen';
+import { FormTextField } from '@/ui/TextField';
+
+const formSchema = z.object({
+  aiLanguage: optionalNameSchema.min(1, 'Enter a language.'),
+  toneSample: textSchema,
+});
+
+interface FeedbackRequestFormProps {
+  header: ReactNode;
+  source: FeedbackSource;
+  onDraft: (draft: string) => void;
+}
+
+export function FeedbackRequestForm({
+  header,
+  source,
+  onDraft,
+}: FeedbackRequestFormProps): ReactElement {
+  const { assignment, student, transcript } = source;
+  const navigation = useAppNavigation();
+  const { aiLanguage, toneSample } = useSettings();
+  const saveSettings = useUpdateSettings();
+  const { formatScore, formatNumber } = useFormatters();
+  const { status, checkAgain } = useAiAvailability();
+  const sendAiRequest = useAiRequest(assignment.classId);
+  const [requestFailure, setRequestFailure] = useState<AiFailure>();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { aiLanguage, toneSample },
+  });
+  const mark = getLatestAttempt(source.attempts) ?? null;
+
+  const requestDraft = handleSubmit(async (values) => {
+    setRequestFailure(undefined);
+    saveSettings(values);
+    const style = { language: values.aiLanguage, toneSample: values.toneSample };
+    const outcome = await sendAiRequest((context) =>
+      requestFeedbackDraft(context, { student, assignment, mark, transcript, ...style }),
+    );
+    if (outcome.ok) onDraft(outcome.value);
+    else setRequestFailure(outcome.failure);
+  });
+
+  const unavailability = status === 'checking' || status === 'available' ? undefined : status;
+  const failure = unavailability ?? requestFailure;
+  const score = mark?.rawScore ?? null;
+  return (
+    <Screen
+      header={header}
+      footer={
+        <Button
+          label={formState.isSubmitting ? 'Writing a draft' : 'Write a draft'}
+          icon={Sparkles}
+          isBusy={formState.isSubmitting}
+          isDisabled={unavailability !== undefined}
+          onPress={requestDraft}
+        />
+      }
+    >
+      {failure && (
+        <AiFailureNotice
+          failure={failure}
+          taskKind="draft"
+          onRetry={unavailability ? checkAgain : requestDraft}
+          manualAction={{ label: 'Write it myself', onPress: navigation.goBack }}
+        />
+      )}
+      <RowGroup>
+        <ListRow
+          title={assignment.title}
+          subtitle={joinDetails(
+            score === null
+              ? 'No score yet'
+              : `${formatScore(score)} out of ${formatNumber(assignment.maxPoints)}`,
+            transcript !== '' && 'with the scanned answer',
+          )}
+          leading={<IconAvatar icon={Sparkles} tone="incomplete" />}
+        />
+      </RowGroup>
+      <FormTextField control={control} name="aiLanguage" label="Language" autoCapitalize="words" />
+      <FormTextField
+        control={control}
+        name="toneSample"
+        label="Your tone"
+        placeholder="Optional. Paste feedback that sounds like you."
+        hint="Remembered for next time. Roster names are replaced before anything is sent."
+        multiline
+      />
+    </Screen>
+  );
+}
