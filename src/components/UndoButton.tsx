@@ -2,7 +2,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 
 import { undoMarkAction } from '@/database/commands/markCommands';
-import { observeUndoableAction, type MarkFilter } from '@/database/queries/markQueries';
+import { observeUndoableAction, type UndoFilter } from '@/database/queries/markQueries';
 import type { MarkAction } from '@/domain/marks/markAction';
 import { useServices } from '@/services/ServicesContext';
 import { Icon } from '@/ui/Icon';
@@ -16,7 +16,7 @@ import { useQuery } from './useQuery';
 
 interface UndoButtonProps {
   /** The marks on screen. */
-  filter: MarkFilter;
+  filter: UndoFilter;
   /** Renders nothing, instead of a disabled button, when there is no action to undo. */
   isHiddenWhenEmpty?: boolean;
   /** Called before the write, to display the reverted mark. */

@@ -12,6 +12,9 @@ export type MarkFilter =
   | { studentId: string }
   | { assignmentId: string; studentId: string };
 
+/** The second form matches the actions in `classIds` from the timestamp `submittedSince` on. */
+export type UndoFilter = MarkFilter | { classIds: string[]; submittedSince: string };
+
 function hasSameItems<Item>(left: Item[], right: Item[]): boolean {
   return left.length === right.length && left.every((item, index) => item === right[index]);
 }
@@ -26,7 +29,12 @@ function observeActions(
   );
 }
 
-function getMatchingEdits(action: LoggedMarkAction, filter: MarkFilter): LoggedMarkAction['edits'] {
+function getMatchingEdits(action: LoggedMarkAction, filter: UndoFilter): LoggedMarkAction['edits'] {
+  if ('classIds' in filter) {
+    const isMatch =
+      filter.classIds.includes(action.classId) && action.submittedAt >= filter.submittedSince;
+    return isMatch ? action.edits : [];
+  }
   if ('classId' in filter) return action.classId === filter.classId ? action.edits : [];
   return action.edits.filter(
     (edit) =>
@@ -72,7 +80,7 @@ export function getUndoableAction(database: Database, filter: MarkFilter): Logge
 /** Emits the newest action that Undo would revert among the marks that match `filter`. */
 export function observeUndoableAction(
   database: Database,
-  filter: MarkFilter,
+  filter: UndoFilter,
 ): Observable<LoggedMarkAction | null> {
   return observeActions(database, (action) => isUndoable(action, filter)).pipe(
     map((actions) => actions.at(-1) ?? null),
