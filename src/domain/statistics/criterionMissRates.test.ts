@@ -1,0 +1,125 @@
+import { gradeClassRecords } from '@/domain/grading/gradeClassRecords';
+import {
+  buildAssignment,
+  buildClass,
+  buildClassRecords,
+  buildMark,
+  buildStudent,
+} from '@test/recordBuilders';
+
+import { computeCriterionMissRates } from './criterionMissRates';
+
+const levels = [
+  { label: 'Beginning', points: 1 },
+  { label: 'Secure', points: 5 },
+];
+const rubric = {
+  id: 'rubric1',
+  title: 'Lab report',
+  criteria: [
+    { id: 'method', name: 'Method', levels },
+    { id: 'analysis', name: 'Analysis', levels },
+  ],
+};
+
+function buildPaper(overrides, criterionScores) {
+  return buildMark({ rawScore: 10, criterionScores, ...overrides });
+}
+
+function computeRates(overrides, assignmentId = null) {
+  const records = buildClassRecords({ assignments: [buildAssignment({ rubric })], ...overrides });
+  return computeCriterionMissRates(gradeClassRecords(records, '2027-03-11'), assignmentId);
+}
+
+describe('computeCriterionMissRates', () => {
+  it('returns the share of papers below full points, highest first', () => {
+    const marks = [
+      buildPaper({ studentId: 'student1' }, { method: 5, analysis: 4.5 }),
+      buildPaper({ studentId: 'student2' }, { method: 5, analysis: 1 }),
+      buildPaper({ studentId: 'student3' }, { method: 5, analysis: 5 }),
+    ];
+
+    expect(computeRates({ marks })).toMatchObject([
+      { criterionName: 'Analysis', missCount: 2, paperCount: 3, missPct: 66.7 },
+      { criterionName: 'Method', missCount: 0, paperCount: 3, missPct: 0 },
+    ]);
+  });
+
+  it('lists the students who lost points, lowest first', () => {
+    const marks = [
+      buildPaper({ studentId: 'student1' }, { method: 4 }),
+      buildPaper({ studentId: 'student2' }, { method: 0 }),
+      buildPaper({ studentId: 'student3' }, { method: 5 }),
+    ];
+
+    expect(computeRates({ marks })[0].studentTotals).toMatchObject([
+      { student: { id: 'student2' }, earnedPoints: 0, possiblePoints: 5 },
+      { student: { id: 'student1' }, earnedPoints: 4, possiblePoints: 5 },
+    ]);
+  });
+
+  it('omits a paper that was scored on the keypad', () => {
+    const marks = [buildPaper({}, { method: 1 }), buildPaper({ studentId: 'student2' }, {})];
+
+    expect(computeRates({ marks })).toMatchObject([{ paperCount: 1, missPct: 100 }]);
+  });
+
+  it.each(['missing', 'excused', 'incomplete'])('omits a paper whose status is %s', (status) => {
+    expect(computeRates({ marks: [buildPaper({ status }, { method: 1 })] })).toEqual([]);
+  });
+
+  it('omits archived students', () => {
+    const students = [buildStudent({ archived: true })];
+
+    expect(computeRates({ students, marks: [buildPaper({}, { method: 1 })] })).toEqual([]);
+  });
+
+  it.each([
+    ['highest', 0],
+    ['latest', 100],
+    ['average', 50],
+  ])('uses the attempts that the %s retake rule counts', (retakeRule, missPct) => {
+    const marks = [
+      buildPaper({ rawScore: 20 }, { method: 5 }),
+      buildPaper({ attempt: 2, rawScore: 4 }, { method: 1 }),
+    ];
+
+    expect(computeRates({ schoolClass: buildClass({ retakeRule }), marks })).toMatchObject([
+      { missPct },
+    ]);
+  });
+
+  describe('with two assignments', () => {
+    const marks = [
+      buildPaper({}, { method: 5 }),
+      buildPaper({ assignmentId: 'assignment2' }, { method: 1 }),
+    ];
+    const buildAssignments = (secondRubric) => [
+      buildAssignment({ rubric }),
+      buildAssignment({ id: 'assignment2', rubric: secondRubric }),
+    ];
+
+    it('pools copies of one rubric', () => {
+      expect(computeRates({ assignments: buildAssignments(rubric), marks })).toMatchObject([
+        { paperCount: 2, missPct: 50 },
+      ]);
+    });
+
+    it('separates equally named criteria of different rubrics', () => {
+      const assignments = buildAssignments({ ...rubric, title: 'Essay' });
+
+      expect(computeRates({ assignments, marks })).toMatchObject([
+        { rubricTitle: 'Essay', missPct: 100 },
+        { rubricTitle: 'Lab report', missPct: 0 },
+      ]);
+    });
+
+    it('filters by assignmentId', () => {
+      const assignments = buildAssignments(rubric);
+
+      expect(computeRates({ assignments, marks }, 'assignment2')).toMatchObject([
+        { paperCount: 1, missPct: 100 },
+      ]);
+    });
+  });
+});
