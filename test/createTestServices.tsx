@@ -15,6 +15,7 @@ export function createTestServices(overrides: Partial<Services> = {}) {
     ...createSampleImagingServices(),
     aiClient: null,
     haptics: { playFeedback: jest.fn() },
+    keepAwake: { activate: jest.fn(), deactivate: jest.fn() },
     locale: { languageTag: 'en-GB', decimalSeparator: '.' as const },
     sharing: {
       shareFile: jest.fn<Promise<void>, [SharedFile]>(async () => {}),

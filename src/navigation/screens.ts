@@ -22,6 +22,13 @@ import { RubricBuilderScreen } from '@/features/rubrics/RubricBuilderScreen';
 import { RubricEditorScreen } from '@/features/rubrics/RubricEditorScreen';
 import { RubricListScreen } from '@/features/rubrics/RubricListScreen';
 import { AiSettingsScreen } from '@/features/settings/AiSettingsScreen';
+import { OutstandingWorkScreen } from '@/features/insights/OutstandingWorkScreen';
+import { MarkDetailScreen } from '@/features/markDetail/MarkDetailScreen';
+import { MarkingQueueScreen } from '@/features/queue/MarkingQueueScreen';
+import { ReadBackScreen } from '@/features/readBack/ReadBackScreen';
+import { AddStudentsScreen } from '@/features/roster/AddStudentsScreen';
+import { MarkingSettingsScreen } from '@/features/settings/MarkingSettingsScreen';
+import { AddStudentsScreen } from '@/features/roster/AddStudentsScreen';
 import { MarkingSettingsScreen } from '@/features/settings/MarkingSettingsScreen';
 import { GradeBreakdownScreen } from '@/features/student/GradeBreakdownScreen';
 import { StudentHistoryScreen } from '@/features/student/StudentHistoryScreen';
@@ -46,6 +53,7 @@ export const PANE_SCREENS: ScreenComponents<keyof PaneScreenParams> = {
   RubricList: RubricListScreen,
   RubricEditor: RubricEditorScreen,
   RubricBuilder: RubricBuilderScreen,
+  OutstandingWork: OutstandingWorkScreen,
   MarkingSettings: MarkingSettingsScreen,
   ClassSettings: ClassSettingsScreen,
   BoundaryEditor: BoundaryEditorScreen,
@@ -61,4 +69,5 @@ export const PANE_SCREENS: ScreenComponents<keyof PaneScreenParams> = {
 
 export const FULL_SCREENS: ScreenComponents<keyof FullScreenParams> = {
   MarkingQueue: MarkingQueueScreen,
+  ReadBack: ReadBackScreen,
 };

@@ -9,6 +9,7 @@ import type { Services } from '@/services/types';
 
 import { expoDocumentPicker } from './expoDocumentPicker';
 import { expoHaptics } from './expoHaptics';
+import { expoKeepAwake } from './expoKeepAwake';
 import { expoPrinting } from './expoPrinting';
 import { expoSharing } from './expoSharing';
 import { expoSqlDriver } from './expoSqlDriver';
@@ -26,6 +27,7 @@ export function createExpoServices(): Omit<
     clock: { getCurrentTime: () => new Date() },
     idGenerator: { generateId: randomUUID },
     haptics: expoHaptics,
+    keepAwake: expoKeepAwake,
     locale: { languageTag, decimalSeparator: decimalSeparator === ',' ? ',' : '.' },
     sharing: expoSharing,
     printing: expoPrinting,

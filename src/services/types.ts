@@ -34,6 +34,12 @@ export interface Haptics {
   playFeedback(kind: 'key' | 'success' | 'error'): void;
 }
 
+export interface KeepAwake {
+  /** Stops the screen from dimming and locking until `deactivate` is called. */
+  activate(): void;
+  deactivate(): void;
+}
+
 export interface Locale {
   languageTag: string;
   decimalSeparator: DecimalSeparator;
@@ -124,6 +130,7 @@ export interface Services extends ImagingServices {
   clock: Clock;
   idGenerator: IdGenerator;
   haptics: Haptics;
+  keepAwake: KeepAwake;
   locale: Locale;
   sharing: Sharing;
   printing: Printing;

@@ -1,0 +1,97 @@
+import Check from 'lucide-react-native/icons/check';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useCurrentDate } from '@/components/CurrentDateProvider';
+import { QueryBoundary, ScreenQueryBoundary } from '@/components/QueryBoundary';
+import { UndoButton } from '@/components/UndoButton';
+import { useQuery } from '@/components/useQuery';
+import { observeClasses } from '@/database/queries/classQueries';
+import { observeOutstandingWork } from '@/database/queries/outstandingWorkQueries';
+import type { SchoolClass } from '@/domain/entities/schoolClass';
+import { formatCount } from '@/domain/format/numbers';
+import type { OutstandingWorkItem } from '@/domain/statistics/outstandingWork';
+import type { ScreenProps } from '@/navigation/routes';
+import { useServices } from '@/services/ServicesContext';
+import { EmptyState } from '@/ui/EmptyState';
+import { LargeHeader } from '@/ui/Header';
+import { Screen, ScrollContent } from '@/ui/Screen';
+import { Row } from '@/ui/Stack';
+import { SIZES } from '@/ui/theme';
+
+import { ClassPicker } from './ClassPicker';
+import { createClassOptions } from './createClassOptions';
+import { OutstandingWorkList } from './OutstandingWorkList';
+
+export function OutstandingWorkScreen({ route }: ScreenProps<'OutstandingWork'>): ReactElement {
+  const { classId } = route.params;
+  return (
+    <ScreenQueryBoundary query={useQuery(observeClasses)}>
+      {(classes) => (
+        <OutstandingWorkView
+          key={classId}
+          classes={classes.filter(({ id, archived }) => !archived || id === classId)}
+          initialClassId={classId ?? null}
+        />
+      )}
+    </ScreenQueryBoundary>
+  );
+}
+
+function summarizeWork(items: OutstandingWorkItem[]): string {
+  if (items.length === 0) return 'Missing and incomplete work';
+  const studentCount = new Set(items.map(({ student }) => student.id)).size;
+  return `${formatCount(items.length, 'piece')} of work from ${formatCount(studentCount, 'student')}`;
+}
+
+interface OutstandingWorkViewProps {
+  classes: SchoolClass[];
+  /** `null` selects every class that is not archived. */
+  initialClassId: string | null;
+}
+
+function OutstandingWorkView({ classes, initialClassId }: OutstandingWorkViewProps): ReactElement {
+  const { clock } = useServices();
+  const [openedAt] = useState(() => clock.getCurrentTime().toISOString());
+  const [chosenClassId, setChosenClassId] = useState(initialClassId);
+  const chosenClass = classes.find(({ id }) => id === chosenClassId);
+  const listedClasses = chosenClass ? [chosenClass] : classes.filter(({ archived }) => !archived);
+  const classIds = listedClasses.map(({ id }) => id);
+  const query = useQuery(observeOutstandingWork, classIds, useCurrentDate());
+
+  return (
+    <Screen
+      layout="fill"
+      header={<LargeHeader title="Chase list" subtitle={summarizeWork(query.data ?? [])} />}
+      footer={
+        <Row style={styles.footer}>
+          <UndoButton filter={{ classIds, submittedSince: openedAt }} />
+        </Row>
+      }
+    >
+      <ClassPicker
+        options={[{ value: null, label: 'All classes' }, ...createClassOptions(classes)]}
+        value={chosenClass?.id ?? null}
+        onChange={setChosenClassId}
+      />
+      <QueryBoundary query={query}>
+        {(items) =>
+          items.length > 0 ? (
+            <OutstandingWorkList items={items} hasClassNames={chosenClass === undefined} />
+          ) : (
+            <ScrollContent>
+              <EmptyState
+                icon={Check}
+                tone="success"
+                title="Nothing owed"
+                message="Work that you mark as missing or incomplete is listed here."
+              />
+            </ScrollContent>
+          )
+        }
+      </QueryBoundary>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ footer: { minHeight: SIZES.touchTarget } });
