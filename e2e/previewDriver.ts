@@ -36,6 +36,11 @@ export class PreviewDriver {
     if (this.page.viewportSize().width < 768) await this.press('Back');
   }
 
+  async dismissSheet() {
+    await this.getControl('Dismiss').click({ position: { x: 8, y: 8 } });
+    await expect(this.getControl('Dismiss')).toBeHidden();
+  }
+
   async addSampleClass() {
     await this.press('Try a sample class');
     await this.expectText(/to mark/);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { MarkFilter } from '@/database/queries/markQueries';
+import type { UndoFilter } from '@/database/queries/markQueries';
 
 import { UndoButton } from './UndoButton';
 
@@ -9,7 +9,7 @@ import { UndoButton } from './UndoButton';
 const MAXIMUM_WIDTH = 184;
 
 /** An `UndoButton` among a header's actions, displayed while there is an action to undo. */
-export function HeaderUndoButton({ filter }: { filter: MarkFilter }): ReactElement {
+export function HeaderUndoButton({ filter }: { filter: UndoFilter }): ReactElement {
   return (
     <View style={{ maxWidth: MAXIMUM_WIDTH }}>
       <UndoButton filter={filter} isHiddenWhenEmpty />

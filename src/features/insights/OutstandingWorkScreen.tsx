@@ -1,23 +1,24 @@
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useCurrentDate } from '@/components/CurrentDateProvider';
+import { useDatabase } from '@/components/DatabaseContext';
+import { HeaderUndoButton } from '@/components/HeaderUndoButton';
+import { PrintButton } from '@/components/PrintButton';
 import { QueryBoundary, ScreenQueryBoundary } from '@/components/QueryBoundary';
-import { UndoButton } from '@/components/UndoButton';
 import { useQuery } from '@/components/useQuery';
-import { observeClasses } from '@/database/queries/classQueries';
+import { getClassRecords, observeClasses } from '@/database/queries/classQueries';
 import { observeOutstandingWork } from '@/database/queries/outstandingWorkQueries';
 import type { SchoolClass } from '@/domain/entities/schoolClass';
 import { formatCount } from '@/domain/format/numbers';
-import type { OutstandingWorkItem } from '@/domain/statistics/outstandingWork';
+import { buildOutstandingWorkList } from '@/domain/print/buildOutstandingWorkList';
+import type { PrintContext, PrintDocument } from '@/domain/print/printDocument';
+import { listOutstandingWork, type OutstandingWorkItem } from '@/domain/statistics/outstandingWork';
 import type { ScreenProps } from '@/navigation/routes';
 import { useServices } from '@/services/ServicesContext';
 import { EmptyState } from '@/ui/EmptyState';
 import { LargeHeader } from '@/ui/Header';
 import { Screen, ScrollContent } from '@/ui/Screen';
-import { Row } from '@/ui/Stack';
-import { SIZES } from '@/ui/theme';
 
 import { ClassPicker } from './ClassPicker';
 import { createClassOptions } from './createClassOptions';
@@ -51,6 +52,7 @@ interface OutstandingWorkViewProps {
 }
 
 function OutstandingWorkView({ classes, initialClassId }: OutstandingWorkViewProps): ReactElement {
+  const database = useDatabase();
   const { clock } = useServices();
   const [openedAt] = useState(() => clock.getCurrentTime().toISOString());
   const [chosenClassId, setChosenClassId] = useState(initialClassId);
@@ -59,15 +61,30 @@ function OutstandingWorkView({ classes, initialClassId }: OutstandingWorkViewPro
   const classIds = listedClasses.map(({ id }) => id);
   const query = useQuery(observeOutstandingWork, classIds, useCurrentDate());
 
+  async function buildSavedList(context: PrintContext): Promise<PrintDocument> {
+    const classRecords = await Promise.all(classIds.map((id) => getClassRecords(database, id)));
+    const items = classRecords.flatMap((records) =>
+      listOutstandingWork(records, context.currentDate),
+    );
+    return buildOutstandingWorkList(items, context);
+  }
+
+  const actions = (
+    <>
+      <HeaderUndoButton filter={{ classIds, submittedSince: openedAt }} />
+      <PrintButton
+        title="Chase list"
+        buildDocument={buildSavedList}
+        isDisabled={!query.data?.length}
+      />
+    </>
+  );
+  const subtitle = summarizeWork(query.data ?? []);
+
   return (
     <Screen
       layout="fill"
-      header={<LargeHeader title="Chase list" subtitle={summarizeWork(query.data ?? [])} />}
-      footer={
-        <Row style={styles.footer}>
-          <UndoButton filter={{ classIds, submittedSince: openedAt }} />
-        </Row>
-      }
+      header={<LargeHeader title="Chase list" subtitle={subtitle} actions={actions} />}
     >
       <ClassPicker
         options={[{ value: null, label: 'All classes' }, ...createClassOptions(classes)]}
@@ -93,5 +110,3 @@ function OutstandingWorkView({ classes, initialClassId }: OutstandingWorkViewPro
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ footer: { minHeight: SIZES.touchTarget } });

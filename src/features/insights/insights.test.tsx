@@ -207,6 +207,19 @@ describe('the chase list', () => {
     await press('Chase list for all classes');
     await screen.findByText('1 piece of work from 1 student');
 
-    expect(screen.getByLabelText('Undo')).toBeDisabled();
+    expect(screen.queryByLabelText(/^Undo/)).toBeNull();
+  });
+
+  test('prints only the selected class', async () => {
+    const { printing } = await openOutstandingWork();
+    await press('9A Physics', 'radio');
+
+    await press('Print or share');
+    await press('Print');
+
+    await waitFor(() => expect(printing.printDocument).toHaveBeenCalled());
+    const [{ html }] = printing.printDocument.mock.lastCall;
+    expect(html).toContain('Dev Shah');
+    expect(html).not.toContain('Chloé Lefèvre');
   });
 });
