@@ -63,7 +63,7 @@ export function observeMarks(database: Database, filter: MarkFilter): Observable
   );
 }
 
-function isUndoable(action: LoggedMarkAction, filter: MarkFilter): boolean {
+function isUndoable(action: LoggedMarkAction, filter: UndoFilter): boolean {
   return (
     action.state !== 'failed' && !action.isUndoing && getMatchingEdits(action, filter).length > 0
   );

@@ -110,6 +110,14 @@ describe('Insights', () => {
     expect(screen.queryByText('Amara Okafor')).toBeNull();
   });
 
+  test('opens the history of a flagged student', async () => {
+    await openInsights();
+
+    await press('Chloé Lefèvre, 20%, Grade F');
+
+    expect(await screen.findByRole('heading', { name: 'Chloé Lefèvre' })).toBeOnTheScreen();
+  });
+
   test('displays "No marks yet" for a class without a counted mark', async () => {
     await openInsights();
 
