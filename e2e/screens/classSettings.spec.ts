@@ -42,7 +42,7 @@ test('class settings and marking settings', async ({ app }) => {
   await app.press('Save');
   await app.saveScreenshot('classSettings-form-error');
   await app.fillField('Penalty a day', '7.5');
-  await app.press('GCSE 9–1 boundaries');
+  await app.press(/^GCSE 9–1 boundaries/);
   await app.fillField('Grade 8 from', '80.5');
   await app.press('Save boundaries');
   await app.saveScreenshot('classSettings-boundaries-error');

@@ -59,6 +59,7 @@ export function CategoriesSegment({ records }: { records: ClassRecords }): React
   return (
     <>
       <ScrollContent hasFloatingAction>
+        <TotalWeightNotice categories={categories} />
         <Section title="Share of the overall grade">
           <RowGroup>
             <CategoryWeightBar categories={categories} />
@@ -67,7 +68,6 @@ export function CategoriesSegment({ records }: { records: ClassRecords }): React
             ))}
           </RowGroup>
         </Section>
-        <TotalWeightNotice categories={categories} />
         <Section title="Within a category">
           <ChoiceList
             options={AVERAGING_OPTIONS}
@@ -106,7 +106,7 @@ function CategoryRow({ records, category, index }: CategoryRowProps): ReactEleme
       title={name}
       subtitle={joinDetails(
         formatCount(assignments.length, 'assignment'),
-        dropLowest > 0 && `Drops lowest ${dropLowest}`,
+        dropLowest > 0 && `Drops lowest\u00A0${dropLowest}`,
       )}
       leading={<CategorySwatch index={index} />}
       trailing={

@@ -123,7 +123,7 @@ function CategoryForm({ structure, categoryId }: CategoryFormProps): ReactElemen
         control={control}
         name="name"
         label="Category name"
-        placeholder="Tests"
+        placeholder="Such as Tests or Homework"
         autoFocus={isNew}
       />
       <FormTextField

@@ -4,7 +4,7 @@ import { Controller, useForm, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { useDatabase } from '@/components/DatabaseContext';
-import { GRADING_SYSTEM_OPTIONS } from '@/components/gradingSystemOptions';
+import { GradingSystemRow } from '@/components/GradingSystemRow';
 import { ScreenQueryBoundary } from '@/components/QueryBoundary';
 import { useFormatters } from '@/components/useFormatters';
 import { useQuery } from '@/components/useQuery';
@@ -31,7 +31,7 @@ import type { ChoiceProps } from '@/ui/choice';
 import { CompactHeader } from '@/ui/Header';
 import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
-import { ChoiceList, SelectRow } from '@/ui/SelectRow';
+import { ChoiceList } from '@/ui/SelectRow';
 import { Column, Row } from '@/ui/Stack';
 import { FormTextField } from '@/ui/TextField';
 import { useDiscardGuard } from '@/ui/useDiscardGuard';
@@ -122,19 +122,18 @@ function ClassSettingsForm({ structure }: { structure: ClassStructure }): ReactE
           control={control}
           name="gradingSystem"
           render={({ field: { value, onChange } }) => (
-            <SelectRow
-              label="Grading system"
-              options={GRADING_SYSTEM_OPTIONS}
-              value={value}
-              onChange={onChange}
-            />
+            <GradingSystemRow value={value} onChange={onChange} />
           )}
         />
         {getBoundarySystems(gradingSystem, assignments).map((system) => (
           <ListRow
             key={system}
             title={`${GRADING_SYSTEM_NAMES[system]} boundaries`}
-            subtitle={system === gradingSystem ? undefined : 'For assignments graded this way'}
+            subtitle={
+              system === gradingSystem
+                ? 'The percentage that each grade needs'
+                : 'For assignments graded this way'
+            }
             hasChevron
             onPress={() => navigation.navigate('BoundaryEditor', { classId, system })}
           />

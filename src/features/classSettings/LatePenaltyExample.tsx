@@ -11,7 +11,7 @@ import { createStylesHook, RADII, SPACING } from '@/ui/theme';
 
 const EXAMPLE_SCORE = 16;
 const EXAMPLE_ASSIGNMENT = { maxPoints: 20, dueDate: null };
-const EXAMPLE_DAYS_LATE = [1, 3, 7];
+const EXAMPLE_DAYS_LATE = [0, 3, 7];
 
 /** Grades an example score with `rules`, which are `undefined` while the form is invalid. */
 export function LatePenaltyExample({ rules }: { rules: GradingRules | undefined }): ReactElement {
@@ -30,12 +30,11 @@ export function LatePenaltyExample({ rules }: { rules: GradingRules | undefined 
   return (
     <Column gap="sm" style={styles.example}>
       <Text variant="caption" color="textSecondary">
-        For example, {EXAMPLE_SCORE}/{EXAMPLE_ASSIGNMENT.maxPoints} is {formatExample(0)} on time,
-        and:
+        For example, a score of {EXAMPLE_SCORE}/{EXAMPLE_ASSIGNMENT.maxPoints} counts as:
       </Text>
       <Row gap="sm" align="flex-start">
         {EXAMPLE_DAYS_LATE.map((daysLate) => {
-          const caption = `${formatCount(daysLate, 'day')} late`;
+          const caption = daysLate === 0 ? 'On time' : `${formatCount(daysLate, 'day')} late`;
           const percentText = formatExample(daysLate);
           return (
             <Column key={daysLate} isFlexible accessible aria-label={`${caption}, ${percentText}`}>

@@ -6,7 +6,6 @@ import { useFieldArray, type FieldErrors } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '@/components/useFormatters';
-import { joinDetails } from '@/domain/format/descriptions';
 import { LIMITS } from '@/domain/limits';
 import { Badge } from '@/ui/Badge';
 import { Button } from '@/ui/Button';
@@ -17,7 +16,7 @@ import { Notice } from '@/ui/Notice';
 import { Column, Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { FormTextField } from '@/ui/TextField';
-import { SIZES, SPACING } from '@/ui/theme';
+import { RADII, SIZES, SPACING, useColors } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
 import { LevelColumnTitles, LevelRow } from './LevelRow';
@@ -42,29 +41,44 @@ interface CriterionCardProps {
 export function CriterionCard(props: CriterionCardProps): ReactElement {
   const { index, criterion, errors, isExpanded, onToggle } = props;
   const { formatNumber } = useFormatters();
-  const levelSummaries = criterion.levels.map(({ label, points }) => `${label}\u00A0${points}`);
   return (
     <Card style={styles.card}>
-      <Touchable aria-expanded={isExpanded} onPress={onToggle} style={styles.header}>
-        <Column isFlexible>
-          <Text variant="headline" numberOfLines={2}>
-            {criterion.name.trim() || `Criterion ${index + 1}`}
-          </Text>
-          {!isExpanded && (
-            <Text variant="caption" color="textSecondary" numberOfLines={2}>
-              {joinDetails(...levelSummaries)}
+      <Touchable aria-expanded={isExpanded} onPress={onToggle}>
+        <Row gap="sm" style={styles.header}>
+          <Column isFlexible>
+            <Text variant="headline" numberOfLines={3}>
+              {criterion.name.trim() || `Criterion ${index + 1}`}
             </Text>
+          </Column>
+          {errors && !isExpanded ? (
+            <Badge label="To fix" tone="danger" />
+          ) : (
+            <Badge label={`Out of ${formatNumber(getTypedMaximum(criterion))}`} />
           )}
-        </Column>
-        {errors && !isExpanded ? (
-          <Badge label="To fix" tone="danger" />
-        ) : (
-          <Badge label={`Out of ${formatNumber(getTypedMaximum(criterion))}`} />
-        )}
-        <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textSecondary" size={18} />
+          <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textSecondary" size={18} />
+        </Row>
+        {!isExpanded && <LevelSummary levels={criterion.levels} />}
       </Touchable>
       {isExpanded && <CriterionFields {...props} />}
     </Card>
+  );
+}
+
+function LevelSummary({ levels }: Pick<CriterionFormValues, 'levels'>): ReactElement {
+  const backgroundColor = useColors().background;
+  return (
+    <Row gap="xs" align="stretch" isWrapping style={styles.body}>
+      {levels.map(({ label, points }, index) => (
+        <Column key={index} align="center" style={[styles.level, { backgroundColor }]}>
+          <Text variant="headline" isTabular>
+            {points}
+          </Text>
+          <Text variant="caption" color="textSecondary" align="center">
+            {label}
+          </Text>
+        </Column>
+      ))}
+    </Row>
   );
 }
 
@@ -75,13 +89,13 @@ function CriterionFields(props: CriterionCardProps): ReactElement {
   const levelsError = errors?.levels?.root?.message ?? errors?.levels?.message;
   const isAtLimit = fields.length >= LIMITS.levelsPerCriterion;
   return (
-    <Column gap="md" style={styles.fields}>
+    <Column gap="md" style={styles.body}>
       <FormTextField
         control={control}
         name={`criteria.${index}.name`}
         label="What you are marking"
         aria-label={`${criterionName} name`}
-        placeholder="Use of evidence"
+        placeholder="Such as Accuracy"
       />
       <Column gap="sm">
         <LevelColumnTitles />
@@ -120,13 +134,11 @@ function CriterionFields(props: CriterionCardProps): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: 0 },
   header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
     minHeight: SIZES.row,
     paddingVertical: SPACING.md,
     paddingLeft: SPACING.xs,
   },
-  fields: { paddingBottom: SPACING.lg },
+  level: { flexGrow: 1, flexShrink: 1, padding: 6, borderRadius: RADII.badge },
+  body: { paddingBottom: SPACING.lg },
   addButton: { flexShrink: 1 },
 });

@@ -116,7 +116,7 @@ function RubricBuilder({ assignment }: { assignment?: Assignment }): ReactElemen
   }
 
   const totalHint = assignment
-    ? `The rubric will be out of ${formatNumber(assignment.maxPoints)}. `
+    ? `The draft aims for a total of ${formatNumber(assignment.maxPoints)}. `
     : '';
   return (
     <Screen

@@ -162,7 +162,12 @@ export function RubricForm(props: RubricFormProps): ReactElement {
           message="Drafted by AI. Tap a criterion to change it. Nothing is saved until you approve."
         />
       )}
-      <FormTextField control={control} name="title" label="Rubric title" placeholder="Lab report" />
+      <FormTextField
+        control={control}
+        name="title"
+        label="Rubric title"
+        placeholder="Such as Lab report"
+      />
       {fields.map((field, index) => {
         const criterion = criteria[index];
         return (
@@ -204,7 +209,7 @@ function RubricStatus({ criteria, errors, assignment }: RubricStatusProps): Reac
   if (errors.title || errors.criteria) {
     return (
       <Text role="alert" variant="label" color="danger" align="center">
-        {errors.criteria?.root?.message ?? errors.criteria?.message ?? 'Fix the fields in red.'}
+        {errors.criteria?.root?.message ?? errors.criteria?.message ?? 'Some fields need fixing.'}
       </Text>
     );
   }

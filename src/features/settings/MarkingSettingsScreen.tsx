@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import { useDatabase } from '@/components/DatabaseContext';
-import { GRADING_SYSTEM_OPTIONS } from '@/components/gradingSystemOptions';
+import { GradingSystemRow } from '@/components/GradingSystemRow';
 import { useSettings, useUpdateSettings } from '@/components/SettingsProvider';
 import { useFormatters } from '@/components/useFormatters';
 import { useTask } from '@/components/useTask';
@@ -18,7 +18,7 @@ import type { ChoiceProps } from '@/ui/choice';
 import { LargeHeader } from '@/ui/Header';
 import { SwitchRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
-import { ChoiceList, SelectRow } from '@/ui/SelectRow';
+import { ChoiceList } from '@/ui/SelectRow';
 import { FormTextField } from '@/ui/TextField';
 import { useDiscardGuard } from '@/ui/useDiscardGuard';
 
@@ -61,9 +61,7 @@ export function MarkingSettingsScreen(): ReactElement {
     >
       <Section title="For new classes">
         <RowGroup>
-          <SelectRow
-            label="Grading system"
-            options={GRADING_SYSTEM_OPTIONS}
+          <GradingSystemRow
             value={settings.defaultGradingSystem}
             onChange={(defaultGradingSystem) => saveSettings({ defaultGradingSystem })}
           />
