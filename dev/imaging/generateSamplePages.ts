@@ -26,19 +26,19 @@ const CONTENTS = [
   createContent('Ben Carter', SHORT_ANSWER, METHOD),
   createContent('Chloe Lefevre', EQUATION_ANSWER, METHOD, CONCLUSION),
   // A given name alone does not match automatically.
-  createContent('Maya', STRONG_ANSWER, describeMethodWith('Zoë'), CONCLUSION),
+  createContent('Maya', STRONG_ANSWER, describeMethodWith('Hana'), CONCLUSION),
   // One student has two pages.
-  createContent('Sam Lee', SHORT_ANSWER, METHOD),
-  createContent('Sam Lee', CONCLUSION, ['4. It stops rising when the carbon', 'dioxide runs out.']),
+  createContent('Yosef Levi', SHORT_ANSWER, METHOD),
+  createContent('Yosef Levi', CONCLUSION, ['4. It stops rising when the carbon', 'dioxide runs out.']),
   // A misspelling matches with less than full confidence.
   createContent('Danial Kim', EQUATION_ANSWER, METHOD),
   createContent('Elif Yılmaz', STRONG_ANSWER, METHOD, CONCLUSION),
   createContent('Finn Murphy', SHORT_ANSWER, describeMethodWith('Ben Carter')),
   createContent('Mateo García', EQUATION_ANSWER, CONCLUSION),
   createContent('Schmidt, Noah', SHORT_ANSWER, CONCLUSION),
-  createContent('Olivia Brown', STRONG_ANSWER, METHOD),
+  createContent('Grace Mwangi', STRONG_ANSWER, METHOD),
   createContent('Priya Nair', EQUATION_ANSWER, describeMethodWith('Amara'), CONCLUSION),
-  createContent('Zoë Adams', SHORT_ANSWER, METHOD, CONCLUSION),
+  createContent('Hana Sato', SHORT_ANSWER, METHOD, CONCLUSION),
 ];
 
 async function generateSamplePages(): Promise<void> {
