@@ -11,4 +11,5 @@ export const LIMITS = {
   pagesPerPaper: 4,
   backupBytes: 100_000_000,
   decompressedBackupBytes: 300_000_000,
+  pagesPerBatch: 40,
 } as const;

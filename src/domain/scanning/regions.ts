@@ -1,5 +1,7 @@
 import type { ImageSize, PageRegion, Rectangle } from './types';
 
+type PagePoint = Pick<PageRegion, 'x' | 'y'>;
+
 export function assertValidRectangle(rectangle: Rectangle): void {
   const { x, y, width, height } = rectangle;
   if (![x, y, width, height].every(Number.isFinite) || width < 0 || height < 0) {
@@ -41,4 +43,20 @@ export function padRegion(region: PageRegion, size: ImageSize, paddingRatio: num
     width: Math.max(0, Math.min(1, region.x + region.width + padding / size.width) - x),
     height: Math.max(0, Math.min(1, region.y + region.height + padding / size.height) - y),
   };
+}
+
+/** Returns the position of `region` after the page turns clockwise by a quarter. */
+export function rotateRegion({ x, y, width, height }: PageRegion): PageRegion {
+  return { x: 1 - y - height, y: x, width: height, height: width };
+}
+
+/** Returns the region between two opposite corners, limited to the page. */
+export function createRegionFromCorners(first: PagePoint, second: PagePoint): PageRegion {
+  const createPointRegion = ({ x, y }: PagePoint): PageRegion => ({
+    x: Math.min(Math.max(x, 0), 1),
+    y: Math.min(Math.max(y, 0), 1),
+    width: 0,
+    height: 0,
+  });
+  return mergeRegions(createPointRegion(first), createPointRegion(second));
 }
