@@ -27,6 +27,9 @@ import { AiSettingsScreen } from '@/features/settings/AiSettingsScreen';
 import { MarkingSettingsScreen } from '@/features/settings/MarkingSettingsScreen';
 import { GradeBreakdownScreen } from '@/features/student/GradeBreakdownScreen';
 import { StudentHistoryScreen } from '@/features/student/StudentHistoryScreen';
+import { AiResultDetailScreen } from '@/features/scanning/AiResultDetailScreen';
+import { BatchScanScreen } from '@/features/scanning/BatchScanScreen';
+import { PageScanScreen } from '@/features/scanning/PageScanScreen';
 
 import type { FullScreenParams, PaneScreenParams, RootParams, ScreenProps } from './routes';
 
@@ -35,6 +38,7 @@ type ScreenComponents<Name extends keyof RootParams> = {
 };
 
 export const PANE_SCREENS: ScreenComponents<keyof PaneScreenParams> = {
+  AiResultDetail: AiResultDetailScreen,
   AssignmentDetail: AssignmentDetailScreen,
   AssignmentForm: AssignmentFormScreen,
   MarkDetail: MarkDetailScreen,
@@ -63,6 +67,8 @@ export const PANE_SCREENS: ScreenComponents<keyof PaneScreenParams> = {
 };
 
 export const FULL_SCREENS: ScreenComponents<keyof FullScreenParams> = {
+  PageScan: PageScanScreen,
+  BatchScan: BatchScanScreen,
   MarkingQueue: MarkingQueueScreen,
   ReadBack: ReadBackScreen,
 };

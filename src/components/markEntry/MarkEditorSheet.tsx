@@ -23,6 +23,8 @@ interface MarkEditorSheetProps {
   attempt?: number;
   /** Makes the corner key Details instead of Cancel. The sheet closes first. */
   onOpenDetails?: () => void;
+  /** Called once the edit is stored. */
+  onSaved?: () => void;
   onClose: () => void;
 }
 
@@ -31,6 +33,7 @@ export function MarkEditorSheet({
   cell,
   attempt,
   onOpenDetails,
+  onSaved,
   onClose,
 }: MarkEditorSheetProps): ReactElement {
   const database = useDatabase();
@@ -42,7 +45,9 @@ export function MarkEditorSheet({
   );
 
   function saveChange(change: MarkChange): void {
-    void submitMarkAction(database, createCellAction(cell, change, attempt));
+    void submitMarkAction(database, createCellAction(cell, change, attempt)).then((isSaved) => {
+      if (isSaved) onSaved?.();
+    });
     haptics.playFeedback('success');
     onClose();
   }

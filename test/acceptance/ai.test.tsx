@@ -1,0 +1,189 @@
+import { screen } from '@testing-library/react-native';
+
+import { requestReportComment } from '@/ai/requestReportComment';
+import { gradeClassRecords } from '@/domain/grading/gradeClassRecords';
+import { collectTextFields, startTestBackend } from '@test/backend/startTestBackend';
+import {
+  createOcrImagingPorts,
+  readFixturePage,
+  recognizeJpegText,
+} from '@test/imaging/ocrImaging';
+import { openBatchScan, openPageScan, pressLabel, takePhotos } from '@test/imaging/scanActions';
+import { createScriptedCamera, createScriptedImaging } from '@test/imaging/scriptedImaging';
+import { buildAssignment, buildClassRecords, buildMark, buildStudents } from '@test/recordBuilders';
+import { renderApp } from '@test/renderApp';
+import { enterScore, fillField, openAssignment, press } from '@test/userActions';
+
+const ROSTER_NAMES = ['Maya Patel', 'Ben Carter', 'Chloé Lefèvre'];
+const NAME_PART_PATTERN = /\b(Maya|Patel|Ben|Carter|Chlo[eé]|Lef[eè]vre)(?!\p{L})/iu;
+const ANSWER_KEY = 'Glucose and oxygen. Compare with BEN CARTER’s answer, or chloe’s.';
+const NAMED_TITLE = 'Ben Carter’s pond survey';
+
+let backend;
+
+afterEach(() => backend?.close());
+
+function buildRosterClass(overrides = {}) {
+  return buildClassRecords({
+    students: buildStudents(ROSTER_NAMES),
+    assignments: [buildAssignment({ answerKey: ANSWER_KEY })],
+    ...overrides,
+  });
+}
+
+function buildMarkedClass() {
+  return buildRosterClass({
+    assignments: [buildAssignment({ title: NAMED_TITLE })],
+    marks: [buildMark({ rawScore: 15 })],
+  });
+}
+
+function getSentText() {
+  return backend.requests.flatMap(({ body }) => collectTextFields(body)).join('\n');
+}
+
+test('check 8: offline, Page scan needs a connection and offers manual entry', async () => {
+  backend = await startTestBackend();
+  const { camera } = await renderApp({
+    classes: [buildRosterClass()],
+    services: {
+      ...createScriptedImaging([]),
+      aiClient: backend.aiClient,
+      connectivity: { isConnected: async () => false },
+    },
+  });
+
+  await openPageScan();
+  await screen.findByText('Needs a connection');
+  await press('Enter the score myself');
+  await enterScore(15);
+
+  expect(await screen.findByLabelText('Undo Maya Patel')).toBeOnTheScreen();
+  expect(camera.getPermissionStatus).not.toHaveBeenCalled();
+});
+
+test('check 9: Discard leaves the mark unchanged, and the request holds no name', async () => {
+  backend = await startTestBackend();
+  const ports = createOcrImagingPorts();
+  const camera = createScriptedCamera(ports.pageImageStore, [readFixturePage()]);
+  const marks = [buildMark({ status: 'late', daysLate: 2, feedback: 'See me.' })];
+  const { sqlDriver } = await renderApp({
+    classes: [buildRosterClass({ marks })],
+    services: { ...ports, camera, aiClient: backend.aiClient },
+  });
+  await openPageScan();
+  await takePhotos();
+  await screen.findByText('Header removed, 1 name covered', {}, { timeout: 55_000 });
+  await pressLabel('Read this page');
+
+  await pressLabel('Discard');
+
+  await screen.findByLabelText('Scan this paper');
+  expect(sqlDriver.readStoredRecords('marks')).toEqual(marks);
+  expect(sqlDriver.readStoredRecords('aiResults')).toEqual([]);
+  expect(await ports.pageImageStore.listFileNames()).toEqual([]);
+
+  expect(getSentText()).toContain('Glucose and oxygen');
+  expect(getSentText()).not.toMatch(NAME_PART_PATTERN);
+
+  const sentImageText = recognizeJpegText(
+    Buffer.from(backend.requests[0].body.image.data, 'base64'),
+  );
+  expect(recognizeJpegText(readFixturePage())).toMatch(/Maya Patel.*Ben Carter/);
+  expect(sentImageText).toMatch(/glucose.*worked with.*bubbles/);
+  expect(sentImageText).not.toMatch(NAME_PART_PATTERN);
+}, 120_000);
+
+test('check 9: a feedback request holds no name', async () => {
+  backend = await startTestBackend();
+  await renderApp({ classes: [buildMarkedClass()], services: { aiClient: backend.aiClient } });
+  await openAssignment(NAMED_TITLE);
+  await press(/^Maya Patel/);
+  await press('Details');
+  await press('Draft with AI');
+
+  await fillField('Your tone', 'Lovely diagrams, Chloé! Ask ben for help.');
+  await press('Write a draft');
+
+  expect(await screen.findByLabelText('Feedback draft')).toHaveDisplayValue(/Maya/);
+  expect(getSentText()).toContain('Lovely diagrams');
+  expect(getSentText()).not.toMatch(NAME_PART_PATTERN);
+});
+
+test('check 9: a rubric request holds no name', async () => {
+  backend = await startTestBackend();
+  await renderApp({ classes: [buildRosterClass()], services: { aiClient: backend.aiClient } });
+  await press('Settings', 'tab');
+  await press('Rubrics');
+  await press('Draft with AI');
+
+  await fillField('Describe the work', 'An essay as clear as Maya’s, or LEFEVRE’s.');
+  await press('Draft rubric');
+
+  await screen.findByLabelText('Rubric title');
+  expect(getSentText()).toContain('An essay as clear as');
+  expect(getSentText()).not.toMatch(NAME_PART_PATTERN);
+});
+
+test('check 9: a report comment request holds no name', async () => {
+  backend = await startTestBackend();
+  const records = buildMarkedClass();
+  const { signal } = new AbortController();
+
+  await requestReportComment(
+    { aiClient: backend.aiClient, rosterNames: ROSTER_NAMES, signal },
+    {
+      student: records.students[0],
+      grades: gradeClassRecords(records, '2027-03-15'),
+      language: 'English',
+      tone: 'neutral',
+      toneSample: 'Lovely diagrams, Chloé!',
+      length: 'short',
+    },
+  );
+
+  expect(getSentText()).toContain('pond survey');
+  expect(getSentText()).not.toMatch(NAME_PART_PATTERN);
+});
+
+test('a stack of 40 pages with an unmatched page, a duplicate and a failed request is approved', async () => {
+  const givenNames = ['Amara', 'Benedict', 'Chloe', 'Daniel', 'Elif', 'Finnegan', 'Grace', 'Hiro'];
+  const familyNames = ['Okafor', 'Whitfield', 'Schmidt', 'Navarro', 'Lindqvist'];
+  const names = familyNames
+    .flatMap((familyName) => givenNames.map((givenName) => `${givenName} ${familyName}`))
+    .slice(0, 39);
+  // The first page has a given name alone, and the last student has two pages.
+  const headers = ['Amara', ...names.slice(1), names.at(-1)];
+  const reading = { transcript: 'Plants.', suggestedScore: 14, reasoning: 'Fair.' };
+  const readPage = jest.fn().mockResolvedValue(reading).mockResolvedValueOnce({ refused: true });
+  backend = await startTestBackend({ model: { readPage } });
+  const { sqlDriver } = await renderApp({
+    classes: [buildClassRecords({ students: buildStudents(names) })],
+    services: { ...createScriptedImaging(headers), aiClient: backend.aiClient },
+  });
+
+  await openBatchScan();
+  await takePhotos(40);
+  await screen.findByText('A stack can have 40 pages at most');
+  await pressLabel('Done');
+  await screen.findByText('37 of 40 matched');
+  await pressLabel('Amara Okafor');
+  await pressLabel('Same paper');
+  await pressLabel('Check 40 pages');
+  expect(backend.requests).toEqual([]);
+  await pressLabel('Read 40 pages');
+  await pressLabel('38 of 39 read · 1 failed');
+  await pressLabel('Retry failed');
+  await pressLabel('Dismiss');
+  for (let paperNumber = 1; paperNumber <= 39; paperNumber += 1) {
+    await screen.findByText(`Paper ${paperNumber} of 39`);
+    await pressLabel('Approve 14');
+  }
+
+  await screen.findByText('39 papers reviewed');
+  expect(sqlDriver.readStoredRecords('marks')).toMatchObject(
+    names.map(() => ({ rawScore: 14, source: 'ai' })),
+  );
+  expect(sqlDriver.readStoredRecords('scanPages')).toEqual([]);
+  expect(backend.requests).toHaveLength(40);
+}, 120_000);
