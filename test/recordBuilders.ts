@@ -2,6 +2,7 @@ import { ASSIGNMENT_DEFAULTS, type Assignment } from '@/domain/entities/assignme
 import type { Category } from '@/domain/entities/category';
 import type { ClassRecords } from '@/domain/entities/classRecords';
 import { createMarkId, type Mark } from '@/domain/entities/mark';
+import type { ReportComment } from '@/domain/entities/reportComment';
 import {
   DEFAULT_GRADE_BOUNDARIES,
   DEFAULT_GRADING_RULES,
@@ -107,6 +108,21 @@ export function buildClassRecords(overrides: Partial<ClassRecords> = {}): ClassR
     categories: [buildCategory()],
     assignments: [buildAssignment()],
     marks: [],
+    ...overrides,
+  };
+}
+
+/** Builds an approved comment whose fingerprint matches no marks. */
+export function buildReportComment(overrides: Partial<ReportComment> = {}): ReportComment {
+  const { studentId = 'student1' } = overrides;
+  return {
+    id: `comment-${studentId}`,
+    classId: 'class1',
+    studentId,
+    text: 'A careful term.',
+    approved: true,
+    marksFingerprint: 'earlier marks',
+    updatedAt: CREATED_AT,
     ...overrides,
   };
 }

@@ -6,12 +6,12 @@ import type { AiOutcome, AiRequestContext } from './AiClient';
 import type { WriteCommentsRequest } from './contract';
 import { tokenizeGivenName, tokenizeLanguage } from './tokenizeFields';
 
-const WORD_COUNTS = { short: 40, medium: 80, long: 140 };
+export const WORD_COUNTS = { short: 40, medium: 80, long: 140 };
 
 /** Keeps the request within a small model's context. The percentages still cover every mark. */
 const MAX_ASSIGNMENT_COUNT = 60;
 
-interface CommentStyle {
+export interface CommentStyle {
   language: string;
   tone: WriteCommentsRequest['tone'];
   toneSample: string;

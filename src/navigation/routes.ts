@@ -42,7 +42,9 @@ export type PaneScreenParams = {
   Export: { classId: string; assignmentId?: string };
   SchoolSystemExport: { system: SchoolSystem; classId: string; assignmentId?: string };
   ReportComments: { classId: string };
-  ReportCommentEditor: { classId: string; studentId: string };
+  /** With `isDraftEdit`, it stays on one student and returns to the AI drafts. */
+  ReportCommentEditor: { classId: string; studentId: string; isDraftEdit?: boolean };
+  ReportCommentDrafts: { classId: string };
   FeedbackDraft: { assignmentId: string; studentId: string };
   AiResultDetail: { aiResultId: string };
 

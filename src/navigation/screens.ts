@@ -24,6 +24,12 @@ import { RubricBuilderScreen } from '@/features/rubrics/RubricBuilderScreen';
 import { RubricEditorScreen } from '@/features/rubrics/RubricEditorScreen';
 import { RubricListScreen } from '@/features/rubrics/RubricListScreen';
 import { AiSettingsScreen } from '@/features/settings/AiSettingsScreen';
+import { MarkDetailScreen } from '@/features/markDetail/MarkDetailScreen';
+import { MarkingQueueScreen } from '@/features/queue/MarkingQueueScreen';
+import { CommentDraftsScreen } from '@/features/reportComments/CommentDraftsScreen';
+import { CommentEditorScreen } from '@/features/reportComments/CommentEditorScreen';
+import { ReportCommentsScreen } from '@/features/reportComments/ReportCommentsScreen';
+import { AddStudentsScreen } from '@/features/roster/AddStudentsScreen';
 import { MarkingSettingsScreen } from '@/features/settings/MarkingSettingsScreen';
 import { GradeBreakdownScreen } from '@/features/student/GradeBreakdownScreen';
 import { StudentHistoryScreen } from '@/features/student/StudentHistoryScreen';
@@ -64,6 +70,9 @@ export const PANE_SCREENS: ScreenComponents<keyof PaneScreenParams> = {
   AddStudents: AddStudentsScreen,
   Export: ExportScreen,
   SchoolSystemExport: SchoolSystemExportScreen,
+  ReportComments: ReportCommentsScreen,
+  ReportCommentEditor: CommentEditorScreen,
+  ReportCommentDrafts: CommentDraftsScreen,
 };
 
 export const FULL_SCREENS: ScreenComponents<keyof FullScreenParams> = {

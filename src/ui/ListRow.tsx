@@ -12,6 +12,8 @@ import { Touchable } from './Touchable';
 interface RowContentProps {
   title: string;
   subtitle?: string;
+  /** Truncates the subtitle, which otherwise wraps without limit. */
+  subtitleLineCount?: number;
   titleColor?: ColorName;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -19,7 +21,7 @@ interface RowContentProps {
 }
 
 function RowContent(props: RowContentProps): ReactElement {
-  const { title, subtitle, titleColor, leading, trailing, hasChevron } = props;
+  const { title, subtitle, subtitleLineCount, titleColor, leading, trailing, hasChevron } = props;
   return (
     <>
       {leading}
@@ -28,7 +30,7 @@ function RowContent(props: RowContentProps): ReactElement {
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         ) : null}

@@ -17,12 +17,19 @@ export function getReportComments(database: Database, classId: string): Promise<
   return database.commands.run(() => getRecords(database, 'reportComments', { classId }));
 }
 
+export function observeReportComments(
+  database: Database,
+  classId: string,
+): Observable<ReportComment[]> {
+  return observeRecords(database, 'reportComments', { classId });
+}
+
 export function observeCommentedClass(
   database: Database,
   classId: string,
 ): Observable<CommentedClass | null> {
   return combineLatest([
     observeClassRecords(database, classId),
-    observeRecords(database, 'reportComments', { classId }),
+    observeReportComments(database, classId),
   ]).pipe(map(([records, comments]) => records && { records, comments }));
 }

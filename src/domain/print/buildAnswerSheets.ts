@@ -31,7 +31,7 @@ export function buildAnswerSheets(
   const subtitle = joinDetails(
     truncateToLines(schoolClass.name, TITLE_WIDTH_PT, 1),
     `Out of ${formatNumber(assignment.maxPoints, decimalSeparator)}`,
-    'Write below this line.',
+    'Keep the top of the page clear.',
   );
   const body = buildHtml`
 <header><h1>${truncateToLines(assignment.title, TITLE_WIDTH_PT, 2)}</h1><p>${subtitle}</p></header>

@@ -19,11 +19,11 @@ const TITLE = 'Chase list';
 
 const COLUMNS: TableColumn[] = [
   { label: 'Student', widthPt: 140 },
-  { label: 'Work', widthPt: 154 },
+  { label: 'Work', widthPt: 150 },
   { label: 'Status', widthPt: 60 },
   { label: 'Due', widthPt: 50 },
   { label: 'Overdue', widthPt: 54 },
-  { label: 'In', widthPt: 32, isCentered: true },
+  { label: 'Done', widthPt: 36, isCentered: true },
 ];
 
 /** Builds the chase list of `items`, in their order. Each class starts a new page. */

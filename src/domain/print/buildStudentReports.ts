@@ -3,8 +3,8 @@ import { formatStudentName, type Student } from '@/domain/entities/student';
 import { joinDetails } from '@/domain/format/descriptions';
 import { formatShortDate } from '@/domain/format/localDates';
 import { type DecimalSeparator, formatPercent } from '@/domain/format/numbers';
-import type { ClassGrades } from '@/domain/grading/gradeClassRecords';
-import { formatMark } from '@/domain/grading/gradingSystems';
+import type { ClassAssignmentResult, ClassGrades } from '@/domain/grading/gradeClassRecords';
+import { getAssignmentScale, type GradeScale } from '@/domain/grading/gradingSystems';
 
 import {
   CELL_INSET_WIDTH_PT,
@@ -21,7 +21,7 @@ import {
   type PrintContext,
   type PrintDocument,
 } from './printDocument';
-import { formatOverallGrade, formatResultCells, RESULT_COLUMNS } from './resultCells';
+import { formatPercentAndGrade, formatResultCells, RESULT_COLUMNS } from './resultCells';
 import { truncateToLines } from './textMetrics';
 
 const DETAILED_COLUMNS: TableColumn[] = [
@@ -33,7 +33,7 @@ const DETAILED_COLUMNS: TableColumn[] = [
 const COMPACT_TITLE_WIDTH_PT = 145;
 const COMPACT_COLUMNS: TableColumn[] = [
   { label: 'Assignment', widthPt: COMPACT_TITLE_WIDTH_PT },
-  { label: 'Result', widthPt: 100 },
+  { label: 'Result (* dropped)', widthPt: 100 },
 ];
 
 interface StudentReportsInput {
@@ -50,7 +50,11 @@ function summarizeGrades(
   decimalSeparator: DecimalSeparator,
 ): Paragraph[] {
   const { overallPct } = grades.getStudentGrade(studentId);
-  const overallText = formatOverallGrade(overallPct, grades.records.schoolClass, decimalSeparator);
+  const overallText = formatPercentAndGrade(
+    overallPct,
+    grades.records.schoolClass,
+    decimalSeparator,
+  );
   const overall = { text: `Overall: ${overallText}`, isStrong: true };
   if (grades.records.categories.length === 1) return [overall];
 
@@ -60,6 +64,19 @@ function summarizeGrades(
     return result.percent === null ? text : `${text} (${weightText} of the grade)`;
   });
   return [overall, { text: joinDetails(...categoryTexts) }];
+}
+
+function formatCompactResult(
+  { adjustedPct, status, isDropped }: ClassAssignmentResult,
+  scale: GradeScale,
+  decimalSeparator: DecimalSeparator,
+): string {
+  const text = joinDetails(
+    (adjustedPct !== null || status === 'none') &&
+      formatPercentAndGrade(adjustedPct, scale, decimalSeparator),
+    status !== 'none' && status,
+  );
+  return isDropped ? `${text} *` : text;
 }
 
 /** Puts the second half of `rows` beside the first half. */
@@ -108,12 +125,7 @@ export function buildStudentReports(
 
     const compactRows = results.map(({ assignment, shortTitle, result }) => [
       shortTitle,
-      joinDetails(
-        (result.isCounted || result.status === 'none') &&
-          formatMark(result, assignment, schoolClass, decimalSeparator),
-        result.status !== 'none' && result.status,
-        result.isDropped && 'dropped',
-      ),
+      formatCompactResult(result, getAssignmentScale(assignment, schoolClass), decimalSeparator),
     ]);
     const columns = [...COMPACT_COLUMNS, ...COMPACT_COLUMNS];
     return { ...heading, columns, rows: arrangeSideBySide(compactRows) };

@@ -3,7 +3,11 @@ import type { SchoolClass } from '@/domain/entities/schoolClass';
 import { joinDetails } from '@/domain/format/descriptions';
 import { type DecimalSeparator, formatNumber, formatPercent } from '@/domain/format/numbers';
 import type { ClassAssignmentResult } from '@/domain/grading/gradeClassRecords';
-import { convertPercentToGrade, getAssignmentScale } from '@/domain/grading/gradingSystems';
+import {
+  convertPercentToGrade,
+  getAssignmentScale,
+  type GradeScale,
+} from '@/domain/grading/gradingSystems';
 
 import type { TableColumn } from './pagedTable';
 
@@ -36,12 +40,12 @@ export function formatResultCells(
 }
 
 /** Formats "84.5% · B", or the percentage alone where the grade would repeat it. */
-export function formatOverallGrade(
-  overallPct: number | null,
-  schoolClass: SchoolClass,
+export function formatPercentAndGrade(
+  percent: number | null,
+  scale: GradeScale,
   decimalSeparator: DecimalSeparator,
 ): string {
-  const percentText = formatPercent(overallPct, decimalSeparator);
-  const gradeText = convertPercentToGrade(overallPct, schoolClass, decimalSeparator);
+  const percentText = formatPercent(percent, decimalSeparator);
+  const gradeText = convertPercentToGrade(percent, scale, decimalSeparator);
   return joinDetails(percentText, gradeText !== percentText && gradeText);
 }

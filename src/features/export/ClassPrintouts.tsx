@@ -5,8 +5,12 @@ import { useMemo, type ReactElement } from 'react';
 
 import { useCurrentDate } from '@/components/CurrentDateProvider';
 import { useDatabase } from '@/components/DatabaseContext';
+import { useClassGrades } from '@/components/useClassGrades';
+import { useQuery } from '@/components/useQuery';
 import { useSavedGrades } from '@/components/useSavedGrades';
-import { getReportComments } from '@/database/queries/reportCommentQueries';
+import { getClassRecords } from '@/database/queries/classQueries';
+import { getReportComments, observeReportComments } from '@/database/queries/reportCommentQueries';
+import { describeOutdatedComments, listCommentEntries } from '@/domain/comments/commentEntries';
 import type { ClassRecords } from '@/domain/entities/classRecords';
 import { formatCount } from '@/domain/format/numbers';
 import { buildClassGrid } from '@/domain/print/buildClassGrid';
@@ -33,16 +37,20 @@ export function ClassPrintouts({ records, hasMarks }: ClassPrintoutsProps): Reac
     [records, currentDate],
   );
 
+  const grades = useClassGrades(records);
+  const comments = useQuery(observeReportComments, classId).data ?? [];
+  const outdatedText = describeOutdatedComments(listCommentEntries(grades, comments));
+
   async function buildReports(context: PrintContext): Promise<PrintDocument> {
-    const grades = await getSavedGrades();
-    const comments = await getReportComments(database, classId);
-    const students = grades.records.students.filter(({ archived }) => !archived);
-    return buildStudentReports({ grades, students, comments }, context);
+    const savedGrades = await getSavedGrades();
+    const savedComments = await getReportComments(database, classId);
+    const students = savedGrades.records.students.filter(({ archived }) => !archived);
+    return buildStudentReports({ grades: savedGrades, students, comments: savedComments }, context);
   }
 
   async function buildOutstandingWork(context: PrintContext): Promise<PrintDocument> {
-    const grades = await getSavedGrades();
-    return buildOutstandingWorkList(listOutstandingWork(grades.records, currentDate), context);
+    const savedRecords = await getClassRecords(database, classId);
+    return buildOutstandingWorkList(listOutstandingWork(savedRecords, currentDate), context);
   }
 
   return (
@@ -57,7 +65,7 @@ export function ClassPrintouts({ records, hasMarks }: ClassPrintoutsProps): Reac
       <PrintoutRow
         title="Student reports"
         subtitle="A page each, with marks and approved comment"
-        advice="Print single-sided, so that no report has another on its back."
+        advice={`Print single-sided, so that no report has another on its back. ${outdatedText}`.trim()}
         icon={FileUser}
         isDisabled={!hasMarks}
         buildDocument={buildReports}

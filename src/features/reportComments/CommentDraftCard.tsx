@@ -1,0 +1,92 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ComponentProps, ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { describeAiFailure } from '@/components/ai/aiFailures';
+import { useFormatters } from '@/components/useFormatters';
+import { formatStudentName } from '@/domain/entities/student';
+import { joinDetails } from '@/domain/format/descriptions';
+import { formatCount } from '@/domain/format/numbers';
+import type { ClassGrades } from '@/domain/grading/gradeClassRecords';
+import { Avatar } from '@/ui/Avatar';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { Column, Row } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+import { SPACING, useColors } from '@/ui/theme';
+
+import type { CommentDraft } from './useCommentDrafts';
+
+interface CommentDraftCardProps {
+  draft: CommentDraft;
+  grades: ClassGrades;
+  onApprove: () => void;
+  /** Opens the editor with the draft, or empty if the request failed. */
+  onEdit: () => void;
+  onDiscard: () => void;
+  onRetry: () => void;
+}
+
+export function CommentDraftCard(props: CommentDraftCardProps): ReactElement {
+  const { draft, grades, onApprove, onEdit, onDiscard, onRetry } = props;
+  const { student, state } = draft;
+  const colors = useColors();
+  const { formatPercent, formatGrade } = useFormatters();
+  const name = formatStudentName(student);
+  const { overallPct } = grades.getStudentGrade(student.id);
+  const failure = state.status === 'failed' && describeAiFailure(state.failure, 'draft');
+  const details = joinDetails(
+    formatPercent(overallPct),
+    formatGrade(overallPct, grades.records.schoolClass),
+    state.status === 'queued' && 'Waiting',
+    state.status === 'drafting' && 'Drafting',
+    state.status === 'ready' && formatCount(Array.from(state.text).length, 'character'),
+  );
+
+  function getButtonProps(label: string): Omit<ComponentProps<typeof Button>, 'onPress'> {
+    return {
+      label,
+      accessibleName: `${label}, ${name}`,
+      shape: 'compact',
+      style: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+    };
+  }
+
+  return (
+    <Card style={{ marginTop: SPACING.md }}>
+      <Row gap="md">
+        <Avatar name={student.displayName} />
+        <Column isFlexible>
+          <Text variant="headline">{name}</Text>
+          <Text variant="caption" color="textSecondary" isTabular>
+            {details}
+          </Text>
+        </Column>
+        {state.status === 'drafting' && <ActivityIndicator color={colors.accent} />}
+      </Row>
+      {state.status === 'ready' && (
+        <>
+          <Text>{state.text}</Text>
+          <Row gap="sm" isWrapping>
+            <Button {...getButtonProps('Discard')} variant="muted" onPress={onDiscard} />
+            <Button {...getButtonProps('Edit')} variant="muted" onPress={onEdit} />
+            <Button {...getButtonProps('Approve')} icon={Check} onPress={onApprove} />
+          </Row>
+        </>
+      )}
+      {failure && (
+        <>
+          <Text variant="label" color={failure.tone}>
+            {failure.title}
+          </Text>
+          <Row gap="sm" isWrapping>
+            <Button {...getButtonProps('Write it myself')} variant="muted" onPress={onEdit} />
+            {failure.canRetry && (
+              <Button {...getButtonProps('Retry')} variant="tinted" onPress={onRetry} />
+            )}
+          </Row>
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,153 @@
+import { FlashList } from '@shopify/flash-list';
+import Check from 'lucide-react-native/icons/check';
+import { useMemo, useState, type ReactElement } from 'react';
+
+import type { CommentStyle } from '@/ai/requestReportComment';
+import { AiFailureScreen } from '@/components/ai/AiFailureViews';
+import { useAiAvailability } from '@/components/ai/useAiAvailability';
+import { useDatabase } from '@/components/DatabaseContext';
+import { ScreenQueryBoundary } from '@/components/QueryBoundary';
+import { useClassGrades } from '@/components/useClassGrades';
+import { useQuery } from '@/components/useQuery';
+import { useTask } from '@/components/useTask';
+import { saveCommentDraft } from '@/database/commands/reportCommentCommands';
+import {
+  observeCommentedClass,
+  type CommentedClass,
+} from '@/database/queries/reportCommentQueries';
+import { listCommentEntries, listDraftableStudents } from '@/domain/comments/commentEntries';
+import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
+import { Button } from '@/ui/Button';
+import { EmptyState, LoadingState } from '@/ui/EmptyState';
+import { CompactHeader } from '@/ui/Header';
+import { LIST_PADDING, Screen } from '@/ui/Screen';
+import { useDiscardGuard } from '@/ui/useDiscardGuard';
+
+import { CommentDraftCard } from './CommentDraftCard';
+import { CommentDraftProgress } from './CommentDraftProgress';
+import { CommentStyleForm } from './CommentStyleForm';
+import { useCommentDrafts, type CommentDraft } from './useCommentDrafts';
+
+export function CommentDraftsScreen({ route }: ScreenProps<'ReportCommentDrafts'>): ReactElement {
+  return (
+    <ScreenQueryBoundary query={useQuery(observeCommentedClass, route.params.classId)}>
+      {(commentedClass) => <CommentDrafts {...commentedClass} />}
+    </ScreenQueryBoundary>
+  );
+}
+
+function CommentDrafts({ records, comments }: CommentedClass): ReactElement {
+  const classId = records.schoolClass.id;
+  const database = useDatabase();
+  const navigation = useAppNavigation();
+  const { runTask } = useTask();
+  const { status: availability, checkAgain } = useAiAvailability();
+  const grades = useClassGrades(records);
+  const [style, setStyle] = useState<CommentStyle>();
+  const { drafts, requestDrafts, stopDrafting, closeDraft } = useCommentDrafts(grades);
+  const draftableStudents = useMemo(
+    () => listDraftableStudents(grades, listCommentEntries(grades, comments)),
+    [grades, comments],
+  );
+
+  // A student who has since received a comment, or left the class, no longer has a card.
+  const draftableIds = new Set(draftableStudents.map(({ id }) => id));
+  const openDrafts = drafts.filter(
+    ({ student, state }) => state.status !== 'reviewed' && draftableIds.has(student.id),
+  );
+  useDiscardGuard(openDrafts.some(({ state }) => state.status === 'ready'));
+
+  async function approveDraft({ student, state }: CommentDraft): Promise<void> {
+    if (state.status !== 'ready') return;
+    const { text, marksFingerprint } = state;
+    await saveCommentDraft(database, student.id, { text, marksFingerprint });
+    closeDraft(student);
+  }
+
+  async function editDraft({ student, state }: CommentDraft): Promise<void> {
+    if (state.status === 'ready') {
+      await saveCommentDraft(database, student.id, { text: state.text, marksFingerprint: null });
+      closeDraft(student);
+    }
+    navigation.navigate('ReportCommentEditor', {
+      classId,
+      studentId: student.id,
+      isDraftEdit: true,
+    });
+  }
+
+  function startDrafting(chosenStyle: CommentStyle): void {
+    setStyle(chosenStyle);
+    requestDrafts(draftableStudents, chosenStyle);
+  }
+
+  const header = <CompactHeader title="Draft comments" subtitle={records.schoolClass.name} />;
+
+  if (style === undefined) {
+    if (availability === 'checking')
+      return (
+        <Screen header={header}>
+          <LoadingState />
+        </Screen>
+      );
+    if (availability === 'available') {
+      return (
+        <CommentStyleForm
+          header={header}
+          studentCount={draftableStudents.length}
+          onSubmit={startDrafting}
+        />
+      );
+    }
+    return (
+      <AiFailureScreen
+        failure={availability}
+        taskKind="draft"
+        header={header}
+        manualAction={{ label: 'Write them myself', onPress: navigation.goBack }}
+        onRetry={checkAgain}
+      />
+    );
+  }
+
+  if (openDrafts.length === 0) {
+    return (
+      <Screen header={header} footer={<Button label="Done" onPress={navigation.goBack} />}>
+        <EmptyState
+          icon={Check}
+          tone="success"
+          title="All drafts reviewed"
+          message="The ones you kept are with your report comments."
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen layout="fill" header={header}>
+      <FlashList
+        data={openDrafts}
+        keyExtractor={({ student }) => student.id}
+        contentContainerStyle={LIST_PADDING}
+        ListHeaderComponent={
+          <CommentDraftProgress
+            drafts={openDrafts}
+            totalCount={drafts.length}
+            onStop={stopDrafting}
+            onRetry={(students) => requestDrafts(students, style)}
+          />
+        }
+        renderItem={({ item }) => (
+          <CommentDraftCard
+            draft={item}
+            grades={grades}
+            onApprove={() => runTask(() => approveDraft(item), 'The comment was not approved.')}
+            onEdit={() => runTask(() => editDraft(item), 'The draft was not saved.')}
+            onDiscard={() => closeDraft(item.student)}
+            onRetry={() => requestDrafts([item.student], style)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

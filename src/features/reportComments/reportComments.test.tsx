@@ -1,0 +1,239 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import {
+  buildClassRecords,
+  buildMark,
+  buildReportComment,
+  buildStudents,
+} from '@test/recordBuilders';
+import { renderApp, restartApp } from '@test/renderApp';
+import { fillField, openClass, press } from '@test/userActions';
+
+const NAMES = ['Amara Okafor', 'Ben Carter', 'Chloé Lefèvre', 'Daniel Kim', 'Elif Yilmaz'];
+
+async function openReportComments() {
+  await openClass();
+  await press('Class actions');
+  await press('Report comments');
+  await screen.findByText(/of 5 approved/);
+}
+
+async function renderComments({ comments = [], ...options } = {}) {
+  const students = buildStudents(NAMES);
+  const marks = students.map(({ id }) => buildMark({ studentId: id, rawScore: 15 }));
+  const services = await renderApp({
+    classes: [buildClassRecords({ students, marks })],
+    changes: { reportComments: { upserts: comments } },
+    ...options,
+  });
+  await openReportComments();
+  return services;
+}
+
+describe('typed comments', () => {
+  test('text survives a restart without being approved', async () => {
+    await renderComments();
+    await press('Write');
+
+    await fillField('Comment', 'Half a thought');
+    await restartApp();
+
+    await openReportComments();
+    expect(screen.getByText('Half a thought')).toBeOnTheScreen();
+    expect(screen.getByText('to approve')).toBeOnTheScreen();
+  });
+
+  test('the editor counts an emoji as one character', async () => {
+    await renderComments();
+    await press('Write');
+
+    await fillField('Comment', 'Good 👍');
+
+    expect(await screen.findByText(/^6 characters/)).toBeOnTheScreen();
+  });
+
+  test('Approve opens the next student with an empty comment', async () => {
+    await renderComments();
+    await press('Write');
+    await fillField('Comment', 'A careful term.');
+
+    await press('Approve');
+
+    await screen.findByText('2/5 · 10B Biology');
+    expect(screen.getByLabelText('Comment')).toHaveDisplayValue('');
+  });
+
+  test('approving a flagged comment again clears the flag', async () => {
+    await renderComments({ comments: [buildReportComment()] });
+    await press('Amara Okafor');
+    await screen.findByText('Marks changed after approval');
+
+    await press('Approve');
+    await screen.findByText('2/5 · 10B Biology');
+    await press('Back');
+
+    expect(await screen.findByText('approved')).toBeOnTheScreen();
+  });
+
+  test('text whose write failed stays on screen until Retry saves it', async () => {
+    const { sqlDriver } = await renderComments();
+    await press('Write');
+    const restoreWrites = sqlDriver.failWrites();
+    await fillField('Comment', 'A careful term.');
+    await screen.findByText('Not saved yet.');
+    await press('Next student');
+    restoreWrites();
+
+    await press('Retry');
+
+    await screen.findByText('15 characters · Saved as you type');
+    expect(screen.getByLabelText('Comment')).toHaveDisplayValue('A careful term.');
+  });
+
+  test('text past the limit is refused, and leaving asks first', async () => {
+    await renderComments();
+    await press('Write');
+    await fillField('Comment', 'a'.repeat(20_001));
+
+    await press('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Use 20,000 characters or fewer.', { includeHiddenElements: true }),
+    ).toBeTruthy();
+  });
+
+  test('Copy column holds only approved comments, in roster order', async () => {
+    const { clipboard } = await renderComments({
+      comments: [
+        buildReportComment({ approved: false, marksFingerprint: null }),
+        buildReportComment({ studentId: 'student2', text: 'First line\nsecond line' }),
+      ],
+    });
+
+    await press('Export comments');
+    await press('Copy column');
+
+    await screen.findByText('Copied 5 lines.');
+    expect(clipboard.copyText).toHaveBeenCalledWith('\nFirst line second line\n\n\n');
+  });
+
+  test('Hide marks hides the text in the list', async () => {
+    await renderComments({ comments: [buildReportComment()], settings: { areMarksHidden: true } });
+
+    expect(screen.queryByText('A careful term.')).toBeNull();
+  });
+});
+
+describe('AI drafts', () => {
+  /** Starts drafting with a client whose requests stay pending until the test resolves them. */
+  async function startDrafting(comments = []) {
+    const calls = [];
+    const writeComments = (request, signal) =>
+      new Promise((resolve) => calls.push({ request, signal, resolve }));
+    await renderComments({ comments, services: { aiClient: { writeComments } } });
+    await press('Draft with AI');
+    await press('Formal', 'tab');
+    await press(/^Draft \d comments/);
+    await waitFor(() => expect(calls).toHaveLength(3));
+    return calls;
+  }
+
+  function resolveDraft({ request, resolve }) {
+    return act(async () =>
+      resolve({ ok: true, value: { comment: `${request.studentToken} did well.` } }),
+    );
+  }
+
+  function failDraft({ resolve }, failure) {
+    return act(async () => resolve({ ok: false, failure }));
+  }
+
+  test('sends the chosen style', async () => {
+    const calls = await startDrafting();
+
+    expect(calls[0].request).toMatchObject({ language: 'English', tone: 'formal', wordCount: 80 });
+  });
+
+  test('a fourth request starts only when one of the first three ends', async () => {
+    const calls = await startDrafting();
+
+    await resolveDraft(calls[1]);
+
+    await screen.findByText('1 of 5 drafted');
+    await waitFor(() => expect(calls).toHaveLength(4));
+  });
+
+  test('only the approved draft is stored', async () => {
+    const calls = await startDrafting();
+    await resolveDraft(calls[1]);
+    await resolveDraft(calls[0]);
+
+    await press('Approve, Ben Carter');
+    await restartApp();
+
+    await openReportComments();
+    expect(screen.getByText('Ben did well.')).toBeOnTheScreen();
+    expect(screen.getAllByText('No comment yet')).toHaveLength(4);
+  });
+
+  test('students with an approved or a typed comment are not drafted', async () => {
+    await startDrafting([
+      buildReportComment(),
+      buildReportComment({ studentId: 'student2', approved: false, marksFingerprint: null }),
+    ]);
+
+    expect(screen.getByText('0 of 3 drafted')).toBeOnTheScreen();
+  });
+
+  test('Edit opens the draft in the editor', async () => {
+    const calls = await startDrafting();
+    await resolveDraft(calls[0]);
+
+    await press('Edit, Amara Okafor');
+
+    expect(await screen.findByDisplayValue('Amara did well.')).toBeOnTheScreen();
+  });
+
+  test('one failed student can be retried', async () => {
+    const calls = await startDrafting([
+      buildReportComment(),
+      buildReportComment({ studentId: 'student2' }),
+    ]);
+    await failDraft(calls[0], 'timeout');
+
+    await press('Retry, Chloé Lefèvre');
+    await waitFor(() => expect(calls).toHaveLength(4));
+    await resolveDraft(calls[3]);
+
+    expect(await screen.findByText('Chloé did well.')).toBeOnTheScreen();
+  });
+
+  test('a rate limit also fails the queued students', async () => {
+    const calls = await startDrafting();
+
+    await failDraft(calls[0], 'rateLimited');
+
+    await screen.findByText('0 to review · 3 not drafted');
+    expect(calls).toHaveLength(3);
+  });
+
+  test('leaving cancels the requests in flight', async () => {
+    const calls = await startDrafting();
+
+    await press('Close');
+
+    await waitFor(() =>
+      expect(calls.map(({ signal }) => signal.aborted)).toEqual([true, true, true]),
+    );
+  });
+
+  test('without a backend it offers writing by hand', async () => {
+    await renderComments();
+
+    await press('Draft with AI');
+
+    expect(await screen.findByText('AI is not set up')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Write them myself' })).toBeEnabled();
+  });
+});
