@@ -76,7 +76,8 @@ function countPdfPages(pdf: Buffer) {
   return pdf.toString('latin1').match(/\/Type \/Page\b/g).length;
 }
 
-test.beforeEach(({}, { project }) => {
+test.beforeEach(() => {
+  const { project } = test.info();
   test.skip(project.name !== 'screenshots-phone', 'A printout does not depend on the device.');
 });
 

@@ -19,23 +19,20 @@ import { OutstandingWorkScreen } from '@/features/insights/OutstandingWorkScreen
 import { MarkDetailScreen } from '@/features/markDetail/MarkDetailScreen';
 import { MarkingQueueScreen } from '@/features/queue/MarkingQueueScreen';
 import { ReadBackScreen } from '@/features/readBack/ReadBackScreen';
-import { AddStudentsScreen } from '@/features/roster/AddStudentsScreen';
-import { RubricBuilderScreen } from '@/features/rubrics/RubricBuilderScreen';
-import { RubricEditorScreen } from '@/features/rubrics/RubricEditorScreen';
-import { RubricListScreen } from '@/features/rubrics/RubricListScreen';
-import { AiSettingsScreen } from '@/features/settings/AiSettingsScreen';
-import { MarkDetailScreen } from '@/features/markDetail/MarkDetailScreen';
-import { MarkingQueueScreen } from '@/features/queue/MarkingQueueScreen';
 import { CommentDraftsScreen } from '@/features/reportComments/CommentDraftsScreen';
 import { CommentEditorScreen } from '@/features/reportComments/CommentEditorScreen';
 import { ReportCommentsScreen } from '@/features/reportComments/ReportCommentsScreen';
 import { AddStudentsScreen } from '@/features/roster/AddStudentsScreen';
-import { MarkingSettingsScreen } from '@/features/settings/MarkingSettingsScreen';
-import { GradeBreakdownScreen } from '@/features/student/GradeBreakdownScreen';
-import { StudentHistoryScreen } from '@/features/student/StudentHistoryScreen';
+import { RubricBuilderScreen } from '@/features/rubrics/RubricBuilderScreen';
+import { RubricEditorScreen } from '@/features/rubrics/RubricEditorScreen';
+import { RubricListScreen } from '@/features/rubrics/RubricListScreen';
 import { AiResultDetailScreen } from '@/features/scanning/AiResultDetailScreen';
 import { BatchScanScreen } from '@/features/scanning/BatchScanScreen';
 import { PageScanScreen } from '@/features/scanning/PageScanScreen';
+import { AiSettingsScreen } from '@/features/settings/AiSettingsScreen';
+import { MarkingSettingsScreen } from '@/features/settings/MarkingSettingsScreen';
+import { GradeBreakdownScreen } from '@/features/student/GradeBreakdownScreen';
+import { StudentHistoryScreen } from '@/features/student/StudentHistoryScreen';
 
 import type { FullScreenParams, PaneScreenParams, RootParams, ScreenProps } from './routes';
 

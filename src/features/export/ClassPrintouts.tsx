@@ -64,7 +64,7 @@ export function ClassPrintouts({ records, hasMarks }: ClassPrintoutsProps): Reac
       />
       <PrintoutRow
         title="Student reports"
-        subtitle="A page each, with marks and approved comment"
+        subtitle="A page each, with marks and comment"
         advice={`Print single-sided, so that no report has another on its back. ${outdatedText}`.trim()}
         icon={FileUser}
         isDisabled={!hasMarks}

@@ -70,8 +70,8 @@ function ExportOptions({ records, assignment }: ExportRecords): ReactElement {
             title={assignment ? 'Standard CSV' : 'Class CSV'}
             subtitle={
               assignment
-                ? 'Score, percentage, grade, status and standing'
-                : 'Every assignment, category and overall grade'
+                ? 'Scores, grades, statuses and standings'
+                : 'Assignments, categories and totals'
             }
             icon={FileSpreadsheet}
             isDisabled={!hasMarks}

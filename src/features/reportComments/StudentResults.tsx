@@ -25,7 +25,7 @@ export function GradeSummary({ grades, studentId }: StudentResultsProps): ReactE
   const { overallPct } = grades.getStudentGrade(studentId);
   const categoryTexts = grades
     .getCategoryResults(studentId)
-    .map(({ category, percent }) => `${category.name} ${formatPercent(percent)}`);
+    .map(({ category, percent }) => `${category.name}\u00A0${formatPercent(percent)}`);
   return (
     <Card>
       <Row gap="md" isWrapping>
