@@ -1,5 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
+import { buildClassRecords } from './recordBuilders';
+import { renderApp } from './renderApp';
+import type { TestSqlDriver } from './TestSqlDriver';
 import { press } from './userActions';
 
 /** Opens the marking queue from the Mark tab. */
@@ -11,4 +14,26 @@ export async function openQueue(title = 'Photosynthesis quiz') {
 
 export async function longPressCard() {
   await act(async () => fireEvent(screen.getByTestId('paper-card'), 'longPress'));
+}
+
+/** Launches the app with one class and opens its queue. Returns the services. */
+export async function renderQueue(records = buildClassRecords(), settings = {}) {
+  const services = await renderApp({ classes: [records], settings });
+  await openQueue();
+  return services;
+}
+
+/** Returns the queries for the current card. */
+export function getCard() {
+  return within(screen.getByTestId('paper-card'));
+}
+
+/** Reads the stored score of each student id. */
+export function readScores(sqlDriver: TestSqlDriver) {
+  const marks = sqlDriver.readStoredRecords('marks');
+  return Object.fromEntries(marks.map((mark) => [mark.studentId, mark.rawScore]));
+}
+
+export function expectScores(sqlDriver: TestSqlDriver, expectedScores: object) {
+  return waitFor(() => expect(readScores(sqlDriver)).toEqual(expectedScores));
 }

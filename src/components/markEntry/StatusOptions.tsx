@@ -93,7 +93,7 @@ function LateOption({ cell, typedScore, onSelect }: StatusOptionsProps): ReactEl
 
   return (
     <Row isWrapping justify="flex-end" style={{ paddingRight: SPACING.sm }}>
-      <Column style={{ flexGrow: 1, flexBasis: 136 }}>
+      <Column style={{ flexGrow: 1, flexBasis: 200 }}>
         <ListRow
           title="Late"
           subtitle={describePenalty()}
@@ -101,13 +101,15 @@ function LateOption({ cell, typedScore, onSelect }: StatusOptionsProps): ReactEl
           onPress={() => onSelect(change)}
         />
       </Column>
-      <Stepper
-        label="days late"
-        value={daysLate}
-        valueText={formatCount(daysLate, 'day')}
-        maximum={LIMITS.daysLate}
-        onChange={setDaysLate}
-      />
+      <Column style={{ paddingVertical: SPACING.sm }}>
+        <Stepper
+          label="days late"
+          value={daysLate}
+          valueText={formatCount(daysLate, 'day')}
+          maximum={LIMITS.daysLate}
+          onChange={setDaysLate}
+        />
+      </Column>
     </Row>
   );
 }

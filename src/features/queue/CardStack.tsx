@@ -17,7 +17,7 @@ const VELOCITY_PROJECTION_SECONDS = 0.1;
 const DEGREES_PER_POINT = 0.03;
 const EXIT_DURATION_MS = 200;
 const LONG_PRESS_DELAY_MS = 400;
-const HEADING_HEIGHT = 28;
+const HEADING_HEIGHT = 32;
 
 interface CardStackProps {
   /** Identifies the top card. When it changes, the previous card leaves. */
@@ -25,8 +25,8 @@ interface CardStackProps {
   cardIndex: number;
   /** The number of cards below the top one. */
   remainingCount: number;
-  /** Displayed above the top card, over the edges of the others. */
-  heading: ReactNode;
+  /** Displayed above the top card, over the edges of the others. `null` leaves out both. */
+  heading: ReactElement | null;
   onSwipeLeft: () => void;
   /** Not called on the first card, which springs back. */
   onSwipeRight: () => void;
@@ -93,9 +93,9 @@ export function CardStack(props: CardStackProps): ReactElement {
   }));
 
   return (
-    <View style={styles.stack}>
-      {remainingCount > 1 && <View style={[styles.lowerCard, styles.thirdCard]} />}
-      {remainingCount > 0 && <View style={[styles.lowerCard, styles.secondCard]} />}
+    <View style={[styles.stack, heading && styles.headedStack]}>
+      {heading && remainingCount > 1 && <View style={[styles.lowerCard, styles.thirdCard]} />}
+      {heading && remainingCount > 0 && <View style={[styles.lowerCard, styles.secondCard]} />}
       <View style={styles.heading}>{heading}</View>
       <GestureDetector gesture={swipe}>
         <Animated.View style={[styles.card, dragStyle]}>
@@ -117,19 +117,20 @@ export function CardStack(props: CardStackProps): ReactElement {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  stack: { flex: 1, marginTop: SPACING.xs },
-  heading: { height: HEADING_HEIGHT, alignItems: 'center' },
+  stack: { flex: 1 },
+  headedStack: { marginTop: HEADING_HEIGHT },
+  heading: { position: 'absolute', top: -HEADING_HEIGHT, left: 0, right: 0, alignItems: 'center' },
   lowerCard: {
     position: 'absolute',
     bottom: SPACING.lg,
     borderRadius: RADII.sheet,
     backgroundColor: colors.accent,
   },
-  secondCard: { top: HEADING_HEIGHT - 9, left: SPACING.lg, right: SPACING.lg, opacity: 0.2 },
-  thirdCard: { top: HEADING_HEIGHT - 18, left: SPACING.xxl, right: SPACING.xxl, opacity: 0.1 },
+  secondCard: { top: -9, left: SPACING.lg, right: SPACING.lg, opacity: 0.2 },
+  thirdCard: { top: -18, left: SPACING.xxl, right: SPACING.xxl, opacity: 0.1 },
   card: {
     position: 'absolute',
-    top: HEADING_HEIGHT,
+    top: 0,
     right: 0,
     bottom: 0,
     left: 0,

@@ -45,7 +45,7 @@ const useStyles = createStylesHook((colors) => ({
     gap: SPACING.sm,
     height: 28,
     maxWidth: '90%',
-    marginTop: -SPACING.xs,
+
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.pill,
     backgroundColor: colors.surface,

@@ -1,5 +1,5 @@
 import { useSelector } from '@xstate/react';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,6 +9,7 @@ import { formatStudentName } from '@/domain/entities/student';
 import type { QueuePaper } from '@/domain/queue/queuePapers';
 import { Column } from '@/ui/Stack';
 import { SPACING } from '@/ui/theme';
+import { useIsTwoPane } from '@/ui/useIsTwoPane';
 
 import { CardStack } from './CardStack';
 import { LastEntry } from './LastEntry';
@@ -22,8 +23,8 @@ import { StatusSheet } from './StatusSheet';
 import { StudentPickerSheet } from './StudentPickerSheet';
 import type { InputMode } from './useInputMode';
 
-/** About the reach of one thumb. */
-const KEYPAD_MAXIMUM_WIDTH = 400;
+/** With less height, as below an error message on a small phone, only the card is displayed. */
+const CARD_COLUMN_MINIMUM_HEIGHT = 160;
 
 interface MarkingPanelProps {
   actor: QueueActor;
@@ -36,7 +37,9 @@ interface MarkingPanelProps {
 /** The current card with its controls. It does not subscribe to the draft, so a digit skips it. */
 export function MarkingPanel({ actor, papers, paper, inputMode }: MarkingPanelProps): ReactElement {
   const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  // A phone on its side has no room for the keypad below the card.
+  const isSideBySide = !useIsTwoPane() && width > height;
+  const [isCardCramped, setIsCardCramped] = useState(false);
   const isLeftHanded = useSettings().keypadHand === 'left';
   const paddingBottom = Math.max(SPACING.sm - useSafeAreaInsets().bottom, 0);
   const isStatusSheetOpen = useSelector(actor, (state) =>
@@ -67,16 +70,24 @@ export function MarkingPanel({ actor, papers, paper, inputMode }: MarkingPanelPr
   }
 
   const rowDirection = isLeftHanded ? 'row-reverse' : 'row';
-  const portraitControls = { alignSelf: isLeftHanded ? 'flex-start' : 'flex-end' } as const;
+
   return (
-    <View style={[styles.panel, { paddingBottom }, isLandscape && { flexDirection: rowDirection }]}>
-      <Column isFlexible style={styles.cardColumn}>
-        <ProgressStrip papers={papers} currentIndex={paperIndex} />
+    <View
+      style={[styles.panel, { paddingBottom }, isSideBySide && { flexDirection: rowDirection }]}
+    >
+      <Column
+        isFlexible
+        style={inputMode === 'rubric' && styles.rubricCardColumn}
+        onLayout={({ nativeEvent }) =>
+          setIsCardCramped(nativeEvent.layout.height < CARD_COLUMN_MINIMUM_HEIGHT)
+        }
+      >
+        {!isCardCramped && <ProgressStrip papers={papers} currentIndex={paperIndex} />}
         <CardStack
           cardIndex={paperIndex}
           cardKey={paper.student.id}
           remainingCount={papers.length - paperIndex - 1}
-          heading={<LastEntry papers={papers} currentPaper={paper} />}
+          heading={isCardCramped ? null : <LastEntry papers={papers} currentPaper={paper} />}
           onSwipeLeft={() => actor.send({ type: 'skipPaper' })}
           onSwipeRight={() => actor.send({ type: 'goBack' })}
           onLongPress={() => actor.send({ type: 'openStatusSheet' })}
@@ -84,13 +95,7 @@ export function MarkingPanel({ actor, papers, paper, inputMode }: MarkingPanelPr
           <PaperCard actor={actor} paper={paper} inputMode={inputMode} isFirst={paperIndex === 0} />
         </CardStack>
       </Column>
-      <View
-        style={[
-          styles.controls,
-          isLandscape && styles.landscapeControls,
-          !isLandscape && width > 480 && [styles.wideControls, portraitControls],
-        ]}
-      >
+      <View style={[styles.controls, isSideBySide && styles.sideControls]}>
         <QueueToolbar
           actor={actor}
           paper={paper}
@@ -108,8 +113,7 @@ export function MarkingPanel({ actor, papers, paper, inputMode }: MarkingPanelPr
 
 const styles = StyleSheet.create({
   panel: { flex: 1, columnGap: SPACING.lg, rowGap: SPACING.sm, paddingHorizontal: SPACING.lg },
-  cardColumn: { minHeight: 150 },
+  rubricCardColumn: { minHeight: CARD_COLUMN_MINIMUM_HEIGHT + SPACING.sm },
   controls: { flexShrink: 1, justifyContent: 'flex-end', gap: SPACING.sm },
-  landscapeControls: { width: '48%', maxWidth: KEYPAD_MAXIMUM_WIDTH },
-  wideControls: { width: '100%', maxWidth: KEYPAD_MAXIMUM_WIDTH + SPACING.xxl * 2 },
+  sideControls: { width: '52%' },
 });

@@ -14,7 +14,7 @@ import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { CompactHeader } from '@/ui/Header';
 import { Screen } from '@/ui/Screen';
-import { Row } from '@/ui/Stack';
+import { Column, Row } from '@/ui/Stack';
 import { useIsTwoPane } from '@/ui/useIsTwoPane';
 
 import { MarkingPanel } from './MarkingPanel';
@@ -23,6 +23,9 @@ import { QueueRoster } from './QueueRoster';
 import { QueueSummary } from './QueueSummary';
 import { useInputMode } from './useInputMode';
 import { useQueueActor } from './useQueueActor';
+
+/** About the reach of one thumb. */
+const TABLET_PANEL_WIDTH = 440;
 
 export function MarkingQueueScreen({ route }: ScreenProps<'MarkingQueue'>): ReactElement {
   return (
@@ -85,16 +88,18 @@ function Queue(props: { records: AssignmentRecords; papers: QueuePaper[] }): Rea
     <Screen layout="fill" isFullWidth header={header}>
       <Row isFlexible align="stretch" style={{ flexDirection }}>
         {isTwoPane && <QueueRoster actor={actor} papers={papers} currentIndex={paperIndex} />}
-        {paper ? (
-          <MarkingPanel
-            actor={actor}
-            papers={papers}
-            paper={paper}
-            inputMode={modeControls.inputMode}
-          />
-        ) : (
-          <QueueSummary actor={actor} assignment={assignment} papers={papers} />
-        )}
+        <Column style={isTwoPane ? { width: TABLET_PANEL_WIDTH } : { flex: 1 }}>
+          {paper ? (
+            <MarkingPanel
+              actor={actor}
+              papers={papers}
+              paper={paper}
+              inputMode={modeControls.inputMode}
+            />
+          ) : (
+            <QueueSummary actor={actor} assignment={assignment} papers={papers} />
+          )}
+        </Column>
       </Row>
     </Screen>
   );

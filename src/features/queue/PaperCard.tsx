@@ -67,7 +67,7 @@ export function PaperCard({ actor, paper, inputMode, isFirst }: PaperCardProps):
       </Text>
       <PaperEntry actor={actor} paper={paper} inputMode={inputMode} fontSize={fontSize} />
       {!isFirst && (
-        <View style={styles.backButton}>
+        <View style={[styles.backButton, avatarSize > 0 && styles.cornerButton]}>
           <IconButton
             icon={ChevronLeft}
             label="Previous paper"
@@ -120,5 +120,6 @@ const styles = StyleSheet.create({
   card: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.lg },
   avatar: { marginBottom: SPACING.sm },
   entry: { alignItems: 'center', gap: SPACING.xs },
-  backButton: { position: 'absolute', left: SPACING.sm, bottom: SPACING.sm },
+  backButton: { position: 'absolute', left: SPACING.sm },
+  cornerButton: { top: SPACING.sm },
 });

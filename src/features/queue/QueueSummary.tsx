@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
@@ -15,7 +14,7 @@ import { createMissingAction, listAbsentPapers, type QueuePaper } from '@/domain
 import { useAppNavigation } from '@/navigation/routes';
 import { useServices } from '@/services/ServicesContext';
 import { Avatar } from '@/ui/Avatar';
-import { Button, IconButton } from '@/ui/Button';
+import { Button } from '@/ui/Button';
 import { RowGroup, Section } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { ListRow } from '@/ui/ListRow';
@@ -76,6 +75,9 @@ export function QueueSummary({ actor, assignment, papers }: QueueSummaryProps): 
           title={title}
           message={describeResults(papers)}
         />
+        {absentPapers.length > 0 && (
+          <Button label="Mark the rest missing" variant="destructive" onPress={markRestMissing} />
+        )}
         {!isComplete && (
           <UnmarkedList
             actor={actor}
@@ -84,18 +86,16 @@ export function QueueSummary({ actor, assignment, papers }: QueueSummaryProps): 
           />
         )}
       </ScrollContent>
+      {/* The two lower buttons take the position of Enter, so a double tap must change no mark. */}
       <Column gap="sm" style={styles.footer}>
-        <Row gap="sm">
-          <IconButton
-            icon={ChevronLeft}
-            label="Previous paper"
-            onPress={() => actor.send({ type: 'goBack' })}
-          />
-          <QueueUndoButton actor={actor} assignmentId={assignment.id} />
+        <Row>
+          <QueueUndoButton actor={actor} assignmentId={assignment.id} isHiddenWhenEmpty />
         </Row>
-        {absentPapers.length > 0 && (
-          <Button label="Mark the rest missing" variant="secondary" onPress={markRestMissing} />
-        )}
+        <Button
+          label="Previous paper"
+          variant="secondary"
+          onPress={() => actor.send({ type: 'goBack' })}
+        />
         {isComplete ? (
           <Button label="Done" onPress={navigation.goBack} />
         ) : (
