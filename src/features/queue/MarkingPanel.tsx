@@ -113,7 +113,7 @@ export function MarkingPanel({ actor, papers, paper, inputMode }: MarkingPanelPr
 
 const styles = StyleSheet.create({
   panel: { flex: 1, columnGap: SPACING.lg, rowGap: SPACING.sm, paddingHorizontal: SPACING.lg },
-  rubricCardColumn: { minHeight: CARD_COLUMN_MINIMUM_HEIGHT + SPACING.sm },
+  rubricCardColumn: { minHeight: CARD_COLUMN_MINIMUM_HEIGHT + SPACING.lg },
   controls: { flexShrink: 1, justifyContent: 'flex-end', gap: SPACING.sm },
   sideControls: { width: '52%' },
 });

@@ -121,5 +121,5 @@ const styles = StyleSheet.create({
   avatar: { marginBottom: SPACING.sm },
   entry: { alignItems: 'center', gap: SPACING.xs },
   backButton: { position: 'absolute', left: SPACING.sm },
-  cornerButton: { top: SPACING.sm },
+  cornerButton: { bottom: SPACING.sm },
 });

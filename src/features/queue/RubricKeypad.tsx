@@ -90,7 +90,7 @@ function CriterionRow({ criterion, selectedPoints, onSelect }: CriterionRowProps
       <Text variant="label" numberOfLines={2} style={styles.criterionName}>
         {criterion.name}
       </Text>
-      <Row role="radiogroup" aria-label={criterion.name} gap="sm" align="stretch" isWrapping>
+      <Row role="radiogroup" aria-label={criterion.name} gap="xs" align="stretch" isWrapping>
         {criterion.levels.map(({ label, points }, index) => {
           const isChecked = points === selectedPoints;
           return (
