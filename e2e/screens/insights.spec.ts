@@ -29,6 +29,9 @@ test('the sample class', async ({ app }) => {
   await app.dismissSheet();
   await app.getControl(/^See all/).scrollIntoViewIfNeeded();
   await app.saveScreenshot('insights-flagged');
+  await app.press(/^Noah Schmidt, .*Grade/);
+  await app.saveScreenshot('insights-student');
+  await app.leaveDetail();
 
   await app.press(/^Results for/);
   await app.saveScreenshot('insights-filter');

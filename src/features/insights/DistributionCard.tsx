@@ -34,9 +34,9 @@ function summarizeDistribution(
     .map((bin) => describeBin(bin, formatNumber).toLowerCase());
   const coverage =
     gradedCount === activeCount
-      ? formatCount(gradedCount, 'student')
+      ? `${formatCount(gradedCount, 'student')} counted`
       : `${gradedCount} of ${formatCount(activeCount, 'student')} counted`;
-  return `${coverage}. Most common: ${largestRanges.join(', ')}.`;
+  return `Most common: ${largestRanges.join(', ')}\n${coverage}`;
 }
 
 export function DistributionCard(props: DistributionCardProps): ReactElement {

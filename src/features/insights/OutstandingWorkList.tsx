@@ -9,6 +9,7 @@ import { useFormatters } from '@/components/useFormatters';
 import { submitMarkAction } from '@/database/commands/markCommands';
 import { formatStudentName } from '@/domain/entities/student';
 import { joinDetails } from '@/domain/format/descriptions';
+import { formatCount } from '@/domain/format/numbers';
 import { createCellAction } from '@/domain/marks/markCell';
 import type { OutstandingWorkItem } from '@/domain/statistics/outstandingWork';
 import { useAppNavigation } from '@/navigation/routes';
@@ -54,7 +55,10 @@ export function OutstandingWorkList(props: OutstandingWorkListProps): ReactEleme
             <RowSurface isFirst isLast={false}>
               <ListRow
                 title={formatStudentName(student)}
-                subtitle={joinDetails(hasClassNames && schoolClass.name, `Owes ${row.itemCount}`)}
+                subtitle={joinDetails(
+                  hasClassNames && schoolClass.name,
+                  `Owes ${formatCount(row.itemCount, 'assignment')}`,
+                )}
                 leading={<Avatar name={student.displayName} />}
                 hasChevron
                 onPress={() => navigation.navigate('StudentHistory', { studentId: student.id })}

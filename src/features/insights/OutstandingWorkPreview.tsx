@@ -7,7 +7,6 @@ import { StatusBadge } from '@/components/StatusBadge';
 import { useFormatters } from '@/components/useFormatters';
 import type { ClassRecords } from '@/domain/entities/classRecords';
 import { formatStudentName } from '@/domain/entities/student';
-import { joinDetails } from '@/domain/format/descriptions';
 import { listOutstandingWork } from '@/domain/statistics/outstandingWork';
 import { useDetailPane } from '@/navigation/routes';
 import { Avatar, IconAvatar } from '@/ui/Avatar';
@@ -49,7 +48,7 @@ export function OutstandingWorkPreview(props: OutstandingWorkPreviewProps): Reac
           <ListRow
             key={`${item.student.id}:${item.assignment.id}`}
             title={formatStudentName(item.student)}
-            subtitle={joinDetails(item.assignment.title, describeDueStatus(item, formatDate))}
+            subtitle={`${item.assignment.title}\n${describeDueStatus(item, formatDate)}`}
             leading={<Avatar name={item.student.displayName} />}
             trailing={<StatusBadge status={item.status} />}
             onPress={() => onOpenStudent(item.student.id)}

@@ -7,12 +7,12 @@ export interface Size {
 
 const MINIMUM_FONT_SIZE = 12;
 /** A word is split between lines only if keeping it whole needs a smaller font than this. */
-const WORD_SPLIT_FONT_SIZE = 28;
+const WORD_SPLIT_FONT_SIZE = 22;
 
 const IDEOGRAPH_RANGES = '\\u2e80-\\ud7af\\uf900-\\ufaff\\uff00-\\uffef\\u{20000}-\\u{3ffff}';
 
-/** Matches the runs that line breaking keeps whole. Any ideograph can start a line. */
-const WORD_PATTERN = new RegExp(`[${IDEOGRAPH_RANGES}]|[^\\s${IDEOGRAPH_RANGES}]+`, 'gu');
+/** Matches the runs that line breaking keeps whole. A line can end at any ideograph or hyphen. */
+const WORD_PATTERN = new RegExp(`[${IDEOGRAPH_RANGES}]|[^\\s${IDEOGRAPH_RANGES}-]+-?|-`, 'gu');
 
 /** Matches a character outside the Latin, Greek and Cyrillic blocks that Inter covers. */
 const FALLBACK_FONT_PATTERN = /[^\u0020-\u052f\u1e00-\u206f]/u;
