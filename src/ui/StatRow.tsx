@@ -10,7 +10,7 @@ interface StatRowProps {
 /** Large figures with a caption under each, which wrap when they do not fit. */
 export function StatRow({ stats }: StatRowProps): ReactElement {
   return (
-    <Row gap="md" align="flex-start" isWrapping>
+    <Row gap="xs" align="flex-start" isWrapping>
       {stats.map(({ value, label }) => (
         <Column key={label} accessible aria-label={`${label}: ${value}`} style={{ flexGrow: 1 }}>
           <Text variant="figure" isTabular>

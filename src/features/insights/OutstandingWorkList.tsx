@@ -129,6 +129,6 @@ function WorkRow(props: { item: OutstandingWorkItem; onScore: () => void }): Rea
 const styles = StyleSheet.create({
   lastRow: { paddingBottom: SPACING.md },
   workRow: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  workText: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  workText: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
   workButton: { paddingHorizontal: SPACING.md },
 });
