@@ -36,7 +36,7 @@ export function describeScoringChange(
 
   if (exceedingCount > 0 || (isRescaleRequested && isRescalePossible)) {
     const sentences = [
-      `Rescaling converts ${formatCount(scoreCount, 'score')} from out of ${oldMaximum} to out of ${newMaximum}, to the nearest half point.`,
+      `Rescaling converts ${formatCount(scoreCount, 'score')} from a maximum of ${oldMaximum} to ${newMaximum}, rounding to the nearest half point.`,
       clearedLevelsCount > 0 && levelsWarning,
       'It cannot be undone.',
     ];

@@ -31,7 +31,7 @@ export function AssignmentsSegment({ records }: { records: ClassRecords }): Reac
         <EmptyState
           icon={FileText}
           title="No assignments yet"
-          message="Add a quiz, test or homework, then mark the whole pile."
+          message="Add a quiz, test or homework."
           action={<Button label="Add an assignment" icon={Plus} onPress={openForm} />}
         />
       </ScrollContent>

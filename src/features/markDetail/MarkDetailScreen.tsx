@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 
 import { useCurrentDate } from '@/components/CurrentDateProvider';
 import { useDatabase } from '@/components/DatabaseContext';
-import { HeaderUndoButton } from '@/components/HeaderUndoButton';
 import { MarkEditorSheet } from '@/components/markEntry/MarkEditorSheet';
 import { ScreenQueryBoundary } from '@/components/QueryBoundary';
+import { UndoButton } from '@/components/UndoButton';
 import { useQuery } from '@/components/useQuery';
 import { submitMarkAction } from '@/database/commands/markCommands';
 import { observeMarkDetail, type MarkDetailRecords } from '@/database/queries/markDetailQueries';
@@ -15,8 +15,9 @@ import { getLatestAttempt, isUnmarked } from '@/domain/marks/attempts';
 import { createCellAction } from '@/domain/marks/markCell';
 import type { ScreenProps } from '@/navigation/routes';
 import { Button } from '@/ui/Button';
-import { LargeHeader } from '@/ui/Header';
+import { CompactHeader } from '@/ui/Header';
 import { Screen } from '@/ui/Screen';
+import { Row } from '@/ui/Stack';
 
 import { AttemptSection } from './AttemptSection';
 import { FeedbackSection } from './FeedbackSection';
@@ -48,18 +49,18 @@ function MarkDetail({ cell, aiResults }: MarkDetailRecords): ReactElement {
   }
 
   const header = (
-    <LargeHeader
-      title={formatStudentName(student)}
-      subtitle={assignment.title}
-      actions={<HeaderUndoButton filter={{ assignmentId: assignment.id, studentId: student.id }} />}
-    />
+    <CompactHeader title={formatStudentName(student)} subtitle={assignment.title} exit="back" />
   );
-  const footer = feedbackEditor.hasUnsavedText && (
-    <Button
-      label="Save feedback"
-      isDisabled={feedbackEditor.errorMessage !== undefined}
-      onPress={feedbackEditor.saveText}
-    />
+  const footer = (
+    <Row gap="sm">
+      <UndoButton filter={{ assignmentId: assignment.id, studentId: student.id }} />
+      <Button
+        label="Save feedback"
+        shape="compact"
+        isDisabled={!feedbackEditor.hasUnsavedText || feedbackEditor.errorMessage !== undefined}
+        onPress={feedbackEditor.saveText}
+      />
+    </Row>
   );
 
   return (
