@@ -19,6 +19,7 @@ test('reusable rubrics and the builder', async ({ app, context }) => {
   await app.saveScreenshot('rubrics-criterion-actions');
   await app.press('Move up');
   await app.press('Save rubric');
+  await app.expectText(/^Choose a rubric when/);
 
   await app.press('Draft with AI');
   await app.saveScreenshot('rubrics-builder');

@@ -126,34 +126,36 @@ function BoundaryRow({ control, grade, index }: BoundaryRowProps): ReactElement 
     // A change can also invalidate, or correct, the next row.
   } = useController({ control, name: `minimums.${index}`, rules: { deps: 'minimums' } });
   return (
-    <Row gap="md" style={styles.row}>
-      <Column isFlexible>
-        <Text variant="headline">Grade {grade}</Text>
-        {error && (
-          <Text role="alert" variant="caption" color="danger">
-            {error.message}
-          </Text>
-        )}
-      </Column>
-      <Text aria-hidden color="textSecondary" maxFontSizeMultiplier={1.2}>
-        from
-      </Text>
-      <View style={styles.field}>
-        <TextField
-          ref={ref}
-          label={`Grade ${grade} from`}
-          isLabelHidden
-          suffix="%"
-          keyboardType="decimal-pad"
-          selectTextOnFocus
-          maxFontSizeMultiplier={1.3}
-          isInvalid={error !== undefined}
-          value={value}
-          onChangeText={onChange}
-          onBlur={onBlur}
-        />
-      </View>
-    </Row>
+    <Column gap="xs" style={styles.row}>
+      <Row gap="md">
+        <Column isFlexible>
+          <Text variant="headline">Grade {grade}</Text>
+        </Column>
+        <Text aria-hidden color="textSecondary" maxFontSizeMultiplier={1.2}>
+          from
+        </Text>
+        <View style={styles.field}>
+          <TextField
+            ref={ref}
+            label={`Grade ${grade} from`}
+            isLabelHidden
+            suffix="%"
+            keyboardType="decimal-pad"
+            selectTextOnFocus
+            maxFontSizeMultiplier={1.3}
+            isInvalid={error !== undefined}
+            value={value}
+            onChangeText={onChange}
+            onBlur={onBlur}
+          />
+        </View>
+      </Row>
+      {error && (
+        <Text role="alert" variant="caption" color="danger" align="right">
+          {error.message}
+        </Text>
+      )}
+    </Column>
   );
 }
 

@@ -129,6 +129,7 @@ export function RubricForm(props: RubricFormProps): ReactElement {
     <IconButton
       icon={Sparkles}
       label="Draft with AI"
+      isDisabled={isRunning}
       variant="tinted"
       onPress={() => navigation.replace('RubricBuilder', { assignmentId: assignment?.id })}
     />
