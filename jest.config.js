@@ -17,6 +17,7 @@ const ES_MODULE_PACKAGES = [
 ];
 
 const sharedOptions = {
+  roots: ['src', 'server', 'dev', 'plugins', 'scripts', 'test'].map((name) => `<rootDir>/${name}`),
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
   transformIgnorePatterns: [
     `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,

@@ -1,10 +1,8 @@
-import { execSync } from 'node:child_process';
-
 import { defineConfig, type Project } from '@playwright/test';
 
+import { findChromiumPath } from './scripts/findChromiumPath';
+
 const port = Number(process.env.PORT ?? 8181);
-const executablePath =
-  process.env.CHROMIUM_PATH ?? execSync('command -v chromium', { encoding: 'utf8' }).trim();
 
 function createScreenshotProject(
   name: string,
@@ -27,7 +25,7 @@ export default defineConfig({
     actionTimeout: 30_000,
     contextOptions: { reducedMotion: 'reduce' },
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath },
+    launchOptions: { executablePath: findChromiumPath() },
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows', use: { viewport: { width: 390, height: 844 } } },

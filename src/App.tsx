@@ -8,7 +8,9 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CurrentDateProvider } from '@/components/CurrentDateProvider';
 import { SaveFailureLayout } from '@/components/SaveFailureLayout';
 import { SettingsProvider } from '@/components/SettingsProvider';
+import { AppLock } from '@/features/security/AppLock';
 import { DatabaseProvider } from '@/features/startup/DatabaseProvider';
+import { ErrorBoundary } from '@/features/startup/ErrorBoundary';
 import { AppNavigator } from '@/navigation/AppNavigator';
 import { ServicesContext } from '@/services/ServicesContext';
 import type { Services } from '@/services/types';
@@ -27,13 +29,7 @@ export function App({ services }: { services: Services }): ReactElement {
             <KeyboardProvider>
               <ToastProvider>
                 <DatabaseProvider>
-                  <SettingsProvider>
-                    <CurrentDateProvider>
-                      <SaveFailureLayout>
-                        <AppNavigator />
-                      </SaveFailureLayout>
-                    </CurrentDateProvider>
-                  </SettingsProvider>
+                  <Gradebook />
                 </DatabaseProvider>
               </ToastProvider>
             </KeyboardProvider>
@@ -41,5 +37,22 @@ export function App({ services }: { services: Services }): ReactElement {
         </ServicesContext>
       )}
     </GestureHandlerRootView>
+  );
+}
+
+/** The error boundary is inside the open database, so a crash keeps queued writes and Undo. */
+function Gradebook(): ReactElement {
+  return (
+    <ErrorBoundary>
+      <SettingsProvider>
+        <CurrentDateProvider>
+          <AppLock>
+            <SaveFailureLayout>
+              <AppNavigator />
+            </SaveFailureLayout>
+          </AppLock>
+        </CurrentDateProvider>
+      </SettingsProvider>
+    </ErrorBoundary>
   );
 }

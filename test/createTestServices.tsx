@@ -34,6 +34,10 @@ export function createTestServices(overrides: Partial<Services> = {}) {
     systemSettings: { openAppSettings: jest.fn().mockResolvedValue(undefined) },
     cipher: createCipher(nodeCrypto),
     temporaryFiles: { deleteTemporaryFiles: jest.fn() },
+    deviceSecurity: {
+      authenticate: jest.fn().mockResolvedValue('success'),
+      setAppSwitcherCovered: jest.fn().mockResolvedValue(undefined),
+    },
     // Choose a date with fireEvent(screen.getByLabelText('Calendar'), 'select', date).
     DatePicker: (props) => <View aria-label="Calendar" {...props} />,
   };

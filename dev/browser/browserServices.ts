@@ -13,5 +13,9 @@ export const BROWSER_SERVICES: Partial<Services> = {
     openAppSettings: async () => alert('On a phone, this opens the system settings.'),
   },
   temporaryFiles: { deleteTemporaryFiles: () => undefined },
+  deviceSecurity: {
+    authenticate: async () => (confirm('Stand-in for biometrics. Unlock?') ? 'success' : 'failure'),
+    setAppSwitcherCovered: async () => undefined,
+  },
   DatePicker: BrowserDatePicker,
 };

@@ -1,9 +1,11 @@
-import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 
 import { chromium } from '@playwright/test';
 
 import type { RecognizedWord } from '@/domain/scanning/types';
+
+import { findChromiumPath } from '../../scripts/findChromiumPath';
+
 
 export interface PageContent {
   header: string;
@@ -38,8 +40,7 @@ export async function renderPages(
   contents: PageContent[],
   options: RenderOptions,
 ): Promise<RenderedPage[]> {
-  const executablePath = execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch({ executablePath: findChromiumPath() });
   try {
     const tab = await browser.newPage({ viewport: PAGE_SIZE });
     const pages: RenderedPage[] = [];

@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { test } from '../previewDriver';
 
 const PASSPHRASE = 'correct horse';
@@ -13,6 +15,10 @@ test('backup, delete all and restore', async ({ app, page }) => {
   await app.press('Settings', 'tab');
   await app.press(/^AI assistance/);
   await app.saveScreenshot('data-ai-settings');
+  await app.leaveDetail();
+
+  await app.press(/^Privacy/);
+  await app.saveScreenshot('data-privacy');
   await app.leaveDetail();
 
   await app.press(/^Back up/);
@@ -63,4 +69,16 @@ test('backup, delete all and restore', async ({ app, page }) => {
   await page.reload();
   await app.expectText('Time for a backup');
   await app.saveScreenshot('data-reminder');
+});
+
+test('app lock', async ({ app, page }) => {
+  await app.press('Settings', 'tab');
+  await app.press(/^Lock and hide/);
+  page.once('dialog', (dialog) => dialog.accept());
+  await app.press('App lock', 'switch');
+  await expect(app.getControl('App lock', 'switch')).toBeChecked();
+  await app.saveScreenshot('data-lock-settings');
+  await page.reload();
+  await app.expectText('Gradebook is locked');
+  await app.saveScreenshot('data-locked');
 });

@@ -29,6 +29,8 @@ import { RubricListScreen } from '@/features/rubrics/RubricListScreen';
 import { AiResultDetailScreen } from '@/features/scanning/AiResultDetailScreen';
 import { BatchScanScreen } from '@/features/scanning/BatchScanScreen';
 import { PageScanScreen } from '@/features/scanning/PageScanScreen';
+import { PrivacyScreen } from '@/features/security/PrivacyScreen';
+import { SecuritySettingsScreen } from '@/features/security/SecuritySettingsScreen';
 import { AiSettingsScreen } from '@/features/settings/AiSettingsScreen';
 import { MarkingSettingsScreen } from '@/features/settings/MarkingSettingsScreen';
 import { GradeBreakdownScreen } from '@/features/student/GradeBreakdownScreen';
@@ -49,6 +51,8 @@ export const PANE_SCREENS: ScreenComponents<keyof PaneScreenParams> = {
   Backup: BackupScreen,
   DeleteAll: DeleteAllScreen,
   FeedbackDraft: FeedbackDraftScreen,
+  Privacy: PrivacyScreen,
+  SecuritySettings: SecuritySettingsScreen,
   Restore: RestoreScreen,
   ClassDetail: ClassDetailScreen,
   ClassForm: ClassFormScreen,

@@ -7,6 +7,7 @@ import { Linking } from 'react-native';
 import type { ImagingServices } from '@/services/imaging';
 import type { Services } from '@/services/types';
 
+import { expoDeviceSecurity } from './expoDeviceSecurity';
 import { expoDocumentPicker } from './expoDocumentPicker';
 import { expoHaptics } from './expoHaptics';
 import { expoKeepAwake } from './expoKeepAwake';
@@ -41,6 +42,7 @@ export function createExpoServices(): Omit<
     connectivity: { isConnected: async () => (await getNetworkStateAsync()).isConnected !== false },
     systemSettings: { openAppSettings: () => Linking.openSettings() },
     temporaryFiles: expoTemporaryFiles,
+    deviceSecurity: expoDeviceSecurity,
     DatePicker: NativeDatePicker,
   };
 }

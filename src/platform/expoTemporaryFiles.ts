@@ -3,7 +3,7 @@ import { Directory, Paths } from 'expo-file-system';
 import type { TemporaryFiles } from '@/services/types';
 
 /** The rest of the cache directory holds the app's fonts and the system's own files. */
-const USER_DATA_DIRECTORIES = ['DocumentPicker', 'ImageManipulator', 'Print'];
+const USER_DATA_DIRECTORIES = ['DocumentPicker', 'ImageManipulator'];
 
 export const expoTemporaryFiles: TemporaryFiles = {
   deleteTemporaryFiles() {

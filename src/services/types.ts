@@ -103,8 +103,14 @@ export interface Cipher {
 }
 
 export interface TemporaryFiles {
-  /** Deletes the copies of picked files, images and PDFs that libraries leave in the cache. */
+  /** Deletes the copies of picked files and images that libraries leave in the cache. */
   deleteTemporaryFiles(): void;
+}
+
+export interface DeviceSecurity {
+  /** Asks for biometrics or the passcode. `unavailable` means that the device has neither. */
+  authenticate(): Promise<'success' | 'failure' | 'unavailable'>;
+  setAppSwitcherCovered(isCovered: boolean): Promise<void>;
 }
 
 export interface Connectivity {
@@ -137,6 +143,7 @@ export interface Services extends ImagingServices {
   documentPicker: DocumentPicker;
   clipboard: Clipboard;
   connectivity: Connectivity;
+  deviceSecurity: DeviceSecurity;
   cipher: Cipher;
   temporaryFiles: TemporaryFiles;
   systemSettings: SystemSettings;

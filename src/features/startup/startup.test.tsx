@@ -4,7 +4,8 @@ import { screen } from '@testing-library/react-native';
 import SqliteDatabase from 'better-sqlite3';
 
 import { createTestServices } from '@test/createTestServices';
-import { launchApp } from '@test/renderApp';
+import { buildClassRecords } from '@test/recordBuilders';
+import { launchApp, renderApp } from '@test/renderApp';
 import { press } from '@test/userActions';
 
 test('a corrupt database shows the recovery screen and is left as it was', async () => {
@@ -37,4 +38,19 @@ test('Try again opens the database once the fault has gone', async () => {
   await press('Try again');
 
   expect(await screen.findByText('Add your first class')).toBeOnTheScreen();
+});
+
+test('Restart after a rendering error returns to the same data', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const services = await renderApp({ classes: [buildClassRecords()] });
+  const { locale } = services;
+  services.locale = null;
+  await press('Settings', 'tab');
+  await screen.findByText('Something went wrong');
+  services.locale = locale;
+
+  await press('Restart');
+
+  expect(await screen.findByText('10B Biology')).toBeOnTheScreen();
+  consoleError.mockRestore();
 });
