@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { openQueue } from '@test/queueActions';
 import { openAssignment, press, pressKeys } from '@test/userActions';
@@ -7,6 +7,12 @@ import { openAssignment, press, pressKeys } from '@test/userActions';
 export async function openPageScan() {
   await openQueue();
   await pressKeys('Scan this paper');
+}
+
+/** Waits for the queue, and then for the deferred unmount effects of Page scan. */
+export async function waitUntilScanClosed() {
+  await screen.findByLabelText('Scan this paper');
+  await act(() => new Promise((resolve) => setTimeout(resolve, 20)));
 }
 
 export async function openBatchScan() {

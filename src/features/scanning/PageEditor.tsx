@@ -4,6 +4,7 @@ import Highlighter from 'lucide-react-native/icons/highlighter';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { ScanPage } from '@/domain/entities/scanPage';
 import { formatCount } from '@/domain/format/numbers';
@@ -28,6 +29,7 @@ import { useNameRegions } from './PageImages';
 import { RedactionCanvas } from './RedactionCanvas';
 import type { ScanSession } from './useScanSession';
 
+const NARROW_WINDOW_WIDTH = 360;
 const HEADER_RATIO_STEP = 0.02;
 const WORD_PADDING_RATIO = 0.25;
 
@@ -105,10 +107,11 @@ export function PageEditor(props: PageEditorProps): ReactElement {
 }
 
 function RedactionSummary({ regionCount }: { regionCount: number }): ReactElement {
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   return (
-    <Card style={{ paddingVertical: SPACING.sm }}>
+    <Card style={{ paddingVertical: SPACING.sm, paddingHorizontal: SPACING.md }}>
       <Row gap="md" accessible aria-live="polite">
-        <Icon icon={ShieldCheck} color="success" />
+        {!isNarrow && <Icon icon={ShieldCheck} color="success" />}
         <Column isFlexible>
           <Text variant="label" maxFontSizeMultiplier={1.3}>
             {regionCount === 0

@@ -114,7 +114,7 @@ const useStyles = createStylesHook((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     flexGrow: 1,
-    flexBasis: 168,
+    flexBasis: 132,
     gap: SPACING.xs,
     minHeight: SIZES.touchTarget,
     paddingLeft: SPACING.lg,

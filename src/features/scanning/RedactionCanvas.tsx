@@ -14,8 +14,10 @@ import { createStylesHook, RADII, SHADOWS, SIZES, SPACING } from '@/ui/theme';
 
 import { formatCssPercent, PageImage, RedactionBoxes } from './PageImages';
 
-/** In points. A stroke along a word has no height of its own, but should redact the word. */
-const MINIMUM_STROKE_SIZE = 26;
+/** Of the page's height. A stroke along a word has no height, but should redact the word. */
+const MINIMUM_STROKE_RATIO = 0.055;
+/** In points. A narrower page has room for the lock icon only. */
+const LABELLED_PAGE_WIDTH = 240;
 
 interface Drag {
   x: number;
@@ -25,10 +27,11 @@ interface Drag {
 }
 
 function getDraggedRegion(drag: Drag, size: ImageSize): PageRegion {
+  const minimumSize = size.height * MINIMUM_STROKE_RATIO;
   const centerX = drag.x - drag.translationX / 2;
   const centerY = drag.y - drag.translationY / 2;
-  const halfWidth = Math.max(Math.abs(drag.translationX), MINIMUM_STROKE_SIZE) / 2;
-  const halfHeight = Math.max(Math.abs(drag.translationY), MINIMUM_STROKE_SIZE) / 2;
+  const halfWidth = Math.max(Math.abs(drag.translationX), minimumSize) / 2;
+  const halfHeight = Math.max(Math.abs(drag.translationY), minimumSize) / 2;
   return createRegionFromCorners(
     { x: (centerX - halfWidth) / size.width, y: (centerY - halfHeight) / size.height },
     { x: (centerX + halfWidth) / size.width, y: (centerY + halfHeight) / size.height },
@@ -92,9 +95,11 @@ export function RedactionCanvas(props: RedactionCanvasProps): ReactElement {
         <View style={[styles.header, { height: lineOffset }]}>
           <Row gap="xs" style={styles.headerLabel}>
             <Icon icon={Lock} size={12} />
-            <Text variant="badge" allowFontScaling={false}>
-              Stays on this device
-            </Text>
+            {size.width >= LABELLED_PAGE_WIDTH && (
+              <Text variant="badge" allowFontScaling={false}>
+                Stays on this device
+              </Text>
+            )}
           </Row>
         </View>
         <GestureDetector gesture={lineGesture}>

@@ -65,7 +65,7 @@ export function ResultReview(props: ResultReviewProps): ReactElement {
       <Button
         label="Discard"
         variant="secondary"
-        isDisabled={!state.matches('pending')}
+        isDisabled={!state.can({ type: 'DISCARD' })}
         onPress={() => send({ type: 'DISCARD' })}
       />
       <Button

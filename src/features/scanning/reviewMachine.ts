@@ -7,6 +7,9 @@ import {
   type ReviewScores,
 } from '@/domain/scanning/reviewScores';
 
+/** A double tap on one paper must not approve or discard the next, which appears in its place. */
+const DOUBLE_TAP_INTERVAL_MS = 250;
+
 export type ApprovedScores = NonNullable<ReturnType<typeof getApprovableScores>>;
 
 interface ReviewInput extends ReviewScores {
@@ -39,8 +42,15 @@ export const reviewMachine = setup({
   initial: 'pending',
   states: {
     pending: {
-      initial: 'editing',
-      states: { editing: {}, saveFailed: {} },
+      initial: 'opening',
+      states: {
+        opening: {
+          after: { [DOUBLE_TAP_INTERVAL_MS]: 'editing' },
+          on: { APPROVE: {}, DISCARD: {} },
+        },
+        editing: {},
+        saveFailed: {},
+      },
       on: {
         SET_SCORE: { actions: assign({ score: ({ event }) => event.score }) },
         SET_CRITERION: {
@@ -68,8 +78,8 @@ export const reviewMachine = setup({
     discarding: {
       invoke: {
         src: 'deletePages',
-        onDone: [{ guard: ({ event }) => event.output, target: 'discarded' }, 'pending'],
-        onError: 'pending',
+        onDone: [{ guard: ({ event }) => event.output, target: 'discarded' }, 'pending.editing'],
+        onError: 'pending.editing',
       },
     },
     approved: { type: 'final' },
