@@ -126,3 +126,13 @@ export function buildReportComment(overrides: Partial<ReportComment> = {}): Repo
     ...overrides,
   };
 }
+
+/** Builds class2, "9A Science", with the one student otherStudent and no assignments. */
+export function buildOtherClassRecords(studentOverrides: Partial<Student> = {}): ClassRecords {
+  return buildClassRecords({
+    schoolClass: buildClass({ id: 'class2', name: '9A Science' }),
+    students: [buildStudent({ id: 'otherStudent', classId: 'class2', ...studentOverrides })],
+    categories: [buildCategory({ id: 'category2', classId: 'class2' })],
+    assignments: [],
+  });
+}

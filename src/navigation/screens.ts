@@ -23,12 +23,16 @@ import { CommentDraftsScreen } from '@/features/reportComments/CommentDraftsScre
 import { CommentEditorScreen } from '@/features/reportComments/CommentEditorScreen';
 import { ReportCommentsScreen } from '@/features/reportComments/ReportCommentsScreen';
 import { AddStudentsScreen } from '@/features/roster/AddStudentsScreen';
+import { RosterOrderScreen } from '@/features/roster/RosterOrderScreen';
+import { StudentFormScreen } from '@/features/roster/StudentFormScreen';
+import { StudentLinkScreen } from '@/features/roster/StudentLinkScreen';
 import { RubricBuilderScreen } from '@/features/rubrics/RubricBuilderScreen';
 import { RubricEditorScreen } from '@/features/rubrics/RubricEditorScreen';
 import { RubricListScreen } from '@/features/rubrics/RubricListScreen';
 import { AiResultDetailScreen } from '@/features/scanning/AiResultDetailScreen';
 import { BatchScanScreen } from '@/features/scanning/BatchScanScreen';
 import { PageScanScreen } from '@/features/scanning/PageScanScreen';
+import { StudentSearchScreen } from '@/features/search/StudentSearchScreen';
 import { PrivacyScreen } from '@/features/security/PrivacyScreen';
 import { SecuritySettingsScreen } from '@/features/security/SecuritySettingsScreen';
 import { AiSettingsScreen } from '@/features/settings/AiSettingsScreen';
@@ -74,6 +78,10 @@ export const PANE_SCREENS: ScreenComponents<keyof PaneScreenParams> = {
   ReportComments: ReportCommentsScreen,
   ReportCommentEditor: CommentEditorScreen,
   ReportCommentDrafts: CommentDraftsScreen,
+  RosterOrder: RosterOrderScreen,
+  StudentForm: StudentFormScreen,
+  StudentLink: StudentLinkScreen,
+  StudentSearch: StudentSearchScreen,
 };
 
 export const FULL_SCREENS: ScreenComponents<keyof FullScreenParams> = {

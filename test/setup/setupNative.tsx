@@ -9,6 +9,9 @@ configure({ asyncUtilTimeout: 15_000 });
 jest.mock('react-native-reanimated', () => ({
   ...require('react-native-reanimated/mock'),
   useReducedMotion: () => false,
+  // The mock omits the first, and its animated ref cannot be called as the real one can.
+  useComposedEventHandler: () => () => undefined,
+  useAnimatedRef: jest.requireActual('react-native-reanimated').useAnimatedRef,
 }));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),

@@ -4,6 +4,7 @@ import type { ChangeSet } from '@/database/collections';
 import type { Database } from '@/database/Database';
 import { getRecords, requireRecord } from '@/database/readRecords';
 import type { Person, Student } from '@/domain/entities/student';
+import type { ExternalIdUpdate } from '@/domain/roster/buildImportDraft';
 import { assertClassSize } from '@/domain/roster/rosterLimits';
 import { UserFacingError } from '@/domain/UserFacingError';
 
@@ -15,11 +16,15 @@ export type StudentDetails = Pick<
 /** `personId` links the student to an existing person; `null` creates one. */
 export type NewStudent = StudentDetails & { personId: string | null };
 
-/** Appends `newStudents` to the roster, all or none. Resolves to their ids. */
+/**
+ * Appends `newStudents` to the roster and applies `idUpdates` to its existing students, all or
+ * none. Resolves to the new students' ids.
+ */
 export function addStudents(
   database: Database,
   classId: string,
   newStudents: NewStudent[],
+  idUpdates: ExternalIdUpdate[] = [],
 ): Promise<string[]> {
   return database.commands.run(async (commitChanges) => {
     await requireRecord(database, 'classes', classId);
@@ -37,9 +42,13 @@ export function addStudents(
       rosterIndex: firstIndex + index,
       archived: false,
     }));
+    const updatesById = new Map(idUpdates.map((update) => [update.id, update]));
+    const updatedStudents = classStudents
+      .filter(({ id }) => updatesById.has(id))
+      .map((student) => ({ ...student, ...updatesById.get(student.id) }));
     await commitChanges({
       persons: { upserts: students.map(createPerson) },
-      students: { upserts: students },
+      students: { upserts: [...students, ...updatedStudents] },
     });
     return students.map(({ id }) => id);
   });

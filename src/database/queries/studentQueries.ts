@@ -1,15 +1,19 @@
-import { combineLatest, map, type Observable } from 'rxjs';
+import { combineLatest, map, of, switchMap, type Observable } from 'rxjs';
 
 import type { Database } from '@/database/Database';
-import { getRecords, observeRecords } from '@/database/readRecords';
+import { getRecords, observeRecord, observeRecords } from '@/database/readRecords';
 import type { ClassRecords } from '@/domain/entities/classRecords';
 import type { Student } from '@/domain/entities/student';
-import type { StudentDirectory } from '@/domain/roster/studentDirectory';
+import {
+  groupEnrollments,
+  type Enrollment,
+  type StudentDirectory,
+} from '@/domain/roster/studentDirectory';
 
 import { observeClasses, observeClassRecords } from './classQueries';
 
 /** Emits every student of every class. It reads no marks. */
-export function observeStudentDirectory(database: Database): Observable<StudentDirectory> {
+function observeStudentDirectory(database: Database): Observable<StudentDirectory> {
   return combineLatest({
     classes: observeClasses(database),
     students: observeRecords(database, 'students'),
@@ -26,11 +30,77 @@ export function observeClassWithDirectory(
   ]).pipe(map(([records, directory]) => records && { records, directory }));
 }
 
+/** Emits one list of enrollments per person. */
+export function observeEnrollmentLists(database: Database): Observable<Enrollment[][]> {
+  return observeStudentDirectory(database).pipe(
+    map((directory) => [...groupEnrollments(directory).values()]),
+  );
+}
+
+/** Emits a student with the enrollments of each person who is not in the student's class. */
+export function observeLinkCandidates(
+  database: Database,
+  studentId: string,
+): Observable<{ student: Student; enrollmentLists: Enrollment[][] } | null> {
+  return combineLatest([
+    observeRecord(database, 'students', studentId),
+    observeEnrollmentLists(database),
+  ]).pipe(
+    map(([student, allLists]) => {
+      if (student === null) return null;
+      const enrollmentLists = allLists.filter((enrollments) =>
+        enrollments.every(({ schoolClass }) => schoolClass.id !== student.classId),
+      );
+      return { student, enrollmentLists };
+    }),
+  );
+}
+
+export interface StudentProfile {
+  student: Student;
+  /** The other students of the class, archived ones included. */
+  classmates: Student[];
+  /** The same person's enrollments in other classes. */
+  linkedEnrollments: Enrollment[];
+}
+
+export function observeStudentProfile(
+  database: Database,
+  studentId: string,
+): Observable<StudentProfile | null> {
+  return observeRecord(database, 'students', studentId).pipe(
+    switchMap((student) => {
+      if (student === null) return of(null);
+      const { classId, personId } = student;
+      return combineLatest([
+        observeClasses(database),
+        observeRecords(database, 'students', { classId }),
+        observeRecords(database, 'students', { personId }),
+      ]).pipe(
+        map(([classes, classStudents, personStudents]) => {
+          const students = personStudents.filter(({ id }) => id !== studentId);
+          return {
+            student,
+            classmates: classStudents.filter(({ id }) => id !== studentId),
+            linkedEnrollments: groupEnrollments({ classes, students }).get(personId) ?? [],
+          };
+        }),
+      );
+    }),
+  );
+}
+
+export interface StudentRecordCounts {
+  markCount: number;
+  commentCount: number;
+  pageCount: number;
+}
+
 /** Counts the records that deleting `student` would delete. */
 export async function countStudentRecords(
   database: Database,
   { id: studentId, classId }: Student,
-): Promise<{ markCount: number; commentCount: number; pageCount: number }> {
+): Promise<StudentRecordCounts> {
   const marks = await getRecords(database, 'marks', { studentId });
   const comments = await getRecords(database, 'reportComments', { studentId });
   const classPages = await getRecords(database, 'scanPages', { classId });

@@ -5,7 +5,7 @@ import { planRosterImport } from './planRosterImport';
 import { proposePersonLinks } from './proposePersonLinks';
 import { assertClassSize } from './rosterLimits';
 import type { RosterStudent } from './rosterTypes';
-import { getExternalIdKey, getNameKey } from './studentIdentity';
+import { getExternalIdKey, getNameKey, groupByKey } from './studentIdentity';
 import { DUPLICATE_NAME_MESSAGE, getDefaultLabel, getLabelledNameKey } from './studentLabels';
 
 /** What the teacher changed on one row of the preview. */
@@ -45,11 +45,15 @@ export interface MatchedRow extends KeyedRow {
   canBeDifferentStudent: boolean;
 }
 
+export type ExternalIdUpdate = Pick<Student, 'id' | 'externalId' | 'externalIdType'>;
+
 export interface ImportDraft {
   /** The students to add, in input order. */
   addedRows: AddedRow[];
   /** Rows that match a student of the class. One chosen as a different student is also added. */
   matchedRows: MatchedRow[];
+  /** Ids in the input for students of the class who have none. */
+  missingIds: ExternalIdUpdate[];
   repeatedRowCount: number;
 }
 
@@ -110,6 +114,22 @@ function assignLinks<Row extends KeyedRow>(
   }));
 }
 
+/** Omits a name that several of `allRecords` share, because its id could be either student's. */
+function findMissingIds(
+  matchedRows: MatchedRow[],
+  allRecords: RosterStudent[],
+): ExternalIdUpdate[] {
+  const recordsByName = groupByKey(allRecords, getNameKey);
+  return matchedRows
+    .filter((row) => row.externalId !== null && row.student.externalId === null)
+    .filter((row) => recordsByName.get(getNameKey(row))?.length === 1)
+    .map(({ student, externalId, externalIdType }) => ({
+      id: student.id,
+      externalId,
+      externalIdType,
+    }));
+}
+
 /**
  * Applies the teacher's `choices` to the import plan of `rows`. `allStudents` covers every class.
  * @throws UserFacingError if the added rows would take the class over its limit.
@@ -139,6 +159,7 @@ export function buildImportDraft(
   return {
     addedRows: assignLinks(labelledRows, allStudents, classId, choices),
     matchedRows,
+    missingIds: findMissingIds(matchedRows, [...classStudents, ...newRows]),
     repeatedRowCount: plan.repeatedRows.length,
   };
 }

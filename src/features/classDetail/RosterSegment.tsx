@@ -30,9 +30,9 @@ export function RosterSegment({ records }: { records: ClassRecords }): ReactElem
         <EmptyState
           icon={Users}
           title="No students yet"
-          message="Type or paste their names, or import a file from your school system."
+          message="Paste their names, or import a file."
+          action={<Button label="Add students" icon={Plus} onPress={openAddStudents} />}
         />
-        <Button label="Add students" icon={Plus} onPress={openAddStudents} />
       </ScrollContent>
     );
   }

@@ -12,7 +12,7 @@ import { useExcuseWork } from '@/components/useExcuseWork';
 import { useTask } from '@/components/useTask';
 import { deleteStudent } from '@/database/commands/deleteCommands';
 import { updateStudent } from '@/database/commands/studentCommands';
-import { countStudentRecords } from '@/database/queries/studentQueries';
+import { countStudentRecords, type StudentRecordCounts } from '@/database/queries/studentQueries';
 import type { ClassRecords } from '@/domain/entities/classRecords';
 import { formatStudentName, type Student } from '@/domain/entities/student';
 import { formatCount } from '@/domain/format/numbers';
@@ -26,6 +26,12 @@ interface RosterStudentMenuProps {
   records: ClassRecords;
   student: Student;
   onClose: () => void;
+}
+
+function describeRecordCounts({ markCount, commentCount, pageCount }: StudentRecordCounts): string {
+  const marks = formatCount(markCount, 'mark');
+  if (commentCount + pageCount === 0) return marks;
+  return `${marks}, ${formatCount(commentCount, 'report comment')} and ${formatCount(pageCount, 'scanned page')}`;
 }
 
 export function RosterStudentMenu(props: RosterStudentMenuProps): ReactElement {
@@ -53,10 +59,10 @@ export function RosterStudentMenu(props: RosterStudentMenuProps): ReactElement {
   }
 
   async function confirmDeletion(): Promise<void> {
-    const { markCount, commentCount, pageCount } = await countStudentRecords(database, student);
+    const recordCounts = await countStudentRecords(database, student);
     const isConfirmed = await requestConfirmation({
       title: `Delete ${name}?`,
-      message: `This erases their ${formatCount(markCount, 'mark')}, ${formatCount(commentCount, 'report comment')} and ${formatCount(pageCount, 'scanned page')} in this class. It cannot be undone.`,
+      message: `This erases the student and ${describeRecordCounts(recordCounts)} from this class. It cannot be undone.`,
       confirmLabel: 'Delete student',
       isDestructive: true,
     });
@@ -85,7 +91,7 @@ export function RosterStudentMenu(props: RosterStudentMenuProps): ReactElement {
       ? { label: 'Restore student', icon: ArchiveRestore, onPress: restoreStudent }
       : {
           label: 'Archive student',
-          description: 'For a student who has left. Keeps their marks.',
+          description: 'Keeps their marks and history',
           icon: Archive,
           onPress: () => runTask(archiveStudent, `${name} was not archived.`),
         },

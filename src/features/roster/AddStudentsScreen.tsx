@@ -6,7 +6,7 @@ import { ScreenQueryBoundary } from '@/components/QueryBoundary';
 import { useExcuseWork } from '@/components/useExcuseWork';
 import { useQuery } from '@/components/useQuery';
 import { useTask } from '@/components/useTask';
-import { addStudents, type NewStudent } from '@/database/commands/studentCommands';
+import { addStudents } from '@/database/commands/studentCommands';
 import { observeClassWithDirectory } from '@/database/queries/studentQueries';
 import type { ClassRecords } from '@/domain/entities/classRecords';
 import { formatCount } from '@/domain/format/numbers';
@@ -20,7 +20,6 @@ import { CompactHeader } from '@/ui/Header';
 import { SwitchRow } from '@/ui/ListRow';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
-import { Sheet } from '@/ui/Sheet';
 import { Column } from '@/ui/Stack';
 import { SPACING } from '@/ui/theme';
 import { useToast } from '@/ui/ToastProvider';
@@ -29,6 +28,7 @@ import { useDiscardGuard } from '@/ui/useDiscardGuard';
 import { ImportColumns } from './ImportColumns';
 import { ImportPreviewList } from './ImportPreviewList';
 import { ImportSource } from './ImportSource';
+import { LinkConfirmationSheet } from './LinkConfirmationSheet';
 import { useRosterImport } from './useRosterImport';
 
 export function AddStudentsScreen({ route }: ScreenProps<'AddStudents'>): ReactElement {
@@ -39,10 +39,10 @@ export function AddStudentsScreen({ route }: ScreenProps<'AddStudents'>): ReactE
   );
 }
 
-function getSubmitLabel(draft: ImportDraft | undefined): string {
+function getSubmitLabel(draft: ImportDraft | undefined, idUpdateCount: number): string {
   if (draft === undefined) return 'Add to class';
-  const count = draft.addedRows.length;
-  return count === 0 ? 'No new students' : `Add ${formatCount(count, 'student')}`;
+  if (draft.addedRows.length > 0) return `Add ${formatCount(draft.addedRows.length, 'student')}`;
+  return idUpdateCount > 0 ? `Save ${formatCount(idUpdateCount, 'ID')}` : 'No new students';
 }
 
 interface AddStudentsProps {
@@ -63,10 +63,13 @@ function AddStudents({ records, directory }: AddStudentsProps): ReactElement {
   const previewDirectory = directoryBeforeSave ?? directory;
   const rosterImport = useRosterImport(classId, previewDirectory.students);
   const [isEarlierWorkExcused, setIsEarlierWorkExcused] = useState(false);
+  const [areMissingIdsSaved, setAreMissingIdsSaved] = useState(false);
   const [isConfirmingLinks, setIsConfirmingLinks] = useState(false);
 
   const { text, file, roster, draft } = rosterImport;
   const addedRows = draft?.addedRows ?? [];
+  const missingIds = draft?.missingIds ?? [];
+  const idUpdates = areMissingIdsSaved ? missingIds : [];
   const linkCount = addedRows.filter(({ personId }) => personId !== null).length;
   const disableDiscardGuard = useDiscardGuard(text.trim() !== '' || file !== null);
   const earlierWork = useMemo(
@@ -74,12 +77,15 @@ function AddStudents({ records, directory }: AddStudentsProps): ReactElement {
     [records, currentDate],
   );
 
-  function saveStudents(newStudents: NewStudent[]): void {
+  function saveStudents(areLinksConfirmed: boolean): void {
+    const newStudents = areLinksConfirmed
+      ? addedRows
+      : addedRows.map((row) => ({ ...row, personId: null }));
     setIsConfirmingLinks(false);
     runTask(async () => {
       setDirectoryBeforeSave(directory);
       try {
-        const studentIds = await addStudents(database, classId, newStudents);
+        const studentIds = await addStudents(database, classId, newStudents, idUpdates);
         if (isEarlierWorkExcused) await excuseWork(studentIds, earlierWork);
       } catch (error) {
         setDirectoryBeforeSave(undefined);
@@ -97,7 +103,7 @@ function AddStudents({ records, directory }: AddStudentsProps): ReactElement {
     } else if (linkCount > 0) {
       setIsConfirmingLinks(true);
     } else {
-      saveStudents(addedRows);
+      saveStudents(false);
     }
   }
 
@@ -116,6 +122,16 @@ function AddStudents({ records, directory }: AddStudentsProps): ReactElement {
           mapping={roster.mapping}
           onChange={rosterImport.setMapping}
         />
+      )}
+      {missingIds.length > 0 && (
+        <RowGroup>
+          <SwitchRow
+            title="Fill in missing IDs"
+            subtitle={`For ${formatCount(missingIds.length, 'student')} already in this class`}
+            isOn={areMissingIdsSaved}
+            onChange={setAreMissingIdsSaved}
+          />
+        </RowGroup>
       )}
       {addedRows.length > 0 && earlierWork.length > 0 && (
         <RowGroup>
@@ -136,8 +152,8 @@ function AddStudents({ records, directory }: AddStudentsProps): ReactElement {
       header={<CompactHeader title="Add students" subtitle={records.schoolClass.name} />}
       footer={
         <Button
-          label={getSubmitLabel(draft)}
-          isDisabled={addedRows.length === 0}
+          label={getSubmitLabel(draft, idUpdates.length)}
+          isDisabled={addedRows.length + idUpdates.length === 0}
           isBusy={isRunning}
           onPress={submitDraft}
         />
@@ -150,20 +166,11 @@ function AddStudents({ records, directory }: AddStudentsProps): ReactElement {
         onChangeRow={rosterImport.updateRowChoice}
       />
       {isConfirmingLinks && (
-        <Sheet
-          title={`Link ${formatCount(linkCount, 'student')}?`}
-          subtitle="The same name or ID is in another of your classes. Linking keeps a student’s history together, and you can unlink later."
+        <LinkConfirmationSheet
+          linkCount={linkCount}
+          onAnswer={saveStudents}
           onClose={() => setIsConfirmingLinks(false)}
-        >
-          <Column gap="sm">
-            <Button label="Link and add" onPress={() => saveStudents(addedRows)} />
-            <Button
-              label="Add without linking"
-              variant="secondary"
-              onPress={() => saveStudents(addedRows.map((row) => ({ ...row, personId: null })))}
-            />
-          </Column>
-        </Sheet>
+        />
       )}
     </Screen>
   );

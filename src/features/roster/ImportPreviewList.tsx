@@ -39,7 +39,10 @@ function createPreviewItems(draft: ImportDraft | undefined): SectionItem<Preview
     [
       { title: 'Same name: add a label', rows: addedRows.filter((row) => row.needsLabel) },
       { title: formatCount(uniqueRows.length, 'new student'), rows: uniqueRows },
-      { title: `${matchedRows.length} already in this class`, rows: matchedRows },
+      {
+        title: `${formatCount(matchedRows.length, 'student')} already in this class`,
+        rows: matchedRows,
+      },
     ],
     ({ kind, key }) => `${kind}\n${key}`,
   );

@@ -6,7 +6,6 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { useTask } from '@/components/useTask';
-import { formatCount } from '@/domain/format/numbers';
 import { parseRosterFile } from '@/domain/roster/parseRosterFile';
 import { MAX_ROSTER_BYTES, ROSTER_TOO_LARGE_MESSAGE } from '@/domain/roster/rosterLimits';
 import { useServices } from '@/services/ServicesContext';
@@ -30,7 +29,6 @@ export function ImportSource({ rosterImport }: { rosterImport: RosterImport }): 
       <RowGroup>
         <ListRow
           title={file.fileName}
-          subtitle={formatCount(file.roster.table.rows.length, 'row')}
           leading={<IconAvatar icon={FileSpreadsheet} tone="success" />}
           trailing={
             <IconButton

@@ -1,0 +1,37 @@
+import { buildClass, buildStudent } from '@test/recordBuilders';
+
+import { searchPersons } from './searchPersons';
+import { groupEnrollments } from './studentDirectory';
+
+const classes = [
+  buildClass({ id: 'current', createdAt: '2025-01-01T00:00:00.000Z' }),
+  buildClass({ id: 'older', archived: true, createdAt: '2026-01-01T00:00:00.000Z' }),
+  buildClass({ id: 'newer', archived: true, createdAt: '2027-01-01T00:00:00.000Z' }),
+];
+
+function enrollPerson(classId, displayName = 'Sam Lee') {
+  return buildStudent({ id: classId, classId, personId: 'person1', displayName });
+}
+
+function findMatchedClassIds(students, query) {
+  const enrollmentLists = [...groupEnrollments({ classes, students }).values()];
+  return searchPersons(enrollmentLists, query).map(({ enrollment }) => enrollment.schoolClass.id);
+}
+
+test('returns a linked student once, in the current class', () => {
+  const students = [enrollPerson('newer'), enrollPerson('current')];
+
+  expect(findMatchedClassIds(students, 'sam')).toEqual(['current']);
+});
+
+test('returns a past student in the newest class', () => {
+  const students = [enrollPerson('older'), enrollPerson('newer')];
+
+  expect(findMatchedClassIds(students, 'sam')).toEqual(['newer']);
+});
+
+test('finds a person by the name in an earlier class', () => {
+  const students = [enrollPerson('current'), enrollPerson('older', 'Sam Park')];
+
+  expect(findMatchedClassIds(students, 'park')).toEqual(['older']);
+});
