@@ -3,6 +3,7 @@ import { openTestDatabase } from '@test/openTestDatabase';
 import { buildClass, buildClassRecords, buildMark, buildStudent } from '@test/recordBuilders';
 
 import { deleteAssignment, deleteClass, deleteStudent } from './deleteCommands';
+import { updateStudent } from './studentCommands';
 
 const MARKED_CLASS = buildClassRecords({
   marks: [buildMark({ rawScore: 15 }), buildMark({ studentId: 'student2', rawScore: 9 })],
@@ -29,6 +30,35 @@ test('deleting a class keeps a person who is in another class', async () => {
 
   expect(sqlDriver.readStoredRecords('persons')).toMatchObject([{ id: 'person-student1' }]);
 });
+
+test.each([
+  ['student', (database) => deleteStudent(database, 'student1')],
+  ['class', (database) => deleteClass(database, 'class1')],
+])(
+  "deleting a %s leaves no linked person with the deleted student's name",
+  async (_name, runDeletion) => {
+    const linkedStudent = buildStudent({
+      id: 'linked',
+      classId: 'class2',
+      personId: 'person-student1',
+      displayName: 'Amy Smith',
+    });
+    const otherClass = buildClassRecords({
+      schoolClass: buildClass({ id: 'class2' }),
+      students: [linkedStudent],
+      categories: [],
+      assignments: [],
+    });
+    const { database, sqlDriver } = await openTestDatabase(MARKED_CLASS, otherClass);
+    await updateStudent(database, 'student1', { displayName: 'Amara Nwosu' });
+
+    await runDeletion(database);
+
+    expect(sqlDriver.readStoredRecords('persons')).toContainEqual(
+      expect.objectContaining({ id: 'person-student1', displayName: 'Amy Smith' }),
+    );
+  },
+);
 
 test("deleting a student deletes only that student's marks", async () => {
   const { database, sqlDriver } = await openTestDatabase(MARKED_CLASS);

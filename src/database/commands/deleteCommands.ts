@@ -1,7 +1,8 @@
 import type { Database } from '@/database/Database';
 import { eraseDeletedData } from '@/database/erasure';
 import { getRecords, requireRecord } from '@/database/readRecords';
-import type { Student } from '@/domain/entities/student';
+
+import { getPersonChangesAfterRemoval } from './personChanges';
 
 /** Deletes a class, its records, and each of its persons who is in no other class. */
 export function deleteClass(database: Database, classId: string): Promise<void> {
@@ -11,7 +12,7 @@ export function deleteClass(database: Database, classId: string): Promise<void> 
     await commitChanges({
       classes: { deletedIds: [classId] },
       students: createDeletion(students),
-      persons: { deletedIds: await getOrphanedPersonIds(database, students) },
+      persons: await getPersonChangesAfterRemoval(database, students),
       categories: createDeletion(await getRecords(database, 'categories', filter)),
       assignments: createDeletion(await getRecords(database, 'assignments', filter)),
       marks: createDeletion(await getRecords(database, 'marks', filter)),
@@ -31,7 +32,7 @@ export function deleteStudent(database: Database, studentId: string): Promise<vo
     const classPages = await getRecords(database, 'scanPages', { classId: student.classId });
     await commitChanges({
       students: { deletedIds: [studentId] },
-      persons: { deletedIds: await getOrphanedPersonIds(database, [student]) },
+      persons: await getPersonChangesAfterRemoval(database, [student]),
       marks: createDeletion(await getRecords(database, 'marks', filter)),
       aiResults: createDeletion(await getRecords(database, 'aiResults', filter)),
       reportComments: createDeletion(await getRecords(database, 'reportComments', filter)),
@@ -54,20 +55,6 @@ export function deleteAssignment(database: Database, assignmentId: string): Prom
     database.markActions.removeEdits((edit) => edit.assignmentId === assignmentId);
     await eraseDeletedData(database);
   });
-}
-
-/** Returns the ids of the persons that no student refers to once `removedStudents` are gone. */
-export async function getOrphanedPersonIds(
-  database: Database,
-  removedStudents: Student[],
-): Promise<string[]> {
-  const removedIds = new Set(removedStudents.map((student) => student.id));
-  const orphanedIds: string[] = [];
-  for (const personId of new Set(removedStudents.map((student) => student.personId))) {
-    const linkedStudents = await getRecords(database, 'students', { personId });
-    if (linkedStudents.every((student) => removedIds.has(student.id))) orphanedIds.push(personId);
-  }
-  return orphanedIds;
 }
 
 function createDeletion(records: { id: string }[]): { deletedIds: string[] } {

@@ -1,12 +1,13 @@
 import { max, sort } from 'd3-array';
 
-import type { ChangeSet } from '@/database/collections';
 import type { Database } from '@/database/Database';
 import { getRecords, requireRecord } from '@/database/readRecords';
-import type { Person, Student } from '@/domain/entities/student';
+import type { Student } from '@/domain/entities/student';
 import type { ExternalIdUpdate } from '@/domain/roster/buildImportDraft';
 import { assertClassSize } from '@/domain/roster/rosterLimits';
 import { UserFacingError } from '@/domain/UserFacingError';
+
+import { createPerson, getPersonChangesAfterRemoval } from './personChanges';
 
 export type StudentDetails = Pick<
   Student,
@@ -105,7 +106,7 @@ export function linkStudent(
     const classStudents = await getRecords(database, 'students', { classId: student.classId });
     await validateLinks(database, [personId], classStudents);
     await commitChanges({
-      persons: await getPreviousPersonChanges(database, student),
+      persons: await getPersonChangesAfterRemoval(database, [student]),
       students: { upserts: [{ ...student, personId }] },
     });
   });
@@ -116,16 +117,12 @@ export function unlinkStudent(database: Database, studentId: string): Promise<vo
   return database.commands.run(async (commitChanges) => {
     const student = await requireRecord(database, 'students', studentId);
     const unlinkedStudent = { ...student, personId: database.generateId() };
-    const { upserts, deletedIds } = await getPreviousPersonChanges(database, student);
+    const { upserts, deletedIds } = await getPersonChangesAfterRemoval(database, [student]);
     await commitChanges({
       persons: { upserts: [...upserts, createPerson(unlinkedStudent)], deletedIds },
       students: { upserts: [unlinkedStudent] },
     });
   });
-}
-
-function createPerson({ personId, displayName }: Student): Person {
-  return { id: personId, displayName };
 }
 
 /** Rejects unless each of `personIds` exists and would have one student in the class. */
@@ -142,16 +139,4 @@ async function validateLinks(
     }
     enrolledPersonIds.add(personId);
   }
-}
-
-/** Deletes the person that `student` leaves, or renames it after a student who remains. */
-async function getPreviousPersonChanges(
-  database: Database,
-  student: Student,
-): Promise<Required<NonNullable<ChangeSet['persons']>>> {
-  const linkedStudents = await getRecords(database, 'students', { personId: student.personId });
-  const remainingStudent = linkedStudents.find(({ id }) => id !== student.id);
-  return remainingStudent
-    ? { upserts: [createPerson(remainingStudent)], deletedIds: [] }
-    : { upserts: [], deletedIds: [student.personId] };
 }
