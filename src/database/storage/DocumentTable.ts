@@ -27,6 +27,9 @@ export class DocumentTable<Doc> {
     await this.connection.runStatement(
       `CREATE INDEX IF NOT EXISTS "${tableName}-lwt" ON "${tableName}" (lwt, id)`,
     );
+    await this.connection.runStatement(
+      `CREATE INDEX IF NOT EXISTS "${tableName}-deleted" ON "${tableName}" (lwt) WHERE deleted`,
+    );
     for (const field of indexedFields) {
       await this.connection.runStatement(
         `CREATE INDEX IF NOT EXISTS "${tableName}-${field}" ON "${tableName}" (data ->> '${field}')`,
