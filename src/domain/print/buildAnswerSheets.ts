@@ -5,17 +5,26 @@ import { formatNumber } from '@/domain/format/numbers';
 
 import { buildHtml } from './html';
 import { CONTENT_WIDTH_PT } from './pagedTable';
-import { createPrintDocument, type PrintContext, type PrintDocument } from './printDocument';
+import {
+  createPrintDocument,
+  NAME_HEADER_HEIGHT_PT,
+  type PrintContext,
+  type PrintDocument,
+} from './printDocument';
 import { BODY_FONT_SIZE_PT, estimateLineCount, truncateToLines } from './textMetrics';
 
 const ANSWER_LINE_COUNT = 21;
-const NAME_FONT_SIZES_PT = [22, 15];
+const NAME_FONT_SIZES_PT = [24, 16];
+const NAME_LINE_HEIGHT_EM = 1.2;
+/** Bold text is wider than `estimateLineCount` assumes. */
+const NAME_WIDTH_PT = CONTENT_WIDTH_PT * 0.9;
 const TITLE_WIDTH_PT = 290;
 
 function chooseNameFontSizePt(name: string): number {
-  const fontSizePt = NAME_FONT_SIZES_PT.find(
-    (sizePt) => estimateLineCount(name, CONTENT_WIDTH_PT * 0.9, sizePt) <= 2,
-  );
+  const fontSizePt = NAME_FONT_SIZES_PT.find((sizePt) => {
+    const lineCount = estimateLineCount(name, NAME_WIDTH_PT, sizePt);
+    return lineCount * sizePt * NAME_LINE_HEIGHT_EM <= NAME_HEADER_HEIGHT_PT;
+  });
   return fontSizePt ?? BODY_FONT_SIZE_PT;
 }
 

@@ -63,7 +63,7 @@ function summarizeGrades(
     const weightText = formatPercent(result.effectiveWeightPct, decimalSeparator);
     return result.percent === null ? text : `${text} (${weightText} of the grade)`;
   });
-  return [overall, { text: joinDetails(...categoryTexts) }];
+  return [overall, { text: categoryTexts.join('\n') }];
 }
 
 function formatCompactResult(

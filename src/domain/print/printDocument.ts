@@ -8,6 +8,12 @@ import { buildHtml, type Html } from './html';
 
 export const PAGE_MARGIN_PT = 36;
 
+/**
+ * The height of an answer sheet's name. It ends within the top 15% of a Letter page even if a
+ * renderer applies `PAGE_MARGIN_PT` twice and enlarges the content by 7%.
+ */
+export const NAME_HEADER_HEIGHT_PT = 42;
+
 export interface PrintContext {
   /** The local date, as YYYY-MM-DD. */
   currentDate: string;
@@ -21,9 +27,10 @@ export interface PrintDocument {
   html: string;
 }
 
-// The heights in pagedTable.ts and textMetrics.ts follow from these sizes.
+// The heights in pagedTable.ts and textMetrics.ts follow from these sizes. iOS takes its margins
+// from expo-print's options, so `@page` excludes it: only iOS supports `-webkit-touch-callout`.
 const STYLES = buildHtml`
-@page { margin: ${PAGE_MARGIN_PT}pt; }
+@supports not (-webkit-touch-callout: none) { @page { margin: ${PAGE_MARGIN_PT}pt; } }
 * { box-sizing: border-box; margin: 0; }
 html { -webkit-text-size-adjust: none; text-size-adjust: none; }
 body { color: #000; background: #fff; font: 10pt/12pt Helvetica, Arial, sans-serif; overflow-wrap: anywhere; }
@@ -39,7 +46,7 @@ th { vertical-align: bottom; border-bottom-width: 1.5pt; }
 td { vertical-align: top; }
 .center { text-align: center; }
 .vertical { display: inline-block; writing-mode: vertical-rl; transform: rotate(180deg); text-align: left; vertical-align: bottom; font-weight: normal; }
-.name-header { height: 64pt; margin-bottom: 24pt; overflow: hidden; border-bottom: 1.5pt solid #000; font-weight: bold; line-height: 1.2; }
+.name-header { height: ${NAME_HEADER_HEIGHT_PT}pt; margin-bottom: 48pt; overflow: hidden; border-bottom: 1.5pt solid #000; font-weight: bold; line-height: 1.2; }
 .answer-line { height: 24pt; border-bottom: 0.75pt solid #000; }
 `;
 
@@ -61,8 +68,11 @@ export function createPrintDocument(nameParts: string[], pages: Html[]): PrintDo
 
 /** Formats the current date with its year: "11 March 2027". */
 export function formatPrintDate({ currentDate, languageTag }: PrintContext): string {
-  const dateFormat = new Intl.DateTimeFormat(languageTag, { dateStyle: 'long' });
-  return dateFormat.format(parseLocalDate(currentDate));
+  return parseLocalDate(currentDate).toLocaleDateString(languageTag, {
+    day: 'numeric',
+    month: 'long',
+    year: 'numeric',
+  });
 }
 
 export function formatClassTitle({ name, term, section }: SchoolClass): string {

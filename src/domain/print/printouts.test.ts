@@ -1,5 +1,6 @@
 import { range } from 'd3-array';
 
+import { ASSIGNMENT_DEFAULTS } from '@/domain/entities/assignment';
 import { listOutstandingWork } from '@/domain/statistics/outstandingWork';
 import { gradeMixedClass, PRINT_CONTEXT } from '@test/outputFixtures';
 import {
@@ -19,6 +20,7 @@ import { buildCommentList } from './buildCommentList';
 import { buildOutstandingWorkList } from './buildOutstandingWorkList';
 import { buildStudentReports } from './buildStudentReports';
 import { getPaperSize } from './getPaperSize';
+import { NAME_HEADER_HEIGHT_PT, PAGE_MARGIN_PT } from './printDocument';
 import { truncateToLines } from './textMetrics';
 
 function splitPages({ html }) {
@@ -178,6 +180,16 @@ test("an answer sheet has an active student's name in its header and nowhere els
   expect(pages).toHaveLength(6);
   expect(pages[0]).toMatch(/^<div class="name-header"[^>]*>Amara<\/div>/);
   expect(pages[0].match(/Amara/g)).toHaveLength(1);
+});
+
+test("an answer sheet's name stays in the default scan header if the margin is applied twice", () => {
+  const webKitScale = 1.067;
+
+  const nameBottomPt = 2 * PAGE_MARGIN_PT + NAME_HEADER_HEIGHT_PT * webKitScale;
+
+  expect(nameBottomPt).toBeLessThan(
+    getPaperSize('US').height * ASSIGNMENT_DEFAULTS.headerHeightRatio,
+  );
 });
 
 describe('user text stays text', () => {
