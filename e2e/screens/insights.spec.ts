@@ -31,6 +31,11 @@ test('the sample class', async ({ app }) => {
   await app.saveScreenshot('insights-flagged');
   await app.press(/^Noah Schmidt, .*Grade/);
   await app.saveScreenshot('insights-student');
+  if (await app.getControl(/^Show a parent/).isVisible()) {
+    await app.press(/^Show a parent/);
+    await app.saveScreenshot('insights-student-parent');
+    await app.press('Back');
+  }
   await app.leaveDetail();
 
   await app.press(/^Results for/);

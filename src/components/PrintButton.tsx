@@ -9,12 +9,15 @@ import { usePrinting, type DocumentBuilder } from './usePrinting';
 interface PrintButtonProps {
   /** Names the document in the sheet, such as "Chase list". */
   title: string;
+  /** Displayed in the sheet, before the teacher chooses to print or share. */
+  advice?: string;
   buildDocument: DocumentBuilder;
   isDisabled?: boolean;
 }
 
 /** An icon button, labelled "Print or share", that offers "Print" and "Share as PDF". */
-export function PrintButton({ title, buildDocument, isDisabled }: PrintButtonProps): ReactElement {
+export function PrintButton(props: PrintButtonProps): ReactElement {
+  const { title, advice, buildDocument, isDisabled } = props;
   const [isOpen, setIsOpen] = useState(false);
   const { createMenuItems, isPrinting } = usePrinting();
   return (
@@ -28,6 +31,7 @@ export function PrintButton({ title, buildDocument, isDisabled }: PrintButtonPro
       {isOpen && (
         <MenuSheet
           title={title}
+          subtitle={advice}
           items={createMenuItems(buildDocument)}
           onClose={() => setIsOpen(false)}
         />

@@ -24,6 +24,7 @@ import { explainCategory, explainRules, explainWeights } from './explanations';
 import { GroupedList, type ListGroup } from './GroupedList';
 import { MarkRow } from './MarkRow';
 import { OverallGrade } from './OverallGrade';
+import { ParentViewRow } from './ParentViewRow';
 import { StudentHeader } from './StudentHeader';
 
 export function GradeBreakdownScreen({ route }: ScreenProps<'GradeBreakdown'>): ReactElement {
@@ -55,7 +56,8 @@ function Breakdown({ records, initialCategoryId }: BreakdownProps): ReactElement
       : explainWeights(categories);
 
   const listHeader = (
-    <Column gap="lg">
+    <Column gap="md">
+      <ParentViewRow />
       <Card>
         <OverallGrade overallPct={overallPct} schoolClass={schoolClass} />
         {categories.map((breakdown) => (

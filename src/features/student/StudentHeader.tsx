@@ -5,12 +5,10 @@ import { formatStudentName, type Student } from '@/domain/entities/student';
 import { Avatar } from '@/ui/Avatar';
 import { LargeHeader } from '@/ui/Header';
 
-import { FullScreenButton } from './FullScreenButton';
-
 interface StudentHeaderProps {
   student: Student;
   subtitle: string;
-  /** Displayed after the buttons that every student screen has. */
+  /** Displayed after the "Hide marks" button. */
   actions?: ReactNode;
 }
 
@@ -22,7 +20,6 @@ export function StudentHeader({ student, subtitle, actions }: StudentHeaderProps
       titleLeading={<Avatar name={student.displayName} size={56} />}
       actions={
         <>
-          <FullScreenButton />
           <HideMarksButton />
           {actions}
         </>

@@ -13,10 +13,12 @@ import {
 } from '@/domain/history/buildStudentHistory';
 import type { ScreenProps } from '@/navigation/routes';
 import { Screen } from '@/ui/Screen';
+import { Column } from '@/ui/Stack';
 
 import { GroupedList, type ListGroup } from './GroupedList';
 import { CategoryRow, EnrollmentRow, OutstandingWorkRow } from './HistoryRows';
 import { MarkRow } from './MarkRow';
+import { ParentViewRow } from './ParentViewRow';
 import { PrintReportButton } from './PrintReportButton';
 import { StudentHeader } from './StudentHeader';
 import { TrendCard } from './TrendCard';
@@ -86,12 +88,17 @@ function History({ personRecords }: { personRecords: PersonRecords }): ReactElem
         <StudentHeader
           student={student}
           subtitle={subtitle}
-          actions={<PrintReportButton student={student} />}
+          actions={<PrintReportButton records={selectedRecords} />}
         />
       }
     >
       <GroupedList
-        header={<TrendCard history={history} schoolClass={schoolClass} />}
+        header={
+          <Column gap="md">
+            <ParentViewRow />
+            <TrendCard history={history} schoolClass={schoolClass} />
+          </Column>
+        }
         groups={groups}
       />
     </Screen>
