@@ -64,6 +64,22 @@ describe('computeCriterionMissRates', () => {
     expect(computeRates({ marks })).toMatchObject([{ paperCount: 1, missPct: 100 }]);
   });
 
+  it('omits a paper from the rate of a criterion that it lacks', () => {
+    const marks = [
+      buildPaper({}, { method: 5, analysis: 5 }),
+      buildPaper({ studentId: 'student2' }, { method: 1 }),
+    ];
+
+    expect(computeRates({ marks })).toMatchObject([
+      { criterionName: 'Method', paperCount: 2, missPct: 50 },
+      { criterionName: 'Analysis', paperCount: 1, missPct: 0 },
+    ]);
+  });
+
+  it('ignores the score of a criterion that the rubric no longer has', () => {
+    expect(computeRates({ marks: [buildPaper({}, { deletedCriterion: 1 })] })).toEqual([]);
+  });
+
   it.each(['missing', 'excused', 'incomplete'])('omits a paper whose status is %s', (status) => {
     expect(computeRates({ marks: [buildPaper({ status }, { method: 1 })] })).toEqual([]);
   });

@@ -94,7 +94,8 @@ function summarizeCriterion(key: string, accumulator: CriterionAccumulator): Cri
 /**
  * Computes the miss rate of each scored criterion of `assignmentId`, or of every assignment when it
  * is `null`, highest first. Each assignment holds its own copy of a rubric, so criteria are pooled
- * by rubric title and criterion name.
+ * by rubric title and criterion name. After a rubric edit a paper can lack a criterion, and is then
+ * left out of that criterion's rate only.
  */
 export function computeCriterionMissRates(
   grades: ClassGrades,

@@ -1,7 +1,9 @@
+import { max, rollup } from 'd3-array';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '@/components/useFormatters';
+import { joinDetails } from '@/domain/format/descriptions';
 import { formatCount } from '@/domain/format/numbers';
 import type { CriterionMissRate } from '@/domain/statistics/criterionMissRates';
 import { Card, Section } from '@/ui/Card';
@@ -25,7 +27,20 @@ interface MissRateSectionProps {
 export function MissRateSection({ missRates, onOpenStudent }: MissRateSectionProps): ReactElement {
   const [openKey, setOpenKey] = useState<string | null>(null);
   const openMissRate = missRates.find(({ key }) => key === openKey);
-  const hasSeveralRubrics = new Set(missRates.map(({ rubricTitle }) => rubricTitle)).size > 1;
+  const paperCountsByRubricTitle = rollup(
+    missRates,
+    (rubricRates) => max(rubricRates, ({ paperCount }) => paperCount) ?? 0,
+    ({ rubricTitle }) => rubricTitle,
+  );
+
+  /** Names the rubric if there are several, and says if a rubric edit left papers unscored. */
+  function describeScope({ rubricTitle, paperCount }: CriterionMissRate): string {
+    const rubricPaperCount = paperCountsByRubricTitle.get(rubricTitle) ?? 0;
+    return joinDetails(
+      paperCountsByRubricTitle.size > 1 && rubricTitle,
+      paperCount < rubricPaperCount && `Marked on ${paperCount} of ${rubricPaperCount} papers`,
+    );
+  }
 
   function openStudent(studentId: string): void {
     setOpenKey(null);
@@ -48,7 +63,7 @@ export function MissRateSection({ missRates, onOpenStudent }: MissRateSectionPro
           <MissRateRow
             key={missRate.key}
             missRate={missRate}
-            hasRubricTitle={hasSeveralRubrics}
+            caption={describeScope(missRate)}
             onPress={() => setOpenKey(missRate.key)}
           />
         )}
@@ -66,14 +81,14 @@ export function MissRateSection({ missRates, onOpenStudent }: MissRateSectionPro
 
 interface MissRateRowProps {
   missRate: CriterionMissRate;
-  hasRubricTitle: boolean;
+  caption: string;
   onPress: () => void;
 }
 
-function MissRateRow({ missRate, hasRubricTitle, onPress }: MissRateRowProps): ReactElement {
-  const { criterionName, rubricTitle, missPct } = missRate;
+function MissRateRow({ missRate, caption, onPress }: MissRateRowProps): ReactElement {
+  const { criterionName, missPct } = missRate;
   const percentText = useFormatters().formatPercent(missPct);
-  const name = hasRubricTitle ? `${criterionName}, ${rubricTitle}` : criterionName;
+  const name = caption === '' ? criterionName : `${criterionName}, ${caption}`;
   return (
     <Touchable
       aria-label={`${name}: ${percentText} of papers lost points`}
@@ -85,9 +100,9 @@ function MissRateRow({ missRate, hasRubricTitle, onPress }: MissRateRowProps): R
           <Text variant="bodyMedium" numberOfLines={3}>
             {criterionName}
           </Text>
-          {hasRubricTitle && (
-            <Text variant="caption" color="textSecondary" numberOfLines={1}>
-              {rubricTitle}
+          {caption !== '' && (
+            <Text variant="caption" color="textSecondary" numberOfLines={3}>
+              {caption}
             </Text>
           )}
         </Column>

@@ -9,7 +9,7 @@ import {
   buildStudent,
 } from '@test/recordBuilders';
 import { renderApp } from '@test/renderApp';
-import { enterScore, press } from '@test/userActions';
+import { enterScore, press, pressKeys } from '@test/userActions';
 
 const levels = [{ label: 'Secure', points: 20 }];
 const rubric = { id: 'rubric1', title: 'Lab', criteria: [{ id: 'c1', name: 'Analysis', levels }] };
@@ -108,6 +108,32 @@ describe('Insights', () => {
 
     expect(screen.getByLabelText('Ben Carter, 10/20')).toBeOnTheScreen();
     expect(screen.queryByText('Amara Okafor')).toBeNull();
+  });
+
+  test('says when a criterion is scored on only some papers', async () => {
+    const criteria = [...rubric.criteria, { id: 'c2', name: 'Safety', levels }];
+    const records = buildClassRecords({
+      assignments: [buildAssignment({ rubric: { ...rubric, criteria } })],
+      marks: [
+        buildMark({ rawScore: 15, criterionScores: { c1: 20, c2: 10 } }),
+        buildMark({ studentId: 'student2', rawScore: 20, criterionScores: { c1: 20 } }),
+      ],
+    });
+
+    await openInsights({ classes: [records] });
+
+    expect(await screen.findByLabelText(/^Safety, Marked on 1 of 2 papers/)).toBeOnTheScreen();
+  });
+
+  test('"Show a parent" on a tablet covers the names of other students', async () => {
+    await openInsights({ device: 'tablet' });
+    await pressKeys('70 to 79.9%: 1 student', 'Ben Carter, 70%, Grade C');
+    await screen.findAllByText('Chloé Lefèvre');
+
+    await press('Show a parent');
+
+    expect(await screen.findByText('Ben Carter')).toBeOnTheScreen();
+    expect(screen.queryByText(/Chloé|Amara/)).toBeNull();
   });
 
   test('opens the history of a flagged student', async () => {
