@@ -63,10 +63,12 @@ test('AI drafts', async ({ app }) => {
   await app.expectText(/characters · Saved as you type/);
   await app.saveScreenshot('comments-ai-edit');
   await app.press('Approve');
-  await app.expectText('Stopped');
+  await app.expectText('Resume');
   await app.saveScreenshot('comments-ai-stopped');
+  await app.press(/^Approve, /);
+  await app.expectText('0 to review');
+  await app.saveScreenshot('comments-ai-approved');
   await app.press('Close');
-  await app.press('Discard');
 
   await app.page.context().setOffline(true);
   await app.press('Draft with AI');

@@ -2,6 +2,7 @@ import { getReportComments } from '@/database/queries/reportCommentQueries';
 import { openTestDatabase } from '@test/openTestDatabase';
 import { buildClassRecords } from '@test/recordBuilders';
 
+import { deleteStudent } from './deleteCommands';
 import { saveComment, saveCommentDraft } from './reportCommentCommands';
 
 const TYPED = { text: 'Typed', marksFingerprint: null };
@@ -27,6 +28,17 @@ test('an edit removes the approval', async () => {
 
 test('blank text deletes the comment', async () => {
   const database = await saveComments(APPROVED, { ...TYPED, text: ' \n' });
+
+  expect(await getReportComments(database, 'class1')).toEqual([]);
+});
+
+test('an autosave queued behind the deletion of its student stores nothing', async () => {
+  const database = await saveComments(TYPED);
+
+  await Promise.all([
+    deleteStudent(database, 'student1'),
+    saveComment(database, 'student1', TYPED),
+  ]);
 
   expect(await getReportComments(database, 'class1')).toEqual([]);
 });

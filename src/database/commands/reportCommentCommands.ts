@@ -1,6 +1,7 @@
 import type { Database } from '@/database/Database';
-import { getRecords, requireRecord } from '@/database/readRecords';
+import { getRecord, getRecords, requireRecord } from '@/database/readRecords';
 import type { ReportComment } from '@/domain/entities/reportComment';
+import type { Student } from '@/domain/entities/student';
 import { UserFacingError } from '@/domain/UserFacingError';
 
 export interface CommentContent {
@@ -17,24 +18,28 @@ async function getComment(
   return comment;
 }
 
-async function createComment(
+function createComment(
   database: Database,
   id: string,
-  studentId: string,
+  { id: studentId, classId }: Student,
   content: CommentContent,
-): Promise<ReportComment> {
-  const { classId } = await requireRecord(database, 'students', studentId);
+): ReportComment {
   const approved = content.marksFingerprint !== null;
   return { id, classId, studentId, ...content, approved, updatedAt: database.getTimestamp() };
 }
 
-/** Stores what the teacher typed as the student's one comment. Blank text deletes the comment. */
+/**
+ * Stores what the teacher typed as the student's one comment. Blank text deletes the comment. An
+ * autosave or a retry can arrive after the student is deleted, and then does nothing.
+ */
 export function saveComment(
   database: Database,
   studentId: string,
   content: CommentContent,
 ): Promise<void> {
   return database.commands.run(async (commitChanges) => {
+    const student = await getRecord(database, 'students', studentId);
+    if (student === null) return;
     const storedComment = await getComment(database, studentId);
     if (content.text.trim() === '') {
       if (storedComment)
@@ -42,7 +47,7 @@ export function saveComment(
       return;
     }
     const id = storedComment?.id ?? database.generateId();
-    const comment = await createComment(database, id, studentId, content);
+    const comment = createComment(database, id, student, content);
     await commitChanges({ reportComments: { upserts: [comment] } });
   });
 }
@@ -57,7 +62,8 @@ export function saveCommentDraft(
     if (await getComment(database, studentId)) {
       throw new UserFacingError('This student already has a comment, so the draft was not used.');
     }
-    const comment = await createComment(database, database.generateId(), studentId, content);
+    const student = await requireRecord(database, 'students', studentId);
+    const comment = createComment(database, database.generateId(), student, content);
     await commitChanges({ reportComments: { upserts: [comment] } });
   });
 }

@@ -11,15 +11,17 @@ import type { ClassGrades } from '@/domain/grading/gradeClassRecords';
 import { Avatar } from '@/ui/Avatar';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
+import { Icon } from '@/ui/Icon';
 import { Column, Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
-import { SPACING, useColors } from '@/ui/theme';
+import { SIZES, SPACING, useColors } from '@/ui/theme';
 
 import type { CommentDraft } from './useCommentDrafts';
 
 interface CommentDraftCardProps {
   draft: CommentDraft;
   grades: ClassGrades;
+  isApproved: boolean;
   onApprove: () => void;
   /** Opens the editor with the draft, or empty if the request failed. */
   onEdit: () => void;
@@ -28,7 +30,7 @@ interface CommentDraftCardProps {
 }
 
 export function CommentDraftCard(props: CommentDraftCardProps): ReactElement {
-  const { draft, grades, onApprove, onEdit, onDiscard, onRetry } = props;
+  const { draft, grades, isApproved, onApprove, onEdit, onDiscard, onRetry } = props;
   const { student, state } = draft;
   const colors = useColors();
   const { formatPercent, formatGrade } = useFormatters();
@@ -64,15 +66,21 @@ export function CommentDraftCard(props: CommentDraftCardProps): ReactElement {
         </Column>
         {state.status === 'drafting' && <ActivityIndicator color={colors.accent} />}
       </Row>
-      {state.status === 'ready' && (
-        <>
-          <Text>{state.text}</Text>
-          <Row gap="sm" isWrapping>
-            <Button {...getButtonProps('Discard')} variant="muted" onPress={onDiscard} />
-            <Button {...getButtonProps('Edit')} variant="muted" onPress={onEdit} />
-            <Button {...getButtonProps('Approve')} icon={Check} onPress={onApprove} />
-          </Row>
-        </>
+      {state.status === 'ready' && <Text>{state.text}</Text>}
+      {isApproved && (
+        <Row gap="sm" justify="flex-end" style={{ minHeight: SIZES.touchTarget }}>
+          <Icon icon={Check} color="success" size={20} />
+          <Text variant="label" color="success">
+            Approved
+          </Text>
+        </Row>
+      )}
+      {state.status === 'ready' && !isApproved && (
+        <Row gap="sm" isWrapping>
+          <Button {...getButtonProps('Discard')} variant="muted" onPress={onDiscard} />
+          <Button {...getButtonProps('Edit')} variant="muted" onPress={onEdit} />
+          <Button {...getButtonProps('Approve')} icon={Check} onPress={onApprove} />
+        </Row>
       )}
       {failure && (
         <>

@@ -27,6 +27,8 @@ export function CommentDraftProgress(props: CommentDraftProgressProps): ReactEle
     state.status === 'failed' ? [{ student, ...state }] : [],
   );
   const lastFailure = failures.at(-1)?.failure;
+  const isStopped = lastFailure === 'cancelled';
+  const retryFailures = (): void => onRetry(failures.map(({ student }) => student));
   const draftedCount =
     totalCount - countDrafts('queued') - countDrafts('drafting') - failures.length;
 
@@ -48,15 +50,14 @@ export function CommentDraftProgress(props: CommentDraftProgressProps): ReactEle
           {countDrafts('queued') > 0 && (
             <Button label="Stop" variant="muted" shape="compact" onPress={onStop} />
           )}
+          {isStopped && countDrafts('queued') === 0 && (
+            <Button label="Resume" variant="tinted" shape="compact" onPress={retryFailures} />
+          )}
         </Row>
         <ProgressBar ratio={draftedCount / totalCount} />
       </Card>
-      {lastFailure && (
-        <AiFailureNotice
-          failure={lastFailure}
-          taskKind="draft"
-          onRetry={() => onRetry(failures.map(({ student }) => student))}
-        />
+      {lastFailure && !isStopped && (
+        <AiFailureNotice failure={lastFailure} taskKind="draft" onRetry={retryFailures} />
       )}
     </Column>
   );

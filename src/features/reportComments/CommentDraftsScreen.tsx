@@ -50,18 +50,29 @@ function CommentDrafts({ records, comments }: CommentedClass): ReactElement {
     [grades, comments],
   );
 
-  // A student who has since received a comment, or left the class, no longer has a card.
   const draftableIds = new Set(draftableStudents.map(({ id }) => id));
-  const openDrafts = drafts.filter(
-    ({ student, state }) => state.status !== 'reviewed' && draftableIds.has(student.id),
+  const approvedTextsByStudentId = new Map(
+    comments.filter(({ approved }) => approved).map(({ studentId, text }) => [studentId, text]),
   );
+
+  /** False once the student has received a comment, or has left the class. */
+  function isOpen({ student, state }: CommentDraft): boolean {
+    return state.status !== 'reviewed' && draftableIds.has(student.id);
+  }
+
+  function isApproved({ student, state }: CommentDraft): boolean {
+    return state.status === 'ready' && approvedTextsByStudentId.get(student.id) === state.text;
+  }
+
+  const openDrafts = drafts.filter(isOpen);
+  // An approved card stays. Otherwise a double tap would approve the unread card that moves up.
+  const listedDrafts = drafts.filter((draft) => isOpen(draft) || isApproved(draft));
   useDiscardGuard(openDrafts.some(({ state }) => state.status === 'ready'));
 
   async function approveDraft({ student, state }: CommentDraft): Promise<void> {
     if (state.status !== 'ready') return;
     const { text, marksFingerprint } = state;
     await saveCommentDraft(database, student.id, { text, marksFingerprint });
-    closeDraft(student);
   }
 
   async function editDraft({ student, state }: CommentDraft): Promise<void> {
@@ -84,12 +95,13 @@ function CommentDrafts({ records, comments }: CommentedClass): ReactElement {
   const header = <CompactHeader title="Draft comments" subtitle={records.schoolClass.name} />;
 
   if (style === undefined) {
-    if (availability === 'checking')
+    if (availability === 'checking') {
       return (
         <Screen header={header}>
           <LoadingState />
         </Screen>
       );
+    }
     if (availability === 'available') {
       return (
         <CommentStyleForm
@@ -126,7 +138,8 @@ function CommentDrafts({ records, comments }: CommentedClass): ReactElement {
   return (
     <Screen layout="fill" header={header}>
       <FlashList
-        data={openDrafts}
+        data={listedDrafts}
+        maintainVisibleContentPosition={{ disabled: true }}
         keyExtractor={({ student }) => student.id}
         contentContainerStyle={LIST_PADDING}
         ListHeaderComponent={
@@ -141,6 +154,7 @@ function CommentDrafts({ records, comments }: CommentedClass): ReactElement {
           <CommentDraftCard
             draft={item}
             grades={grades}
+            isApproved={isApproved(item)}
             onApprove={() => runTask(() => approveDraft(item), 'The comment was not approved.')}
             onEdit={() => runTask(() => editDraft(item), 'The draft was not saved.')}
             onDiscard={() => closeDraft(item.student)}

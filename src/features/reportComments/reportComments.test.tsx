@@ -7,7 +7,7 @@ import {
   buildStudents,
 } from '@test/recordBuilders';
 import { renderApp, restartApp } from '@test/renderApp';
-import { fillField, openClass, press } from '@test/userActions';
+import { fillField, openClass, press, pressKeys } from '@test/userActions';
 
 const NAMES = ['Amara Okafor', 'Ben Carter', 'Chloé Lefèvre', 'Daniel Kim', 'Elif Yilmaz'];
 
@@ -175,6 +175,27 @@ describe('AI drafts', () => {
     await openReportComments();
     expect(screen.getByText('Ben did well.')).toBeOnTheScreen();
     expect(screen.getAllByText('No comment yet')).toHaveLength(4);
+  });
+
+  test('an approved card stays in the list without its buttons', async () => {
+    const calls = await startDrafting();
+    await resolveDraft(calls[0]);
+
+    await pressKeys('Approve, Amara Okafor');
+
+    expect(await screen.findByText('Approved')).toBeOnTheScreen();
+    expect(screen.getByText('Amara did well.')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Approve, Amara Okafor')).toBeNull();
+  });
+
+  test('Resume requests the drafts that Stop cancelled', async () => {
+    const calls = await startDrafting();
+    await pressKeys('Stop');
+    await resolveDraft(calls[0]);
+
+    await pressKeys('Resume');
+
+    await waitFor(() => expect(calls).toHaveLength(4));
   });
 
   test('students with an approved or a typed comment are not drafted', async () => {
