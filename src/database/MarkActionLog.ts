@@ -2,6 +2,7 @@ import { BehaviorSubject } from 'rxjs';
 
 import type { Mark } from '@/domain/entities/mark';
 import { isSameCell, type MarkAction, type MarkEdit } from '@/domain/marks/markAction';
+import { trimSupersededEdit } from '@/domain/marks/trimSupersededEdit';
 
 import type { ChangeSet } from './collections';
 
@@ -39,6 +40,10 @@ export class MarkActionLog {
     return this.actions$.value.find((action) => action.id === actionId);
   }
 
+  hasPendingActions(): boolean {
+    return this.actions$.value.some((action) => action.state === 'pending');
+  }
+
   addAction(action: LoggedMarkAction): void {
     this.actions$.next([...this.actions$.value, action]);
   }
@@ -69,22 +74,17 @@ export class MarkActionLog {
     this.actions$.next(actions);
   }
 
-  /** Removes the failed edits that `savedEdits` replace, so that a retry cannot overwrite those. */
-  removeSupersededEdits(savedEdits: MarkEdit[]): void {
-    this.removeEdits(
-      (edit, action) =>
-        action.state === 'failed' && savedEdits.some((saved) => isSupersededBy(edit, saved)),
-    );
+  /** Removes what `savedEdits` replace from the failed actions, so a retry cannot overwrite them. */
+  trimFailedActions(savedEdits: MarkEdit[]): void {
+    const actions = this.actions$.value.flatMap((action) => {
+      if (action.state !== 'failed') return [action];
+      const edits = savedEdits.reduce(
+        (failedEdits, savedEdit) =>
+          failedEdits.flatMap((failedEdit) => trimSupersededEdit(failedEdit, savedEdit) ?? []),
+        action.edits,
+      );
+      return edits.length === 0 ? [] : [{ ...action, edits }];
+    });
+    this.actions$.next(actions);
   }
-}
-
-function isSupersededBy(failed: MarkEdit, saved: MarkEdit): boolean {
-  if (!isSameCell(failed, saved)) return false;
-  const failedType = failed.change.type;
-  const savedType = saved.change.type;
-  // Feedback is independent of the score and status, and lateness is independent of the score.
-  if (failedType === 'setFeedback' || savedType === 'setFeedback') return failedType === savedType;
-  if (failedType === 'setScore' && savedType === 'setLate') return false;
-  if (failedType === 'setLate' && savedType === 'setScore') return false;
-  return savedType !== 'addAttempt';
 }

@@ -124,6 +124,28 @@ describe('after a failed write', () => {
 
     expect(readScores(sqlDriver)).toEqual([['student1', 18]]);
   });
+
+  test('a retry does not overwrite a score that is entered while it waits', async () => {
+    const { database, sqlDriver } = await failScore();
+
+    await Promise.all([retryFailedWrites(database), submitScore(database, 'student1', 18)]);
+
+    expect(readScores(sqlDriver)).toEqual([['student1', 18]]);
+  });
+
+  test('a retry stores the score in its own attempt after a retake is scored', async () => {
+    const { database, sqlDriver } = await failScore();
+    const change = { type: 'setScore', score: 18 };
+    const edits = [{ ...FILTER, studentId: 'student1', attempt: 2, change }];
+    await submitMarkAction(database, { classId: 'class1', label: 'student1', edits });
+
+    await retryFailedWrites(database);
+
+    expect(sqlDriver.readStoredRecords('marks')).toMatchObject([
+      { attempt: 1, rawScore: 15 },
+      { attempt: 2, rawScore: 18 },
+    ]);
+  });
 });
 
 describe('undoMarkAction', () => {

@@ -6,8 +6,8 @@ import type { Database } from '@/database/Database';
 import type { MarkRevision, RelatedChanges } from '@/database/MarkActionLog';
 import { getRecord, getRecords, requireRecord } from '@/database/readRecords';
 import type { Mark } from '@/domain/entities/mark';
-import { applyMarkEdits } from '@/domain/marks/applyMarkEdits';
-import type { MarkAction, MarkEdit } from '@/domain/marks/markAction';
+import { applyMarkEdits, getTargetAttempt } from '@/domain/marks/applyMarkEdits';
+import { isSameCell, type MarkAction, type MarkEdit } from '@/domain/marks/markAction';
 import { isValidScore } from '@/domain/marks/scoreEntry';
 
 /**
@@ -43,8 +43,9 @@ export async function submitMarkAction(
 
 /** Never rejects: whatever fails again stays in `observeSaveFailures`. */
 export async function retryFailedWrites(database: Database): Promise<void> {
-  // This also waits for pending writes, which may supersede a failed edit.
   await database.commands.replayPendingOperation().catch(() => undefined);
+  // A pending action is newer than the failed ones, and may supersede them.
+  while (database.markActions.hasPendingActions()) await database.commands.waitUntilIdle();
   const failedActions = database.markActions.actions$.value.filter(
     (action) => action.state === 'failed',
   );
@@ -76,15 +77,22 @@ async function writeAction(
 ): Promise<void> {
   const action = database.markActions.getAction(actionId);
   if (action === undefined) return;
-  const { classId, edits, relatedChanges, submittedAt } = action;
-  await validateEdits(database, edits);
+  const { classId, relatedChanges, submittedAt } = action;
+  await validateEdits(database, action.edits);
 
-  const storedMarks = await getEditedAssignmentMarks(database, edits);
+  const storedMarks = await getEditedAssignmentMarks(database, action.edits);
+  const edits = action.edits.map((edit) => resolveAttempt(edit, storedMarks));
   const editedMarks = applyMarkEdits(storedMarks, edits, { classId, updatedAt: submittedAt });
   const revisions = diffMarks(storedMarks, editedMarks);
-  await commitChanges({ ...relatedChanges?.onSave, marks: getMarkChanges(revisions, 'after') });
+  try {
+    await commitChanges({ ...relatedChanges?.onSave, marks: getMarkChanges(revisions, 'after') });
+  } catch (error) {
+    // A retry must reach the same attempts, even if a retake has been added by then.
+    database.markActions.updateAction(actionId, { edits });
+    throw error;
+  }
 
-  database.markActions.removeSupersededEdits(edits);
+  database.markActions.trimFailedActions(edits);
   database.markActions.updateAction(actionId, { state: 'saved', revisions });
 }
 
@@ -129,6 +137,11 @@ async function getEditedAssignmentMarks(database: Database, edits: MarkEdit[]): 
     assignmentIds.map((assignmentId) => getRecords(database, 'marks', { assignmentId })),
   );
   return markLists.flat();
+}
+
+function resolveAttempt(edit: MarkEdit, marks: Mark[]): MarkEdit {
+  const attempts = marks.filter((mark) => isSameCell(mark, edit));
+  return { ...edit, attempt: getTargetAttempt(edit, attempts) };
 }
 
 function indexMarks(marks: Mark[]): Map<string, Mark> {

@@ -17,10 +17,15 @@ export function applyMarkEdits(marks: Mark[], edits: MarkEdit[], context: EditCo
   }, marks);
 }
 
+/** Returns the number of the attempt that `edit` changes among its cell's `attempts`. */
+export function getTargetAttempt(edit: MarkEdit, attempts: Mark[]): number {
+  return edit.attempt ?? getLatestAttempt(attempts)?.attempt ?? 1;
+}
+
 function editAttempts(attempts: Mark[], edit: MarkEdit, context: EditContext): Mark[] {
   const { change } = edit;
   const { updatedAt } = context;
-  const attempt = edit.attempt ?? getLatestAttempt(attempts)?.attempt ?? 1;
+  const attempt = getTargetAttempt(edit, attempts);
   const otherAttempts = attempts.filter((mark) => mark.attempt !== attempt);
   if (change.type === 'removeAttempt') return otherAttempts;
 
