@@ -12,7 +12,7 @@ import {
   View,
   type ViewProps,
 } from 'react-native';
-import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import Animated, { FadeIn, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RegisterSheetContext } from './SheetHost';
@@ -22,24 +22,33 @@ import { createStylesHook, RADII, SIZES, SPACING } from './theme';
 
 const MAXIMUM_WIDTH = 520;
 const ANIMATION_DURATION_MS = 180;
+/** The sheet's animated index runs from -1 (closed) to 0 (open). */
+const OPEN_INDEX_THRESHOLD = -0.05;
 
 interface SheetProps {
   title: string;
   subtitle?: string;
   titleTrailing?: ReactNode;
+  /** The horizontal position in a window that is wider than the sheet. */
+  alignment?: 'left' | 'center' | 'right';
   /** Called for the backdrop, a downward swipe and the Android back button. Must unmount the sheet. */
   onClose: () => void;
   children: ReactNode;
 }
 
-/** A bottom sheet, open for as long as it is mounted. Text input belongs on a screen instead. */
+/**
+ * A bottom sheet, open for as long as it is mounted. It has no exit animation, which would intercept
+ * the next tap. Text input belongs on a screen instead.
+ */
 export function Sheet(props: SheetProps): ReactElement {
-  const { title, subtitle, titleTrailing, onClose, children } = props;
+  const { title, subtitle, titleTrailing, alignment = 'center', onClose, children } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = use(NavigationContext);
   const registerSheet = use(RegisterSheetContext);
-  const marginHorizontal = Math.max((useWindowDimensions().width - MAXIMUM_WIDTH) / 2, 0);
+  const animatedIndex = useSharedValue(0);
+  const spareWidth = Math.max(useWindowDimensions().width - MAXIMUM_WIDTH, 0);
+  const marginLeft = { left: 0, center: spareWidth / 2, right: spareWidth }[alignment];
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -55,28 +64,38 @@ export function Sheet(props: SheetProps): ReactElement {
     return () => subscription.remove();
   }, [onClose]);
 
+  /** Ignores the second tap of a double tap on the control that opened the sheet. */
+  function handleBackdropPress(): void {
+    if (animatedIndex.get() > OPEN_INDEX_THRESHOLD) onClose();
+  }
+
   return (
     <Portal>
       <NavigationContext value={navigation}>
         <Animated.View
           entering={FadeIn.duration(ANIMATION_DURATION_MS / 2)}
-          exiting={FadeOut.duration(ANIMATION_DURATION_MS / 2)}
           aria-modal
           onAccessibilityEscape={onClose}
           style={StyleSheet.absoluteFill}
         >
-          <Pressable role="button" aria-label="Dismiss" onPress={onClose} style={styles.backdrop} />
+          <Pressable
+            role="button"
+            aria-label="Dismiss"
+            onPress={handleBackdropPress}
+            style={styles.backdrop}
+          />
           <BottomSheet
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}
+            animatedIndex={animatedIndex}
             enablePanDownToClose
             onClose={onClose}
             topInset={insets.top + SIZES.touchTarget}
             animationConfigs={{ duration: ANIMATION_DURATION_MS }}
             backgroundComponent={SheetBackground}
             handleComponent={SheetHandle}
-            style={{ marginHorizontal }}
+            style={{ marginLeft, marginRight: spareWidth - marginLeft }}
           >
             <BottomSheetScrollView>
               <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>

@@ -8,9 +8,13 @@ import { createStylesHook, RADII, SHADOWS, SIZES, SPACING } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { FONT_FAMILIES } from '@/ui/typography';
 
-/** Returns a key height that leaves room for the card on a short phone. */
+const TABLET_KEY_HEIGHT = 80;
+
+/** Returns a key height that leaves room for the card on a short phone, and grows on a tablet. */
 export function useKeyHeight(): number {
-  return useWindowDimensions().height < 700 ? SIZES.touchTarget : SIZES.row;
+  const { height } = useWindowDimensions();
+  if (height < 700) return SIZES.touchTarget;
+  return height < 1000 ? SIZES.row : TABLET_KEY_HEIGHT;
 }
 
 interface KeyProps {

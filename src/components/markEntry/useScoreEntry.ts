@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import {
   applyEntryKey,
@@ -22,16 +22,23 @@ export function useScoreEntry(
 ): ScoreEntryControls {
   const { haptics } = useServices();
   const [entry, setEntry] = useState(EMPTY_ENTRY);
+  // A sheet's keys get new handlers one render late, so state alone would lose a fast tap.
+  const latestEntryRef = useRef(entry);
 
-  function pressEntryKey(key: EntryKey): void {
-    const nextEntry = applyEntryKey(entry, key, maxPoints);
-    haptics.playFeedback(nextEntry.isRejected ? 'error' : 'key');
+  function updateEntry(nextEntry: ScoreEntry): void {
+    latestEntryRef.current = nextEntry;
     setEntry(nextEntry);
   }
 
+  function pressEntryKey(key: EntryKey): void {
+    const nextEntry = applyEntryKey(latestEntryRef.current, key, maxPoints);
+    haptics.playFeedback(nextEntry.isRejected ? 'error' : 'key');
+    updateEntry(nextEntry);
+  }
+
   function pressEnter(): void {
-    const score = getEntryScore(entry);
-    setEntry(EMPTY_ENTRY);
+    const score = getEntryScore(latestEntryRef.current);
+    updateEntry(EMPTY_ENTRY);
     if (score !== null) onScore(score);
   }
 

@@ -41,6 +41,16 @@ describe('Assignment detail', () => {
     expect(await screen.findByLabelText(/^Amara Okafor/)).toHaveTextContent(/late1656%F$/);
   });
 
+  test('saves every digit of taps that arrive before a render', async () => {
+    await renderAssignment();
+    await press('Amara Okafor');
+    const keys = ['1', '5', 'Enter'].map((label) => screen.getByLabelText(label));
+
+    await act(async () => keys.forEach((key) => fireEvent.press(key)));
+
+    expect(await screen.findByLabelText(/^Amara Okafor, 15 out of 20/)).toBeOnTheScreen();
+  });
+
   test('disables Export with no marks', async () => {
     await renderAssignment();
 

@@ -27,6 +27,8 @@ interface CardStackProps {
   remainingCount: number;
   /** Displayed above the top card, over the edges of the others. `null` leaves out both. */
   heading: ReactElement | null;
+  /** Setting it to false cancels a swipe in progress, and the card springs back. */
+  isSwipeEnabled: boolean;
   onSwipeLeft: () => void;
   /** Not called on the first card, which springs back. */
   onSwipeRight: () => void;
@@ -40,7 +42,7 @@ interface CardStackProps {
  */
 export function CardStack(props: CardStackProps): ReactElement {
   const { cardKey, cardIndex, remainingCount, heading, children } = props;
-  const { onSwipeLeft, onSwipeRight, onLongPress } = props;
+  const { isSwipeEnabled, onSwipeLeft, onSwipeRight, onLongPress } = props;
   const styles = useStyles();
   const exitDistance = Math.min(useWindowDimensions().width, 480);
   const dragOffset = useSharedValue(0);
@@ -62,6 +64,7 @@ export function CardStack(props: CardStackProps): ReactElement {
 
   const swipe = Gesture.Pan()
     .withTestId('card-swipe')
+    .enabled(isSwipeEnabled)
     .activeOffsetX([-SPACING.md, SPACING.md])
     .onUpdate(({ translationX }) => {
       const isBlocked = cardIndex === 0 && translationX > 0;

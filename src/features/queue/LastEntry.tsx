@@ -45,7 +45,6 @@ const useStyles = createStylesHook((colors) => ({
     gap: SPACING.sm,
     height: 28,
     maxWidth: '90%',
-
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.pill,
     backgroundColor: colors.surface,

@@ -88,6 +88,7 @@ export function MarkingPanel({ actor, papers, paper, inputMode }: MarkingPanelPr
           cardKey={paper.student.id}
           remainingCount={papers.length - paperIndex - 1}
           heading={isCardCramped ? null : <LastEntry papers={papers} currentPaper={paper} />}
+          isSwipeEnabled={!isStatusSheetOpen && !isPickerOpen}
           onSwipeLeft={() => actor.send({ type: 'skipPaper' })}
           onSwipeRight={() => actor.send({ type: 'goBack' })}
           onLongPress={() => actor.send({ type: 'openStatusSheet' })}

@@ -21,6 +21,7 @@ import { useRubricDraft } from './useRubricDraft';
 
 /** From the largest down. `minimumHeight` is the card height that each one needs. */
 const CARD_LAYOUTS = [
+  { minimumHeight: 520, avatarSize: 88, nameVariant: 'display', fontSize: 120 },
   { minimumHeight: 290, avatarSize: 56, nameVariant: 'display', fontSize: 96 },
   { minimumHeight: 210, avatarSize: 0, nameVariant: 'figure', fontSize: 80 },
   { minimumHeight: 150, avatarSize: 0, nameVariant: 'title', fontSize: 56 },

@@ -21,6 +21,7 @@ import { ListRow } from '@/ui/ListRow';
 import { ScrollContent } from '@/ui/Screen';
 import { Column, Row } from '@/ui/Stack';
 import { SPACING } from '@/ui/theme';
+import { useIsTwoPane } from '@/ui/useIsTwoPane';
 
 import { PaperResult } from './PaperResult';
 import type { QueueActor } from './queueMachine';
@@ -52,6 +53,7 @@ export function QueueSummary({ actor, assignment, papers }: QueueSummaryProps): 
   const database = useDatabase();
   const navigation = useAppNavigation();
   const { haptics } = useServices();
+  const isRosterVisible = useIsTwoPane();
   const unmarkedPapers = papers.filter((paper) => paper.isUnmarked);
   const absentPapers = listAbsentPapers(papers);
   const isComplete = unmarkedPapers.length === 0;
@@ -78,7 +80,7 @@ export function QueueSummary({ actor, assignment, papers }: QueueSummaryProps): 
         {absentPapers.length > 0 && (
           <Button label="Mark the rest missing" variant="destructive" onPress={markRestMissing} />
         )}
-        {!isComplete && (
+        {!isComplete && !isRosterVisible && (
           <UnmarkedList
             actor={actor}
             papers={unmarkedPapers}

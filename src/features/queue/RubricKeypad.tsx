@@ -66,6 +66,7 @@ export function RubricKeypad({ actor, paper, rubric }: RubricKeypadProps): React
             onPress={() =>
               actor.send({
                 type: 'saveChange',
+                studentId: paper.student.id,
                 change: { type: 'setScore', score, criterionScores },
               })
             }

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
+import { useSettings } from '@/components/SettingsProvider';
 import { formatStudentName, type Student } from '@/domain/entities/student';
 import { splitIntoLetterRanges } from '@/domain/queue/letterRanges';
 import type { QueuePaper } from '@/domain/queue/queuePapers';
@@ -29,6 +30,7 @@ interface StudentPickerSheetProps {
 export function StudentPickerSheet(props: StudentPickerSheetProps): ReactElement {
   const { actor, assignmentId, papers } = props;
   const styles = useStyles();
+  const { keypadHand } = useSettings();
   const visibleRowCount = useWindowDimensions().height < 700 ? 4 : 5;
   const [rangeIndex, setRangeIndex] = useState(0);
 
@@ -51,6 +53,7 @@ export function StudentPickerSheet(props: StudentPickerSheetProps): ReactElement
           {allStudents.length} left
         </Text>
       }
+      alignment={keypadHand}
       onClose={() => actor.send({ type: 'closeSheet' })}
     >
       <QueueUndoButton actor={actor} assignmentId={assignmentId} isHiddenWhenEmpty />

@@ -2,7 +2,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { expectScores, getCard, openQueue, renderQueue } from '@test/queueActions';
+import { openPageScan, pressLabel, takePhotos } from '@test/imaging/scanActions';
+import { createScriptedImaging } from '@test/imaging/scriptedImaging';
+import { expectScores, getCard, longPressCard, openQueue, renderQueue } from '@test/queueActions';
 import { buildAssignment, buildClass, buildClassRecords, buildMark } from '@test/recordBuilders';
 import { renderApp, restartApp } from '@test/renderApp';
 import { enterScore, press, pressKeys } from '@test/userActions';
@@ -79,6 +81,28 @@ describe('the card', () => {
     await pressKeys('Previous paper', 'Count as 1 day late', '9', 'Enter');
 
     await expectStoredMarks(sqlDriver, [{ rawScore: 9, status: 'late', daysLate: 1 }]);
+  });
+
+  test('approving a scanned score advances', async () => {
+    const value = { transcript: 'Plants.', suggestedScore: 14, reasoning: 'Fair.', criteria: {} };
+    const aiClient = { readPage: async () => ({ ok: true, value }) };
+    const services = { ...createScriptedImaging(['Amara Okafor']), aiClient };
+    await renderApp({ classes: [buildClassRecords()], services });
+    await openPageScan();
+    await takePhotos();
+    await pressLabel('Read this page');
+
+    await pressLabel('Approve 14');
+
+    expect(await screen.findByText('2/3')).toBeOnTheScreen();
+  });
+
+  test('a long press cancels the swipe of the same touch', async () => {
+    await renderQueue();
+
+    await longPressCard();
+
+    expect(getByGestureTestId('card-swipe').config.enabled).toBe(false);
   });
 
   test('there is no camera button while AI is off', async () => {

@@ -116,10 +116,25 @@ describe('entering a score', () => {
     const queue = startQueue();
 
     queue.send({ type: 'openStatusSheet' });
-    queue.send({ type: 'saveChange', change: { type: 'setStatus', status: 'none' } });
+    queue.send({
+      type: 'saveChange',
+      studentId: 'student1',
+      change: { type: 'setStatus', status: 'none' },
+    });
 
     expect(queue.getState()).toEqual({ marking: 'card' });
     expect(queue.getStudentId()).toBe('student1');
+  });
+
+  test('a repeated tap on a status does not reach the next student', () => {
+    const queue = startQueue();
+    const change = { type: 'setStatus', status: 'missing' };
+    queue.send({ type: 'openStatusSheet' });
+
+    queue.send({ type: 'saveChange', studentId: 'student1', change });
+    queue.send({ type: 'saveChange', studentId: 'student1', change });
+
+    expect(queue.edits).toMatchObject([{ studentId: 'student1' }]);
   });
 });
 

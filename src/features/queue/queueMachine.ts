@@ -53,7 +53,8 @@ type QueueEvent =
   | { type: 'selectLevel'; criterionId: string; points: number }
   | { type: 'setDaysLate'; daysLate: number | undefined }
   | { type: 'clearDraft' }
-  | { type: 'saveChange'; change: MarkChange }
+  /** Ignored unless `studentId` is the current card, so a repeated tap cannot reach the next one. */
+  | { type: 'saveChange'; studentId: string | undefined; change: MarkChange }
   /** The paper of `studentId` has been saved, here or on another screen. */
   | { type: 'completePaper'; studentId: string }
   | { type: 'skipPaper' }
@@ -85,6 +86,10 @@ function findPaperAfterSave(context: QueueContext): QueuePaper | undefined {
 
 function selectPaper(paper: QueuePaper | undefined): Partial<QueueContext> {
   return { studentId: paper?.student.id, draft: EMPTY_DRAFT };
+}
+
+function createScoreEvent({ studentId }: QueueContext, score: number): QueueEvent {
+  return { type: 'saveChange', studentId, change: { type: 'setScore', score } };
 }
 
 /** The marking queue. The caller provides the `submitAction` and `playFeedback` effects. */
@@ -130,6 +135,7 @@ export const queueMachine = setup({
       always: { guard: ({ context }) => context.studentId === undefined, target: 'summary' },
       on: {
         saveChange: {
+          guard: ({ context, event }) => event.studentId === context.studentId,
           target: '.card',
           actions: enqueueActions(({ context, event: { change }, enqueue }) => {
             const paper = getCurrentPaper(context);
@@ -170,7 +176,7 @@ export const queueMachine = setup({
                 const score = getEntryScore(context.draft.entry);
                 enqueue({ type: 'updateDraft', params: { entry: EMPTY_ENTRY } });
                 if (score === null) return;
-                enqueue.raise({ type: 'saveChange', change: { type: 'setScore', score } });
+                enqueue.raise(createScoreEvent(context, score));
               }),
             },
             toggleHalfPoint: {
@@ -184,7 +190,7 @@ export const queueMachine = setup({
               actions: enqueueActions(({ context, event, enqueue }) => {
                 const score = event.wholeScore + (context.draft.isHalfPointAdded ? 0.5 : 0);
                 if (score > (getCurrentPaper(context)?.assignment.maxPoints ?? 0)) return;
-                enqueue.raise({ type: 'saveChange', change: { type: 'setScore', score } });
+                enqueue.raise(createScoreEvent(context, score));
               }),
             },
             selectLevel: {
