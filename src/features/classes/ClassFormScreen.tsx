@@ -78,9 +78,11 @@ function ClassForm({ classes, editedClass }: ClassFormProps): ReactElement {
     }
   }
 
-  const submitForm = handleSubmit((details) =>
-    runTask(() => saveClass(details), 'The class was not saved.'),
-  );
+  function submitForm(): void {
+    // Retry reads the form again, so it includes whatever was typed after the failure.
+    runTask(handleSubmit(saveClass), 'The class was not saved.');
+  }
+
   const sourceOptions = [
     { value: null, label: 'My defaults' },
     ...classes.map(({ id, name, term, section }) => ({
@@ -109,7 +111,7 @@ function ClassForm({ classes, editedClass }: ClassFormProps): ReactElement {
         autoCapitalize="words"
         autoFocus={!editedClass}
         returnKeyType="done"
-        onSubmitEditing={() => submitForm()}
+        onSubmitEditing={submitForm}
       />
       <FormTextField
         control={control}

@@ -37,7 +37,7 @@ describe('the class form', () => {
     expect(screen.getByLabelText('Class name')).toHaveDisplayValue('9A Science');
   });
 
-  test('saves on Retry after a failed write', async () => {
+  test('Retry after a failed write saves the current text', async () => {
     const { sqlDriver } = await renderApp();
     await press('Add a class');
     await fillField('Class name', '9A Science');
@@ -45,11 +45,14 @@ describe('the class form', () => {
     await press('Create class');
     await screen.findByText('The class was not saved.');
     restoreWrites();
+    await fillField('Term', 'Spring');
 
     await press('Retry');
 
     await screen.findByLabelText('Class actions');
-    expect(sqlDriver.readStoredRecords('classes')).toMatchObject([{ name: '9A Science' }]);
+    expect(sqlDriver.readStoredRecords('classes')).toMatchObject([
+      { name: '9A Science', term: 'Spring' },
+    ]);
   });
 
   test('renames a class', async () => {
