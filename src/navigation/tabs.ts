@@ -31,7 +31,7 @@ export const TABS: Record<keyof TabParams, TabDefinition> = {
     label: 'Mark',
     icon: PenLine,
     ListScreen: MarkListScreen,
-    noSelection: { title: 'Choose an assignment', message: 'Its marks so far open here.' },
+    noSelection: { title: 'Choose an assignment', message: 'Its marks appear here.' },
   },
   InsightsTab: {
     label: 'Insights',

@@ -2,12 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { IconButton } from './Button';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { SIZES, SPACING } from './theme';
+
+/** The average character width and the longest title of the `display` text variant. */
+const DISPLAY_CHARACTER_WIDTH = 17;
+const MAXIMUM_DISPLAY_LENGTH = 24;
 
 /** False for a list, and for the first screen of a detail pane, whose list is visible beside it. */
 export const HasBackButtonContext = createContext(true);
@@ -24,18 +28,25 @@ interface LargeHeaderProps extends HeaderProps {
   titleLeading?: ReactNode;
   /** Displayed after the title, such as a compact button. */
   titleTrailing?: ReactNode;
+  /** Keeps `actions` above the title even without a back button, so they cannot squeeze it. */
+  hasWideActions?: boolean;
 }
 
 /** The header of a list or a detail screen. */
 export function LargeHeader(props: LargeHeaderProps): ReactElement {
-  const { title, subtitle, actions, titleLeading, titleTrailing } = props;
+  const { title, subtitle, actions, titleLeading, titleTrailing, hasWideActions = false } = props;
   const navigation = useNavigation();
   const hasBackButton = use(HasBackButtonContext);
+  const hasActionRow = hasBackButton || hasWideActions;
+  const lineLength = (useWindowDimensions().width - SPACING.lg * 2) / DISPLAY_CHARACTER_WIDTH;
+  const isLongTitle = title.length > Math.min(lineLength, MAXIMUM_DISPLAY_LENGTH);
   return (
     <Column gap="xs" style={styles.header}>
-      {hasBackButton && (
-        <Row justify="space-between">
-          <IconButton icon={ChevronLeft} label="Back" onPress={navigation.goBack} />
+      {hasActionRow && (
+        <Row justify={hasBackButton ? 'space-between' : 'flex-end'}>
+          {hasBackButton && (
+            <IconButton icon={ChevronLeft} label="Back" onPress={navigation.goBack} />
+          )}
           <Row gap="sm">{actions}</Row>
         </Row>
       )}
@@ -44,7 +55,7 @@ export function LargeHeader(props: LargeHeaderProps): ReactElement {
         <Column isFlexible gap="xs" style={styles.titles}>
           <Text
             role={title ? 'heading' : undefined}
-            variant={title.length > 24 ? 'title' : 'display'}
+            variant={isLongTitle ? 'title' : 'display'}
             numberOfLines={2}
           >
             {title}
@@ -56,7 +67,7 @@ export function LargeHeader(props: LargeHeaderProps): ReactElement {
           ) : null}
         </Column>
         {titleTrailing}
-        {!hasBackButton && actions}
+        {!hasActionRow && actions}
       </Row>
     </Column>
   );

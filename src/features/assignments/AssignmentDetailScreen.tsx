@@ -128,6 +128,7 @@ function AssignmentHeader({ records }: { records: AssignmentRecords }): ReactEle
         dueDate && `Due ${formatDate(dueDate)}`,
       )}
       actions={<AssignmentActions records={records} />}
+      hasWideActions
     />
   );
 }
