@@ -52,6 +52,19 @@ export class PreviewDriver {
     await expect(this.getControl('Class actions')).toBeVisible();
   }
 
+  /** Makes the SQL statements that contain `sqlText` fail, also after a reload. */
+  async failStatements(sqlText: string) {
+    function corruptStatements(text: string) {
+      const { postMessage } = Worker.prototype;
+      Worker.prototype.postMessage = function (message) {
+        if (message.data?.source?.includes(text)) message.data.source = 'INVALID SQL';
+        postMessage.call(this, message);
+      };
+    }
+    await this.page.addInitScript(corruptStatements, sqlText);
+    await this.page.evaluate(corruptStatements, sqlText);
+  }
+
   /** Writes screenshots/<device>/<name>.png once layout has settled. */
   async saveScreenshot(name: string) {
     await this.page.waitForTimeout(500);

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 /** Does not await the handler, which may itself be waiting for the next tap. */
-function tapControl(control) {
+export function tapControl(control) {
   return act(async () => void fireEvent.press(control));
 }
 

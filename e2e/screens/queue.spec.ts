@@ -76,7 +76,7 @@ test('the keypad, gestures and summary', async ({ app, page }) => {
   await app.saveScreenshot('queue-one-tap');
   await app.press('12');
   await app.saveScreenshot('queue-picker');
-  await app.getControl('Dismiss').click({ position: { x: 10, y: 10 } });
+  await app.dismissSheet();
 
   await chooseOption(app, /^Finish marking/);
   await app.saveScreenshot('queue-summary');
@@ -112,4 +112,33 @@ test('200 students with a long name', async ({ app }) => {
   await chooseOption(app, /^Use the keypad/);
   for (let count = 0; count < 14; count++) await app.enterScore(8);
   await app.saveScreenshot('queue-left-hand');
+});
+
+test('failed writes and a database that cannot open', async ({ app, page }) => {
+  await app.addSampleClass();
+  await openQueue(app, 'Photosynthesis quiz');
+  await app.failStatements('INSERT OR REPLACE INTO "marks');
+  await app.enterScore(17);
+  await app.expectText('Not saved: Maya Patel');
+  await app.saveScreenshot('queue-save-failure');
+  for (let count = 0; count < 7; count++) await app.enterScore(8);
+  await app.press('9');
+  await app.saveScreenshot('queue-save-failures');
+  await app.press(/^Not saved/);
+  await app.saveScreenshot('queue-save-failure-details');
+
+  await app.failStatements('PRAGMA user_version');
+  await page.reload();
+  await app.expectText('Could not open your gradebook');
+  await app.saveScreenshot('queue-recovery');
+});
+
+test('an assignment beside the Mark list', async ({ app, page }) => {
+  test.skip(page.viewportSize().width < 768, 'A phone has no detail pane.');
+  await app.addSampleClass();
+  await app.press('Mark', 'tab');
+  await app.press(/^Photosynthesis quiz 10B/);
+  await app.press(/^Chloé Lefèvre,/);
+  await app.enterScore(17);
+  await app.saveScreenshot('queue-list-detail');
 });

@@ -7,7 +7,7 @@ import {
   buildClassRecords,
   buildStudents,
 } from '@test/recordBuilders';
-import { enterScore, press, pressKeys } from '@test/userActions';
+import { enterScore, press, pressKeys, tapControl } from '@test/userActions';
 
 const CLASS_OF_30 = buildStudents(
   Array.from({ length: 30 }, (_, index) => `${'ABCDEFGHIJ'[index % 10]}da Pupil${index + 1}`),
@@ -110,6 +110,16 @@ describe('slow and failed writes', () => {
     expect(screen.queryByTestId('last-entry')).toBeNull();
     await pressKeys('Previous paper');
     expect(getCard().getByLabelText('No score out of 20')).toBeOnTheScreen();
+  });
+
+  test('the details name every student whose write failed', async () => {
+    const { sqlDriver } = await renderQueue();
+    sqlDriver.failWrites('marks');
+    await pressKeys('9', 'Enter', '8', 'Enter');
+
+    await tapControl(await screen.findByText('Not saved: Amara Okafor and 1 more'));
+
+    expect(screen.getByText('Amara Okafor, Ben Carter')).toBeOnTheScreen();
   });
 
   test('Retry saves a mark whose write failed', async () => {
