@@ -15,6 +15,8 @@ import { formatCount } from '@/domain/format/numbers';
 import { LIMITS } from '@/domain/limits';
 import { UserFacingError } from '@/domain/UserFacingError';
 
+import { commitScoringChange } from './commitScoringChange';
+
 /** Resolves to the new id. */
 export function createAssignment(
   database: Database,
@@ -51,7 +53,6 @@ export function updateAssignment(
       return commitChanges({ assignments: { upserts: [after] } });
     }
 
-    checkMarksAreSaved(database, assignmentId);
     const marks = await getRecords(database, 'marks', { assignmentId });
     const { changedMarks, exceedingCount } = planScoringChange(marks, before, after, shouldRescale);
     if (exceedingCount > 0 && !shouldRescale) {
@@ -60,23 +61,18 @@ export function updateAssignment(
       );
     }
 
-    const updatedAt = database.getTimestamp();
     const aiResults = shouldRescale
       ? await getRecords(database, 'aiResults', { assignmentId })
       : [];
-    await commitChanges({
-      assignments: { upserts: [after] },
-      marks: { upserts: changedMarks.map((mark) => ({ ...mark, updatedAt })) },
-      aiResults: {
-        upserts: aiResults.map((result) => ({
-          ...result,
-          suggestedScore: rescaleScore(result.suggestedScore, before.maxPoints, after.maxPoints),
-        })),
-      },
+    const rescaledResults = aiResults.map((result) => ({
+      ...result,
+      suggestedScore: rescaleScore(result.suggestedScore, before.maxPoints, after.maxPoints),
+    }));
+    await commitScoringChange(database, commitChanges, {
+      assignment: after,
+      changedMarks,
+      otherChanges: { aiResults: { upserts: rescaledResults } },
     });
-    database.markActions.removeEdits(
-      (edit, action) => action.state === 'saved' && edit.assignmentId === assignmentId,
-    );
   });
 }
 
@@ -125,18 +121,5 @@ async function checkCategory(
   const category = await getRecord(database, 'categories', categoryId);
   if (category?.classId !== classId) {
     throw new UserFacingError('That category is no longer in this class. Choose another.');
-  }
-}
-
-/** An unsaved score refers to the old maximum: a retry would misread it, and removal would lose it. */
-function checkMarksAreSaved(database: Database, assignmentId: string): void {
-  const hasUnsavedMarks = database.markActions.actions$.value.some(
-    ({ state, edits }) =>
-      state !== 'saved' && edits.some((edit) => edit.assignmentId === assignmentId),
-  );
-  if (hasUnsavedMarks) {
-    throw new UserFacingError(
-      'Some marks for this assignment are not saved yet. Retry or discard them, then save again.',
-    );
   }
 }

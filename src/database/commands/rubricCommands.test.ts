@@ -81,6 +81,17 @@ describe('reviseAssignmentRubric', () => {
     expect(await getUndoableAction(database)).toBeNull();
   });
 
+  test('refuses a change of scoring while a mark is unsaved', async () => {
+    const { database, sqlDriver } = await openTestDatabase(markedClass);
+    const restoreWrites = sqlDriver.failWrites();
+    await scoreSecondStudent(database);
+    restoreWrites();
+
+    const revision = reviseAssignmentRubric(database, 'assignment1', withoutMethod);
+
+    await expect(revision).rejects.toThrow('not saved yet');
+  });
+
   test('keeps undo entries when only text changes', async () => {
     const { database } = await openTestDatabase(markedClass);
     await scoreSecondStudent(database);

@@ -4,6 +4,8 @@ import type { Rubric } from '@/domain/entities/rubric';
 import { LIMITS } from '@/domain/limits';
 import { planRubricRevision, type RubricRevision } from '@/domain/rubrics/planRubricRevision';
 
+import { commitScoringChange } from './commitScoringChange';
+
 const COPY_SUFFIX = ' (copy)';
 
 /** Creates or replaces a reusable rubric. No assignment changes. */
@@ -38,21 +40,15 @@ export function reviseAssignmentRubric(
     const assignment = await requireRecord(database, 'assignments', assignmentId);
     const marks = await getRecords(database, 'marks', { assignmentId });
     const plan = planRubricRevision(assignment, revision, marks);
-    const updatedAt = database.getTimestamp();
-    const changedMarks = [...plan.recalculatedMarks, ...plan.partialMarks];
-    await commitChanges({
-      assignments: { upserts: [{ ...assignment, rubric: revision }] },
-      marks: { upserts: changedMarks.map((mark) => ({ ...mark, updatedAt })) },
-      rubrics: { upserts: isReusable ? [{ ...revision, id: database.generateId() }] : [] },
+    const revisedAssignment = { ...assignment, rubric: revision };
+    const rubrics = { upserts: isReusable ? [{ ...revision, id: database.generateId() }] : [] };
+    if (!plan.isScoringChanged) {
+      return commitChanges({ assignments: { upserts: [revisedAssignment] }, rubrics });
+    }
+    await commitScoringChange(database, commitChanges, {
+      assignment: revisedAssignment,
+      changedMarks: [...plan.recalculatedMarks, ...plan.keptScoreMarks],
+      otherChanges: { rubrics },
     });
-    if (plan.isScoringChanged) removeOutdatedEdits(database, assignmentId);
-  });
-}
-
-/** An undo, or a retry of a rubric score, would restore the previous rubric's points. */
-function removeOutdatedEdits(database: Database, assignmentId: string): void {
-  database.markActions.removeEdits((edit, action) => {
-    const isRubricScore = edit.change.type === 'setScore' && !!edit.change.criterionScores;
-    return edit.assignmentId === assignmentId && (action.state === 'saved' || isRubricScore);
   });
 }

@@ -6,7 +6,7 @@ import { planRubricRevision } from './planRubricRevision';
 const rubricMark = buildMark({ rawScore: 16, criterionScores: { Method: 5, Results: 3 } });
 const method = buildRevisedCriterion('Method');
 const results = buildRevisedCriterion('Results');
-const NO_CHANGES = { recalculatedMarks: [], partialMarks: [] };
+const NO_CHANGES = { recalculatedMarks: [], keptScoreMarks: [] };
 
 function planRevision(criteria, mark = rubricMark) {
   const rubric = buildRubric();
@@ -71,7 +71,7 @@ test('removing a criterion recalculates the score from the others', () => {
 test('adding a criterion keeps the score and the chosen levels', () => {
   const plan = planRevision([method, results, buildRevisedCriterion('Analysis', [[null, 5]])]);
 
-  expect(plan).toMatchObject({ recalculatedMarks: [], partialMarks: [rubricMark] });
+  expect(plan).toMatchObject({ recalculatedMarks: [], keptScoreMarks: [rubricMark] });
 });
 
 test('removing the chosen level keeps the score and clears that criterion', () => {
@@ -83,7 +83,7 @@ test('removing the chosen level keeps the score and clears that criterion', () =
     ]),
   ]);
 
-  expect(plan.partialMarks).toEqual([{ ...rubricMark, criterionScores: { Method: 5 } }]);
+  expect(plan.keptScoreMarks).toEqual([{ ...rubricMark, criterionScores: { Method: 5 } }]);
 });
 
 test('points between levels are cleared, not clamped, when the maximum falls below them', () => {
@@ -100,9 +100,17 @@ test('points between levels are cleared, not clamped, when the maximum falls bel
     mark,
   );
 
-  expect(plan.partialMarks).toEqual([{ ...mark, criterionScores: { Method: 5 } }]);
+  expect(plan.keptScoreMarks).toEqual([{ ...mark, criterionScores: { Method: 5 } }]);
 });
 
 test('a keypad score never changes', () => {
   expect(planRevision([results], buildMark({ rawScore: 7 }))).toMatchObject(NO_CHANGES);
+});
+
+test('a score that differs from the total of its levels is kept', () => {
+  const mark = { ...rubricMark, rawScore: 19 };
+
+  const plan = planRevision([results], mark);
+
+  expect(plan.keptScoreMarks).toEqual([{ ...mark, criterionScores: { Results: 3 } }]);
 });

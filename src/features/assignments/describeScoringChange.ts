@@ -1,6 +1,7 @@
-import { planScoringChange, type ScoringTerms } from '@/domain/assignments/planScoringChange';
+import { planScoringChange } from '@/domain/assignments/planScoringChange';
 import type { Mark } from '@/domain/entities/mark';
 import { formatCount } from '@/domain/format/numbers';
+import type { ScoringTerms } from '@/domain/rubrics/recalculateRubricScore';
 
 interface ScoringChange {
   marks: Mark[];

@@ -84,12 +84,12 @@ function ReusableRubricForm(sources: RubricSources): ReactElement {
   return <RubricForm {...useInitialRubric(sources)} onSave={saveRevision} />;
 }
 
-function describeChanges({ recalculatedMarks, partialMarks }: RubricRevisionPlan): string {
+function describeChanges({ recalculatedMarks, keptScoreMarks }: RubricRevisionPlan): string {
   const sentences = [
     recalculatedMarks.length > 0 &&
       `${formatCount(recalculatedMarks.length, 'mark')} will be recalculated from the levels you chose.`,
-    partialMarks.length > 0 &&
-      `${formatCount(partialMarks.length, 'mark will keep its score', 'marks will keep their scores')}, but have no level in a new or changed criterion until you mark again.`,
+    keptScoreMarks.length > 0 &&
+      `${formatCount(keptScoreMarks.length, 'mark keeps its score but no longer matches', 'marks keep their scores but no longer match')} the rubric, until you mark again.`,
     'This cannot be undone.',
   ];
   return sentences.filter(Boolean).join(' ');
@@ -107,7 +107,7 @@ function AssignmentRubricForm(props: { records: AssignmentRecords; draft?: Rubri
 
   async function confirmAndSave(revision: RubricRevision): Promise<boolean> {
     const plan = planRubricRevision(assignment, revision, marks);
-    const changedCount = plan.recalculatedMarks.length + plan.partialMarks.length;
+    const changedCount = plan.recalculatedMarks.length + plan.keptScoreMarks.length;
     const isConfirmed =
       changedCount === 0 ||
       (await requestConfirmation({
