@@ -35,3 +35,18 @@ test('finds a person by the name in an earlier class', () => {
 
   expect(findMatchedClassIds(students, 'park')).toEqual(['older']);
 });
+
+test('orders the matches by name, ignoring accents', () => {
+  const students = ['Zoe Lee', 'Émile Lee', 'Amy Lee'].map((displayName) =>
+    buildStudent({ id: displayName, classId: 'current', personId: displayName, displayName }),
+  );
+  const enrollmentLists = [...groupEnrollments({ classes, students }).values()];
+
+  const matches = searchPersons(enrollmentLists, 'lee');
+
+  expect(matches.map(({ enrollment }) => enrollment.student.displayName)).toEqual([
+    'Amy Lee',
+    'Émile Lee',
+    'Zoe Lee',
+  ]);
+});
