@@ -78,9 +78,13 @@ function BoundaryForm({ schoolClass, system }: BoundaryFormProps): ReactElement 
     reset({ minimums }, { keepDefaultValues: true });
   }
 
-  const submitForm = handleSubmit(({ minimums }) =>
-    runTask(() => saveBoundaries(minimums), 'The boundaries were not saved.'),
-  );
+  function submitForm(): void {
+    runTask(
+      handleSubmit(({ minimums }) => saveBoundaries(minimums)),
+      'The boundaries were not saved.',
+    );
+  }
+
   const labels = BOUNDARY_GRADE_LABELS[system];
 
   return (

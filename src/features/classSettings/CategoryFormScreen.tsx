@@ -102,9 +102,10 @@ function CategoryForm({ structure, categoryId }: CategoryFormProps): ReactElemen
     return `The weights add up to ${formatNumber(totalPct)}%, so this counts for ${formatNumber(normalizedPct)}% of the overall grade.`;
   }
 
-  const submitForm = handleSubmit((details) =>
-    runTask(() => saveCategory(details), 'The category was not saved.'),
-  );
+  function submitForm(): void {
+    runTask(handleSubmit(saveCategory), 'The category was not saved.');
+  }
+
   const isNew = categoryId === undefined;
 
   return (

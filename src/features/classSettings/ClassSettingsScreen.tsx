@@ -108,9 +108,9 @@ function ClassSettingsForm({ structure }: { structure: ClassStructure }): ReactE
     navigation.goBack();
   }
 
-  const submitForm = handleSubmit((fields) =>
-    runTask(() => saveSettings(fields), 'The settings were not saved.'),
-  );
+  function submitForm(): void {
+    runTask(handleSubmit(saveSettings), 'The settings were not saved.');
+  }
 
   return (
     <Screen

@@ -70,9 +70,9 @@ function NextTermForm({ structure, classes }: NextTermFormProps): ReactElement {
     navigation.popTo('ClassDetail', { classId });
   }
 
-  const submitForm = handleSubmit((details) =>
-    runTask(() => startTerm(details), 'The new term was not started.'),
-  );
+  function submitForm(): void {
+    runTask(handleSubmit(startTerm), 'The new term was not started.');
+  }
 
   return (
     <Screen

@@ -46,9 +46,9 @@ function StudentForm({ student, classmates, linkedEnrollments }: StudentProfile)
     navigation.goBack();
   }
 
-  const submitForm = handleSubmit((details) =>
-    runTask(() => saveStudent(details), 'The student was not saved.'),
-  );
+  function submitForm(): void {
+    runTask(handleSubmit(saveStudent), 'The student was not saved.');
+  }
 
   return (
     <Screen

@@ -81,6 +81,21 @@ test('renames a student', async () => {
   await waitForRosterNames(['Amara Okafor', 'Benjamin Carter', 'Chloé Lefèvre']);
 });
 
+test('Retry saves the name as typed after the failure', async () => {
+  const { sqlDriver } = await openRoster();
+  await press('Ben Carter');
+  await press('Edit or link');
+  const restoreWrites = sqlDriver.failWrites();
+  await press('Save');
+  await screen.findByText('The student was not saved.');
+  restoreWrites();
+
+  await fillField('Name', 'Benjamin Carter');
+  await press('Retry');
+
+  await waitForRosterNames(['Amara Okafor', 'Benjamin Carter', 'Chloé Lefèvre']);
+});
+
 test('restores an archived student to their position', async () => {
   await openRoster();
   await press('Amara Okafor');

@@ -65,7 +65,7 @@ export function RubricForm(props: RubricFormProps): ReactElement {
   const navigation = useAppNavigation();
   const { decimalSeparator } = useServices().locale;
   const { runTask, isRunning } = useTask();
-  const { control, handleSubmit, trigger, formState } = useForm({
+  const { control, handleSubmit, getValues, trigger, formState } = useForm({
     resolver: zodResolver(rubricFormSchema),
     defaultValues: convertToFormValues(initialRubric, decimalSeparator),
   });
@@ -86,10 +86,12 @@ export function RubricForm(props: RubricFormProps): ReactElement {
     navigation.goBack();
   }
 
-  const submitForm = handleSubmit(
-    (revision) => runTask(() => saveRevision(revision), 'The rubric was not saved.'),
-    () => setExpandedIds(getInvalidIds(criteria)),
-  );
+  function submitForm(): void {
+    runTask(
+      handleSubmit(saveRevision, () => setExpandedIds(getInvalidIds(getValues('criteria')))),
+      'The rubric was not saved.',
+    );
+  }
 
   function addCriterion(): void {
     const criterion = createCriterionValues(database.generateId(), criteria.at(-1)?.levels ?? []);

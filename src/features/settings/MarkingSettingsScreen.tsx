@@ -50,9 +50,12 @@ export function MarkingSettingsScreen(): ReactElement {
     Keyboard.dismiss();
   }
 
-  const submitForm = handleSubmit(({ thresholdPct }) =>
-    runTask(() => saveThreshold(thresholdPct), 'That setting was not saved.'),
-  );
+  function submitForm(): void {
+    runTask(
+      handleSubmit(({ thresholdPct }) => saveThreshold(thresholdPct)),
+      'That setting was not saved.',
+    );
+  }
 
   return (
     <Screen
