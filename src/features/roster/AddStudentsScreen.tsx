@@ -13,6 +13,7 @@ import { formatCount } from '@/domain/format/numbers';
 import type { ImportDraft } from '@/domain/roster/buildImportDraft';
 import { findEarlierWork } from '@/domain/roster/findEarlierWork';
 import type { StudentDirectory } from '@/domain/roster/studentDirectory';
+import { UserFacingError } from '@/domain/UserFacingError';
 import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
 import { Button } from '@/ui/Button';
 import { RowGroup } from '@/ui/Card';
@@ -30,6 +31,8 @@ import { ImportPreviewList } from './ImportPreviewList';
 import { ImportSource } from './ImportSource';
 import { LinkConfirmationSheet } from './LinkConfirmationSheet';
 import { useRosterImport } from './useRosterImport';
+
+const FAILURE_MESSAGE = 'The students were not added.';
 
 export function AddStudentsScreen({ route }: ScreenProps<'AddStudents'>): ReactElement {
   return (
@@ -89,11 +92,13 @@ function AddStudents({ records, directory }: AddStudentsProps): ReactElement {
         if (isEarlierWorkExcused) await excuseWork(studentIds, earlierWork);
       } catch (error) {
         setDirectoryBeforeSave(undefined);
-        throw error;
+        if (error instanceof UserFacingError) throw error;
+        // Retry would add this list even after the teacher has edited it, so it is not offered.
+        throw new UserFacingError(`${FAILURE_MESSAGE} Try again.`, { cause: error });
       }
       disableDiscardGuard();
       navigation.goBack();
-    }, 'The students were not added.');
+    }, FAILURE_MESSAGE);
   }
 
   function submitDraft(): void {

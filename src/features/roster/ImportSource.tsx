@@ -8,6 +8,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { useTask } from '@/components/useTask';
 import { parseRosterFile } from '@/domain/roster/parseRosterFile';
 import { MAX_ROSTER_BYTES, ROSTER_TOO_LARGE_MESSAGE } from '@/domain/roster/rosterLimits';
+import { summarizeNames } from '@/domain/roster/summarizeNames';
 import { useServices } from '@/services/ServicesContext';
 import { IconAvatar } from '@/ui/Avatar';
 import { Button, IconButton } from '@/ui/Button';
@@ -20,15 +21,17 @@ import { useToast } from '@/ui/ToastProvider';
 
 import { getImportErrorMessage, type RosterImport } from './useRosterImport';
 
-/** The Names field with its Paste and file buttons, or else the chosen file. */
+/** The Names field with its Paste and file buttons, or else the chosen file and its names. */
 export function ImportSource({ rosterImport }: { rosterImport: RosterImport }): ReactElement {
-  const { file, errorMessage, setFile } = rosterImport;
+  const { file, draft, errorMessage, setFile } = rosterImport;
   if (file === null) return <NamesField rosterImport={rosterImport} />;
+  const addedNames = draft?.addedRows.map(({ displayName }) => displayName) ?? [];
   return (
     <Column gap="md">
       <RowGroup>
         <ListRow
           title={file.fileName}
+          subtitle={summarizeNames(addedNames)}
           leading={<IconAvatar icon={FileSpreadsheet} tone="success" />}
           trailing={
             <IconButton
@@ -86,7 +89,7 @@ function NamesField({ rosterImport }: { rosterImport: RosterImport }): ReactElem
     <Column gap="md">
       <TextField
         label="Names"
-        placeholder={'Amara Okafor\nBen Carter'}
+        placeholder="Type or paste names"
         hint="One on each line, or cells copied from a spreadsheet."
         errorMessage={errorMessage}
         value={text}

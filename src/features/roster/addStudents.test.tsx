@@ -85,6 +85,25 @@ test('imports the chosen id column of a UTF-16 file', async () => {
   expect(await screen.findByLabelText('Student ID or email')).toHaveDisplayValue('0042');
 });
 
+test('displays the names of a file beside its name, above the options', async () => {
+  const services = await openAddStudents(EMPTY_CLASS);
+
+  await chooseFile(services, Buffer.from('\ufeffName,ID\nSam Lee,1\nJosé Núñez,2'));
+
+  expect(await screen.findByText('José Núñez, Sam Lee')).toBeOnTheScreen();
+});
+
+test('keeps the typed names when their write fails', async () => {
+  const { sqlDriver } = await openAddStudents(EMPTY_CLASS);
+  await fillField('Names', 'Nia Brown');
+  sqlDriver.failWrites();
+
+  await press('Add 1 student');
+
+  await screen.findByText('The students were not added. Try again.');
+  expect(screen.getByLabelText('Names')).toHaveDisplayValue('Nia Brown');
+});
+
 test('displays the warnings of the parser', async () => {
   await openAddStudents(EMPTY_CLASS);
 
