@@ -22,6 +22,13 @@ test('the grid of the sample class', async ({ app, page }) => {
   await app.enterScore(3);
   await app.saveScreenshot('grid-edited');
 
+  await app.press(/^Ben Carter, Lab safety quiz/);
+  await app.press('Details');
+  await app.press('Increase days late');
+  await app.saveScreenshot('grid-mark-late');
+  await app.press('Mark as on time');
+  await app.press('Back');
+
   await page.getByTestId('grid-columns').evaluate((view) => (view.scrollLeft = 400));
   await page.getByTestId('grid-rows').evaluate((view) => (view.scrollTop = 150));
   await app.saveScreenshot('grid-scrolled');

@@ -63,7 +63,7 @@ export function AttemptSection(props: AttemptSectionProps): ReactElement {
           name={hasRetakes ? `Score of attempt ${attempt}` : 'Score'}
           mark={mark}
           maxPoints={assignment.maxPoints}
-          hasCountedBadge={hasRetakes && isCounted}
+          hasCountedBadge={hasRetakes && isCounted && !areMarksHidden}
           onPress={onEditScore}
         />
         {(status === 'none' || status === 'late') && (
@@ -78,6 +78,14 @@ export function AttemptSection(props: AttemptSectionProps): ReactElement {
                 onChange={(daysLate) => saveChange({ type: 'setLate', daysLate })}
               />
             }
+          />
+        )}
+        {status === 'late' && (
+          <ListRow
+            title="Mark as on time"
+            accessibleName={hasRetakes ? `Mark attempt ${attempt} as on time` : undefined}
+            titleColor="accent"
+            onPress={() => saveChange({ type: 'setStatus', status: 'none' })}
           />
         )}
         {assignment.rubric?.criteria.map((criterion) => {

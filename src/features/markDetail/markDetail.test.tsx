@@ -62,6 +62,20 @@ describe('attempts', () => {
     expect(await screen.findByLabelText('After penalty: 70%')).toBeOnTheScreen();
   });
 
+  test('"Mark as on time" clears the late status and keeps the score', async () => {
+    await renderMarkDetail([buildMark({ rawScore: 20, status: 'late', daysLate: 2 })]);
+
+    await press('Mark as on time');
+
+    expect(await screen.findByLabelText('Score, 20 out of 20')).toBeOnTheScreen();
+  });
+
+  test('Hide marks conceals which attempt is higher', async () => {
+    await renderMarkDetail([firstAttempt, retake], { settings: { areMarksHidden: true } });
+
+    expect(screen.queryByText('counts')).toBeNull();
+  });
+
   test('Undo restores a removed score', async () => {
     await renderMarkDetail([firstAttempt]);
     await press('Remove score');
