@@ -1,17 +1,19 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
-import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 
 import { HideMarksButton } from '@/components/HideMarksButton';
+import { PrintButton } from '@/components/PrintButton';
 import { ScreenQueryBoundary } from '@/components/QueryBoundary';
 import { UndoButton } from '@/components/UndoButton';
 import { useQuery } from '@/components/useQuery';
+import { useSavedGrades } from '@/components/useSavedGrades';
 import { observeClassRecords } from '@/database/queries/classQueries';
 import type { ClassRecords } from '@/domain/entities/classRecords';
 import { describeClass, joinDetails } from '@/domain/format/descriptions';
+import { buildClassGrid } from '@/domain/print/buildClassGrid';
 import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
 import { Button, IconButton } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -36,6 +38,7 @@ function ClassGrid({ records }: { records: ClassRecords }): ReactElement {
   const classId = schoolClass.id;
   const navigation = useAppNavigation();
   const isTwoPane = useIsTwoPane();
+  const getSavedGrades = useSavedGrades(classId);
   const titles = { title: schoolClass.name, subtitle: describeClass(schoolClass, students) };
   const openExport = (): void => navigation.navigate('Export', { classId });
   const openAssignmentForm = (): void => navigation.navigate('AssignmentForm', { classId });
@@ -69,7 +72,11 @@ function ClassGrid({ records }: { records: ClassRecords }): ReactElement {
   const tabletActions = (
     <>
       <HideMarksButton />
-      <IconButton icon={Printer} label="Print" onPress={openExport} />
+      <PrintButton
+        title="Class grid"
+        isDisabled={records.marks.length === 0}
+        buildDocument={async (context) => buildClassGrid(await getSavedGrades(), context)}
+      />
       <IconButton icon={Share} label="Export" onPress={openExport} />
       <Button
         label="Assignment"

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { range } from 'd3-array';
 
 import { gradeClassRecords } from '@/domain/grading/gradeClassRecords';
@@ -97,6 +97,21 @@ describe('the class grid', () => {
     expect(await screen.findByLabelText('Amara Okafor, Lab: score hidden')).toHaveTextContent('••');
     expect(screen.getByLabelText('Ben Carter, overall: hidden')).toHaveStyle(
       screen.getByLabelText('Amara Okafor, overall: hidden').props.style,
+    );
+  });
+
+  it('prints from the header on a tablet', async () => {
+    const { printing } = await renderApp({ classes: [MARKED_CLASS], device: 'tablet' });
+    await openClass();
+    await press('Grid');
+
+    await pressKeys('Print or share');
+    await press('Print');
+
+    await waitFor(() =>
+      expect(printing.printDocument).toHaveBeenCalledWith(
+        expect.objectContaining({ html: expect.stringContaining('Chloé Lefèvre') }),
+      ),
     );
   });
 
