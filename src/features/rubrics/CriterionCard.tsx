@@ -3,7 +3,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useFieldArray, type FieldErrors } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useFormatters } from '@/components/useFormatters';
 import { LIMITS } from '@/domain/limits';
@@ -26,6 +26,9 @@ import {
   type CriterionFormValues,
   type RubricFormControl,
 } from './rubricFormValues';
+
+/** Below this window width, at the default text size, four level labels do not fit on one row. */
+const SINGLE_ROW_MINIMUM_WIDTH = 375;
 
 interface CriterionCardProps {
   control: RubricFormControl;
@@ -66,10 +69,16 @@ export function CriterionCard(props: CriterionCardProps): ReactElement {
 
 function LevelSummary({ levels }: Pick<CriterionFormValues, 'levels'>): ReactElement {
   const backgroundColor = useColors().background;
+  const { width, fontScale } = useWindowDimensions();
+  const hasTwoColumns = levels.length > 3 && width < SINGLE_ROW_MINIMUM_WIDTH * fontScale;
   return (
     <Row gap="xs" align="stretch" isWrapping style={styles.body}>
       {levels.map(({ label, points }, index) => (
-        <Column key={index} align="center" style={[styles.level, { backgroundColor }]}>
+        <Column
+          key={index}
+          align="center"
+          style={[styles.level, hasTwoColumns && styles.halfWidthLevel, { backgroundColor }]}
+        >
           <Text variant="headline" isTabular>
             {points}
           </Text>
@@ -139,6 +148,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.xs,
   },
   level: { flexGrow: 1, flexShrink: 1, padding: 6, borderRadius: RADII.badge },
+  halfWidthLevel: { flexBasis: '40%' },
   body: { paddingBottom: SPACING.lg },
   addButton: { flexShrink: 1 },
 });
