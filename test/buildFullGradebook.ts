@@ -1,5 +1,6 @@
 import type { GradebookRecords } from '@/database/backup/backupContents';
 import { COLLECTION_NAMES, type ChangeSet } from '@/database/collections';
+import type { Approval } from '@/database/commands/scanCommands';
 import { DEFAULT_SETTINGS } from '@/domain/entities/settings';
 
 import { buildAssignment, buildClassRecords, buildMark } from './recordBuilders';
@@ -80,6 +81,18 @@ export function buildFullGradebook(): GradebookRecords {
         createdAt: CREATED_AT,
       },
     ],
+  };
+}
+
+/** Approves the full gradebook's unfinished page, which replaces its mark and its AI result. */
+export function buildApproval(): Approval {
+  const { assignments, students, scanPages } = buildFullGradebook();
+  return {
+    assignment: assignments[0],
+    paper: { id: scanPages[0].paperId, student: students[0], pages: scanPages },
+    reading: { transcript: 'Plants use light.', suggestedScore: 5, reasoning: 'Too brief.' },
+    score: 5,
+    criterionScores: { method: 5 },
   };
 }
 

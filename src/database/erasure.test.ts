@@ -1,9 +1,15 @@
-import { buildFullGradebook, convertToChanges, PAGE_IMAGE_NAMES } from '@test/buildFullGradebook';
+import {
+  buildApproval,
+  buildFullGradebook,
+  convertToChanges,
+  PAGE_IMAGE_NAMES,
+} from '@test/buildFullGradebook';
 import { findFilesContaining } from '@test/findFilesContaining';
 import { openTestDatabase, reopenTestDatabase } from '@test/openTestDatabase';
 
 import { deleteAssignment, deleteClass, deleteStudent } from './commands/deleteCommands';
 import { submitMarkAction, undoMarkAction } from './commands/markCommands';
+import { approveReading } from './commands/scanCommands';
 import { cleanUpAfterLaunch } from './erasure';
 import { getRecords } from './readRecords';
 
@@ -31,6 +37,30 @@ test("deleting a student keeps another student's page images", async () => {
   await deleteStudent(database, 'student2');
 
   expect(await services.pageImageStore.listFileNames()).toEqual(PAGE_IMAGE_NAMES);
+});
+
+describe('the image of a result that an approval replaced', () => {
+  async function replaceResult() {
+    const opened = await openFullGradebook();
+    await approveReading(opened.database, buildApproval());
+    return opened;
+  }
+
+  test('is kept for Undo when another student is deleted', async () => {
+    const { database, services } = await replaceResult();
+
+    await deleteStudent(database, 'student2');
+
+    expect(await services.pageImageStore.listFileNames()).toEqual(PAGE_IMAGE_NAMES);
+  });
+
+  test('is deleted with its own student', async () => {
+    const { database, services } = await replaceResult();
+
+    await deleteStudent(database, 'student1');
+
+    expect(await services.pageImageStore.listFileNames()).toEqual([]);
+  });
 });
 
 test('a mark can be saved again after its deleted record was erased', async () => {
@@ -62,6 +92,17 @@ describe('cleanUpAfterLaunch', () => {
     restoreWrites();
 
     await cleanUpAfterLaunch(await reopenTestDatabase());
+
+    expect(findFilesContaining(sqlDriver.directory, 'Okafor')).toEqual([]);
+  });
+
+  test('erases a deletion that was interrupted after its rows were purged', async () => {
+    const { database, sqlDriver } = await openFullGradebook();
+    jest.spyOn(database, 'runSql').mockRejectedValueOnce(new Error('Interrupted before VACUUM.'));
+    await deleteClass(database, 'class1');
+
+    // The database stays open, because a clean close would itself empty the log.
+    await cleanUpAfterLaunch(database);
 
     expect(findFilesContaining(sqlDriver.directory, 'Okafor')).toEqual([]);
   });

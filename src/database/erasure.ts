@@ -1,3 +1,6 @@
+import type { SqlConnection } from '@/services/types';
+
+import type { ChangeSet } from './collections';
 import type { CommitChanges } from './CommandQueue';
 import type { Database } from './Database';
 import { getRecords } from './readRecords';
@@ -25,6 +28,8 @@ export function cleanUpAfterLaunch(database: Database): Promise<void> {
   return database.commands.run(async (commitChanges) => {
     database.files.sharing.deleteSharedFiles();
     if (await hasDeletedRecords(database)) await purgeDeletedRecords(database);
+    // A crash between a purge and its checkpoint leaves no tombstone, but old pages in both files.
+    else await database.runSql(truncateWriteAheadLog);
     await deleteUnusedImages(database);
     await deletePagesWithoutImages(database, commitChanges);
   });
@@ -37,9 +42,13 @@ export function compactFile(database: Database): Promise<void> {
       await connection.runStatement('VACUUM');
     } finally {
       // VACUUM fails on a full disk. `secure_delete` has still zeroed the deleted rows.
-      await connection.getRows('PRAGMA wal_checkpoint(TRUNCATE)');
+      await truncateWriteAheadLog(connection);
     }
   });
+}
+
+async function truncateWriteAheadLog(connection: SqlConnection): Promise<void> {
+  await connection.getRows('PRAGMA wal_checkpoint(TRUNCATE)');
 }
 
 async function purgeDeletedRecords(database: Database): Promise<void> {
@@ -62,14 +71,26 @@ function hasDeletedRecords(database: Database): Promise<boolean> {
   });
 }
 
+function getImageFileNames({ scanPages, aiResults }: ChangeSet): string[] {
+  return [
+    ...(scanPages?.upserts ?? []).map((page) => page.imageFileName),
+    ...(aiResults?.upserts ?? []).flatMap((result) => result.imageFileNames),
+  ];
+}
+
 async function deleteUnusedImages(database: Database): Promise<void> {
   const { pageImageStore } = database.files;
   const fileNames = await pageImageStore.listFileNames();
   if (fileNames.length === 0) return;
-  const usedNames = new Set([
-    ...(await getRecords(database, 'scanPages')).map((page) => page.imageFileName),
-    ...(await getRecords(database, 'aiResults')).flatMap((result) => result.imageFileNames),
-  ]);
+  const storedRecords: ChangeSet = {
+    scanPages: { upserts: await getRecords(database, 'scanPages') },
+    aiResults: { upserts: await getRecords(database, 'aiResults') },
+  };
+  // Undo and Retry can still store these records.
+  const loggedChanges = database.markActions.actions$.value.flatMap(({ relatedChanges }) =>
+    relatedChanges ? [relatedChanges.onSave, relatedChanges.onUndo] : [],
+  );
+  const usedNames = new Set([storedRecords, ...loggedChanges].flatMap(getImageFileNames));
   await pageImageStore.deleteImages(fileNames.filter((fileName) => !usedNames.has(fileName)));
 }
 

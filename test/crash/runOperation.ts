@@ -6,11 +6,12 @@ import { deleteCategory } from '@/database/commands/categoryCommands';
 import { copyClassToTerm } from '@/database/commands/classCommands';
 import { deleteClass } from '@/database/commands/deleteCommands';
 import { submitMarkAction } from '@/database/commands/markCommands';
+import { approveReading } from '@/database/commands/scanCommands';
 import { openDatabase } from '@/database/openDatabase';
 
-import { buildFullGradebook } from '../buildFullGradebook';
+import { buildApproval, buildFullGradebook } from '../buildFullGradebook';
 import { createDatabaseServices } from '../databaseServices';
-import { buildClass, buildMark } from '../recordBuilders';
+import { buildClass } from '../recordBuilders';
 import { TestSqlDriver } from '../TestSqlDriver';
 
 const [operationName, directory, fatalWriteNumber] = process.argv.slice(2);
@@ -32,13 +33,7 @@ const OPERATIONS = {
     return updateAssignment(database, 'assignment1', details, { shouldRescale: true });
   },
   categoryMove: (database) => deleteCategory(database, 'category1', 'category2'),
-  aiApproval(database) {
-    const markId = buildMark({ studentId: 'student3' }).id;
-    const result = { ...gradebook.aiResults[0], id: 'result2', studentId: 'student3', markId };
-    const action = { classId: 'class1', label: 'Chloé', edits: [createScoreEdit('student3', 12)] };
-    const onSave = { aiResults: { upserts: [result] }, scanPages: { deletedIds: ['page1'] } };
-    return submitMarkAction(database, action, { onSave, onUndo: {} });
-  },
+  aiApproval: (database) => approveReading(database, buildApproval()),
   nextTerm: (database) => copyClassToTerm(database, 'class1', { name: '10B', term: 'Summer' }),
   async restore(database, services) {
     await database.close();

@@ -1,4 +1,4 @@
-// The encrypted container of a backup. docs/backup.md describes the byte layout.
+// The encrypted container of a backup. docs/storage.md describes the byte layout.
 import { strToU8 } from 'fflate';
 
 import { LIMITS } from '@/domain/limits';
