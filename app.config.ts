@@ -78,6 +78,7 @@ const config: ExpoConfig = {
     ],
     'react-native-quick-crypto',
     './plugins/withoutSystemBackup.ts',
+    './plugins/withoutUrlCache.ts',
     './plugins/withTextRecognition.ts',
   ],
 };

@@ -94,6 +94,12 @@ describe('iOS', () => {
     );
   });
 
+  test('the app delegate disables the URL cache at launch', () => {
+    expect(readGeneratedFile('ios/Gradebook/AppDelegate.swift')).toMatch(
+      /didFinishLaunchingWithOptions[^}]+URLCache\(memoryCapacity: 0, diskCapacity: 0\)/,
+    );
+  });
+
   test('only the camera and Face ID have a usage description', () => {
     expect(
       readInfoPlist()

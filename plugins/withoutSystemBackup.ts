@@ -4,10 +4,11 @@ import path from 'node:path';
 import {
   AndroidConfig,
   withAndroidManifest,
-  withAppDelegate,
   withDangerousMod,
   type ConfigPlugin,
 } from 'expo/config-plugins';
+
+import { withLaunchCode } from './withLaunchCode';
 
 const RULES_RESOURCE_NAME = 'data_extraction_rules';
 
@@ -35,25 +36,9 @@ const EXCLUDE_DOCUMENTS_SWIFT = `
     try? documentsUrl.setResourceValues(documentsValues)
 `;
 
-const LAUNCH_METHOD_PATTERN = /didFinishLaunchingWithOptions launchOptions:[^{]*\{/;
-
-function excludeDocuments(appDelegate: string): string {
-  if (appDelegate.includes(EXCLUDE_DOCUMENTS_SWIFT)) return appDelegate;
-  if (!LAUNCH_METHOD_PATTERN.test(appDelegate)) {
-    throw new Error('AppDelegate.swift has no didFinishLaunchingWithOptions method.');
-  }
-  return appDelegate.replace(
-    LAUNCH_METHOD_PATTERN,
-    (signature) => signature + EXCLUDE_DOCUMENTS_SWIFT,
-  );
-}
-
 /** Keeps the app's data out of cloud backups and device transfers on both platforms. */
 const withoutSystemBackup: ConfigPlugin = (config) => {
-  const configWithAppDelegate = withAppDelegate(config, (modConfig) => {
-    modConfig.modResults.contents = excludeDocuments(modConfig.modResults.contents);
-    return modConfig;
-  });
+  const configWithAppDelegate = withLaunchCode(config, EXCLUDE_DOCUMENTS_SWIFT);
   const configWithManifest = withAndroidManifest(configWithAppDelegate, (modConfig) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
     application.$['android:dataExtractionRules'] = `@xml/${RULES_RESOURCE_NAME}`;
