@@ -1,6 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 
 import { useSettings } from '@/components/SettingsProvider';
 import { useServices } from '@/services/ServicesContext';
@@ -32,6 +32,16 @@ export function AppLock({ children }: { children: ReactNode }): ReactElement {
     // A toast is drawn above the lock screen and can contain a name.
     showToast(null);
   }, [isLocked, showToast]);
+
+  useEffect(() => {
+    if (!isLocked || Platform.OS !== 'android') return;
+    // Otherwise the back button would close the covered screens.
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isLocked]);
 
   return (
     <>

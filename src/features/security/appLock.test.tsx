@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, BackHandler, Platform } from 'react-native';
 
 import { buildClassRecords } from '@test/recordBuilders';
 import { renderApp } from '@test/renderApp';
@@ -67,6 +67,20 @@ test('going to the background locks the app', async () => {
   await changeAppState('background');
 
   expect(screen.getByText('Gradebook is locked')).toBeOnTheScreen();
+});
+
+test('the back button leaves a locked app, on Android only', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation();
+  await renderWithLock(true, 'success');
+  await screen.findByText('10B Biology');
+  await changeAppState('background');
+
+  // The newest listener receives the event first.
+  const [, listener] = addListener.mock.lastCall;
+  listener(undefined);
+
+  expect(exitApp).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });
 
 test('switching the lock on covers the app switcher', async () => {
