@@ -1,4 +1,7 @@
+import { readFile } from 'node:fs/promises';
+
 import { expect } from '@playwright/test';
+import { addDays } from 'date-fns/addDays';
 
 import { test } from '../previewDriver';
 
@@ -13,6 +16,7 @@ test('backup, delete all and restore', async ({ app, page }) => {
 
   await app.addSampleClass();
   await app.press('Settings', 'tab');
+  await app.saveScreenshot('data-settings');
   await app.press(/^AI assistance/);
   await app.saveScreenshot('data-ai-settings');
   await app.leaveDetail();
@@ -21,18 +25,30 @@ test('backup, delete all and restore', async ({ app, page }) => {
   await app.saveScreenshot('data-privacy');
   await app.leaveDetail();
 
-  await app.press(/^Back up/);
+  await page.clock.setSystemTime(addDays(new Date(), 15));
+  await page.reload();
+  await app.expectText('Time for a backup');
+  await app.saveScreenshot('data-reminder');
+  await app.press(/^Time for a backup/);
   await app.press('Create backup');
   await app.saveScreenshot('data-backup-error');
   await page.getByLabel('Passphrase', { exact: true }).fill(PASSPHRASE);
   await page.getByLabel('Repeat the passphrase').fill(PASSPHRASE);
   const downloadStarted = page.waitForEvent('download');
   await app.press('Create backup');
-  const backupPath = await (await downloadStarted).path();
+  const download = await downloadStarted;
+  const backupFile = {
+    name: download.suggestedFilename(),
+    mimeType: 'application/octet-stream',
+    buffer: await readFile(await download.path()),
+  };
   await app.saveScreenshot('data-backup-confirm');
   await app.press('Yes, it is saved');
+  await app.expectText(/^Last backup/);
+  await app.saveScreenshot('data-backup-saved');
   await app.leaveDetail();
 
+  await app.press('Settings', 'tab');
   await app.press(/^Delete all data/);
   await app.fillField('Type DELETE to confirm', 'DELETE');
   await app.saveScreenshot('data-delete-all');
@@ -46,7 +62,7 @@ test('backup, delete all and restore', async ({ app, page }) => {
   await chooseFile({ name: 'marks.csv', mimeType: 'text/csv', buffer: Buffer.from('student,raw') });
   await app.expectText('Nothing was changed');
   await app.saveScreenshot('data-restore-error');
-  await chooseFile(backupPath);
+  await chooseFile(backupFile);
   await page.getByLabel('Passphrase').fill('wrong horse');
   await app.press('Open backup');
   await app.expectText('not the passphrase');
@@ -56,19 +72,10 @@ test('backup, delete all and restore', async ({ app, page }) => {
   await app.expectText(/Backup from/);
   await app.saveScreenshot('data-restore-summary');
   await app.press('Restore this backup');
+  await app.saveScreenshot('data-restore-confirm');
   await app.press('Replace and restore');
   await app.expectText(/to mark/);
-
-  await page.clock.setSystemTime(Date.now() + 15 * 24 * 3600 * 1000);
-  await app.press(/^10B Biology/);
-  await app.press('Class actions');
-  await app.press('Delete class');
-  await app.press('Delete class');
-  await app.addSampleClass();
-  await page.clock.setSystemTime(Date.now() + 30 * 24 * 3600 * 1000);
-  await page.reload();
-  await app.expectText('Time for a backup');
-  await app.saveScreenshot('data-reminder');
+  await app.saveScreenshot('data-restored');
 });
 
 test('app lock', async ({ app, page }) => {
