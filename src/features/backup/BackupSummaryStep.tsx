@@ -22,6 +22,11 @@ interface BackupSummaryStepProps {
   backup: BackupContents;
 }
 
+function describeCurrentData(classCount: number): string {
+  if (classCount === 0) return 'any rubrics and settings here';
+  return `the ${formatCount(classCount, 'class', 'classes')} here, with all marks, rubrics and settings`;
+}
+
 export function BackupSummaryStep({ header, backup }: BackupSummaryStepProps): ReactElement {
   const services = useServices();
   const runMaintenance = useMaintenance();
@@ -31,10 +36,9 @@ export function BackupSummaryStep({ header, backup }: BackupSummaryStepProps): R
   const { classes, students, marks } = backup.records;
 
   async function confirmRestore(): Promise<void> {
-    const classCount = formatCount(currentClasses?.length ?? 0, 'class', 'classes');
     const isConfirmed = await requestConfirmation({
       title: 'Replace what is on this device?',
-      message: `The backup replaces the ${classCount} here, with all marks, rubrics and settings. It cannot be undone.`,
+      message: `The backup replaces ${describeCurrentData(currentClasses?.length ?? 0)}. It cannot be undone.`,
       confirmLabel: 'Replace and restore',
       isDestructive: true,
     });
@@ -49,7 +53,7 @@ export function BackupSummaryStep({ header, backup }: BackupSummaryStepProps): R
   }
 
   const stats = [
-    { label: 'Classes', value: String(classes.length) },
+    { label: classes.length === 1 ? 'Class' : 'Classes', value: String(classes.length) },
     { label: 'Students', value: String(students.length) },
     { label: 'Marks', value: String(marks.length) },
   ];

@@ -41,6 +41,7 @@ export function PassphraseStep({
 
   async function readFile(): Promise<void> {
     setErrorMessage(undefined);
+    setProgress(0);
     try {
       onRead(await readBackup(file.bytes, cipher, passphrase, setProgress));
     } catch (error) {
@@ -72,7 +73,10 @@ export function PassphraseStep({
           leading={<IconAvatar icon={FileLock} />}
           hasChevron
           isDisabled={isRunning}
-          onPress={onChooseAnother}
+          onPress={() => {
+            setErrorMessage(undefined);
+            onChooseAnother();
+          }}
         />
       </RowGroup>
       <TextField

@@ -41,6 +41,10 @@ export function RestoreScreen(): ReactElement {
     }
   }
 
+  function startPickingFile(): void {
+    runTask(pickFile, 'Could not open that file.');
+  }
+
   if (step.name === 'confirm') return <BackupSummaryStep header={header} backup={step.backup} />;
   if (step.name === 'enterPassphrase') {
     return (
@@ -48,20 +52,14 @@ export function RestoreScreen(): ReactElement {
         header={header}
         file={step.file}
         onRead={(backup) => setStep({ name: 'confirm', backup })}
-        onChooseAnother={() => setStep({ name: 'pickFile' })}
+        onChooseAnother={startPickingFile}
       />
     );
   }
   return (
     <Screen
       header={header}
-      footer={
-        <Button
-          label="Choose a backup file"
-          isBusy={isRunning}
-          onPress={() => runTask(pickFile, 'Could not open that file.')}
-        />
-      }
+      footer={<Button label="Choose a backup file" isBusy={isRunning} onPress={startPickingFile} />}
     >
       {step.errorMessage === undefined ? (
         <EmptyState

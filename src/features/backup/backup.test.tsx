@@ -1,6 +1,9 @@
+import { readFileSync } from 'node:fs';
+
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildClassRecords, buildMark } from '@test/recordBuilders';
+import { getFixturePaths } from '@test/releases/fixturePaths';
 import { renderApp } from '@test/renderApp';
 import { fillField, press } from '@test/userActions';
 
@@ -69,6 +72,18 @@ describe('Restore', () => {
     await press('Restore a backup');
 
     await press('Choose a backup file');
+
+    expect(await screen.findByText(/not a gradebook backup/)).toBeOnTheScreen();
+  });
+
+  test('opens the picker again in one tap', async () => {
+    const services = await renderApp();
+    mockPickedFile(services, readFileSync(getFixturePaths(1).backup));
+    await press('Restore a backup');
+    await press('Choose a backup file');
+    mockPickedFile(services, new Uint8Array(200));
+
+    await press(/^a\.gradebook/);
 
     expect(await screen.findByText(/not a gradebook backup/)).toBeOnTheScreen();
   });
