@@ -36,10 +36,14 @@ export function launchApp(services: TestServices) {
   render(<App services={services} />);
 }
 
+/** The tab navigator updates its state 32 ms after mounting, and after each change of tab. */
+export function waitForTabTransition() {
+  return act(() => new Promise((resolve) => setTimeout(resolve, 40)));
+}
+
 async function waitUntilLaunched() {
   await screen.findAllByText('Classes', { includeHiddenElements: true });
-  // The tab navigator updates its state 32 ms after mounting.
-  await act(() => new Promise((resolve) => setTimeout(resolve, 40)));
+  await waitForTabTransition();
 }
 
 /** Seeds a new database and launches the whole app on it. Returns the services. */

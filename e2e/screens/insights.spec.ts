@@ -45,6 +45,7 @@ test('the sample class', async ({ app }) => {
   await app.press('Hide marks');
   await app.saveScreenshot('insights-hidden');
   await app.press('Show marks');
+  await app.expectText('Median');
 
   await app.press(/^See all/);
   await app.expectText('4 pieces of work');

@@ -8,7 +8,7 @@ import {
   buildMark,
   buildStudent,
 } from '@test/recordBuilders';
-import { renderApp } from '@test/renderApp';
+import { renderApp, waitForTabTransition } from '@test/renderApp';
 import { enterScore, press, pressKeys } from '@test/userActions';
 
 const levels = [{ label: 'Secure', points: 20 }];
@@ -56,6 +56,7 @@ function buildPhysics(classFields = {}) {
 async function openInsights(options = {}) {
   const services = await renderApp({ classes: [biology, buildPhysics()], ...options });
   await press('Insights', 'tab');
+  await waitForTabTransition();
   return services;
 }
 

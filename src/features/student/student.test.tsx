@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildTermRecords } from '@test/buildTermRecords';
+import { openRoster } from '@test/openRoster';
 import {
   buildAssignment,
   buildCategory,
@@ -88,6 +89,15 @@ describe('student history', () => {
     await screen.findByText('2 terms · 2 classes');
     return services;
   }
+
+  it('opens from the roster', async () => {
+    await openRoster(SPRING_CLASS);
+
+    await press('Amara Okafor');
+    await press('History');
+
+    expect(await screen.findByText('How this grade adds up')).toBeOnTheScreen();
+  });
 
   it('summarizes the trend across linked terms', async () => {
     await openHistory();
