@@ -1,4 +1,4 @@
-import { act, cleanup, render, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, render, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { App } from '@/App';
@@ -63,7 +63,7 @@ export async function renderApp(options: RenderOptions = {}) {
 }
 
 async function closeApp() {
-  cleanup();
+  await cleanupAsync();
   await waitFor(() => expect(launchedServices.sqlDriver.openConnectionCount).toBe(0));
 }
 

@@ -1,10 +1,14 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- A jest.mock factory cannot use imports. */
 // Replaces libraries that need native code or layout. The app's own modules are never mocked.
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 import './setupNode';
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// Runs before the library's own cleanup, which first yields to the event loop. Effects that the
+// test's last `findBy` left pending would then update state outside act().
+afterEach(cleanupAsync);
 
 jest.mock('react-native-reanimated', () => ({
   ...require('react-native-reanimated/mock'),
