@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
-import { criterionScoresSchema, idSchema, textSchema, timestampSchema } from './fields';
+import {
+  criterionScoresSchema,
+  idSchema,
+  imageFileNameSchema,
+  textSchema,
+  timestampSchema,
+} from './fields';
 
 /** An approved page reading. Pending and discarded readings are never stored. */
 export const aiResultSchema = z.object({
@@ -14,7 +20,7 @@ export const aiResultSchema = z.object({
   reasoning: textSchema,
   criterionScores: criterionScoresSchema,
   /** Names in the page image directory, whose absolute path changes between iOS installs. */
-  imageFileNames: z.array(z.string()),
+  imageFileNames: z.array(imageFileNameSchema),
   createdAt: timestampSchema,
 });
 export type AiResult = z.infer<typeof aiResultSchema>;

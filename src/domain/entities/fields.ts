@@ -15,6 +15,9 @@ export function isHalfPointMultiple(value: number): boolean {
 
 export const idSchema = z.string().min(1).max(200);
 
+/** A name in the page image directory, never a path: a restored backup can supply it. */
+export const imageFileNameSchema = z.string().regex(/^[\w-]{1,200}\.jpg$/);
+
 export const timestampSchema = z.iso.datetime();
 
 /** A calendar day in the device's time zone, as YYYY-MM-DD. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema, timestampSchema } from './fields';
+import { idSchema, imageFileNameSchema, timestampSchema } from './fields';
 
 /** In fractions of the upright page. */
 const regionSchema = z.object({
@@ -21,7 +21,7 @@ export const scanPageSchema = z.object({
   /** Shared by the pages of one paper. It starts as the page's own `id`. */
   paperId: idSchema,
   pageIndex: z.int().min(0),
-  imageFileName: z.string(),
+  imageFileName: imageFileNameSchema,
   /** The image's size in pixels and its recognized words; `null` until recognition succeeds. */
   analysis: z
     .object({
