@@ -15,16 +15,19 @@ import { Screen } from '@/ui/Screen';
 const SENT_DATA = [
   {
     title: 'To read a page',
-    subtitle: 'The page below its name header, with the title, maximum, rubric and answer key.',
+    subtitle:
+      'The photo below its name header, with the assignment’s title, maximum, rubric and answer key.',
   },
   {
     title: 'To draft feedback',
-    subtitle: 'The title, score, rubric scores and transcript, with your language and tone sample.',
+    subtitle:
+      'The title, maximum, score, rubric scores and transcript, with your language and tone sample.',
   },
   { title: 'To build a rubric', subtitle: 'Your description and the maximum.' },
   {
     title: 'To draft a report comment',
-    subtitle: 'One student’s marks and feedback, with your language and tone.',
+    subtitle:
+      'The class, category and assignment names, with one student’s percentages and statuses, and your language, tone, tone sample and length.',
   },
 ];
 
@@ -35,7 +38,8 @@ const RETAINED_DATA = [
   },
   {
     title: 'Names in text',
-    subtitle: 'Roster names become codes such as S1, and are put back here.',
+    subtitle:
+      'Names from your current classes become codes such as S1, and are put back here. Nicknames are not known, so leave them out.',
   },
   {
     title: 'Names on the page',
@@ -62,7 +66,7 @@ export function AiSettingsScreen(): ReactElement {
       {aiClient === null && <AiFailureNotice failure="notConfigured" taskKind="draft" />}
       <Section
         title="What is sent"
-        footnote="The app’s own service passes it to an AI model and keeps none of it."
+        footnote="The app’s own service passes it to an AI model and keeps none of it. Whoever supplied the app chooses that model."
       >
         <RowGroup>
           {SENT_DATA.map((item) => (
