@@ -28,6 +28,19 @@ export function getHeaderHeightRatio(page: ScanPage, assignment: Assignment): nu
   return page.headerHeightRatio ?? assignment.headerHeightRatio;
 }
 
+/** Stops every page but `pageId` from following later changes to the assignment's header ratio. */
+export function freezeOtherHeaderRatios(
+  pages: ScanPage[],
+  pageId: string,
+  assignment: Assignment,
+): ScanPage[] {
+  return pages.map((page) =>
+    page.id === pageId
+      ? page
+      : { ...page, headerHeightRatio: getHeaderHeightRatio(page, assignment) },
+  );
+}
+
 export function isContinuationPage(page: ScanPage, pages: ScanPage[]): boolean {
   return pages.some(
     (other) =>

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ScanPage } from '@/domain/entities/scanPage';
@@ -19,6 +19,9 @@ import { useIsTwoPane } from '@/ui/useIsTwoPane';
 import { OutboundPreview } from './PageImages';
 import type { ScanSession } from './useScanSession';
 
+/** The send button replaces the button that opens this step, so a double tap would send unseen pages. */
+const SEND_DELAY_MS = 600;
+
 interface OutboundListStepProps {
   session: ScanSession;
   onOpenPage: (page: ScanPage) => void;
@@ -31,11 +34,17 @@ export function OutboundListStep(props: OutboundListStepProps): ReactElement {
   const columnCount = useIsTwoPane() ? 3 : 2;
   const { papers } = groupScanPages(session.pages, session.students);
   const items = papers.flatMap(({ student, pages }) => pages.map((page) => ({ student, page })));
+  const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setHasDelayElapsed(true), SEND_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   const footer = (
     <Button
       label={`Read ${formatCount(items.length, 'page')}`}
-      isDisabled={items.length === 0 || session.isEditing}
+      isDisabled={items.length === 0 || session.isEditing || !hasDelayElapsed}
       onPress={() => onSend(papers)}
     />
   );

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { decode } from 'jpeg-js';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -45,8 +45,12 @@ async function captureBatch(pageCount) {
   await pressLabel('Done');
 }
 
+function decodeBase64Jpeg(base64) {
+  return decode(Buffer.from(base64, 'base64'));
+}
+
 function decodeSentImage(readPage) {
-  return decode(Buffer.from(readPage.mock.calls[0][0].image.data, 'base64'));
+  return decodeBase64Jpeg(readPage.mock.calls[0][0].image.data);
 }
 
 function countDarkPixels({ data }) {
@@ -140,6 +144,22 @@ describe('page scan', () => {
 
     await screen.findByText('Suggested score');
     expect(readPage.mock.calls.map(([request]) => request.additionalImages.length)).toEqual([1]);
+  });
+
+  test('moving the header line on one page leaves a checked page unchanged', async () => {
+    const { readPage } = await renderScanApp({ headers: ['Amara Okafor', 'Amara Okafor'] });
+    await capturePage();
+    await pressLabel('Add a page');
+    await takePhotos();
+    await pressLabel('Page 1');
+
+    await pressLabel('Move the header line up');
+    await pressLabel('Read 2 pages');
+
+    await screen.findByText('Suggested score');
+    const [{ image, additionalImages }] = readPage.mock.calls[0];
+    const heights = [image, ...additionalImages].map(({ data }) => decodeBase64Jpeg(data).height);
+    expect(heights).toEqual([69, 68]);
   });
 
   test('leaving cancels the request', async () => {
@@ -276,6 +296,16 @@ describe('stack scan', () => {
     await press('Chloé Lefèvre');
 
     expect(await screen.findByText('2 of 2 matched')).toBeOnTheScreen();
+  });
+
+  test('a double tap on Check pages cannot send them', async () => {
+    await renderScanApp();
+    await captureBatch(1);
+    await waitFor(() => expect(screen.getByLabelText('Check 1 page')).toBeEnabled());
+
+    fireEvent.press(screen.getByLabelText('Check 1 page'));
+
+    expect(screen.getByLabelText('Read 1 page')).toBeDisabled();
   });
 
   test('the review shows the score that it replaces', async () => {

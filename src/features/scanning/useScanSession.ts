@@ -10,6 +10,7 @@ import {
   appendPage,
   applyAnalysis,
   applyAutomaticMatch,
+  freezeOtherHeaderRatios,
   isContinuationPage,
   removePages,
   replaceImage,
@@ -84,6 +85,10 @@ export function useScanSession(
   async function storeHeaderRatio(page: ScanPage, headerHeightRatio: number): Promise<void> {
     if (page.headerHeightRatio !== null || isContinuationPage(page, pages)) {
       return commitEdit((current) => updatePage(current, page.id, () => ({ headerHeightRatio })));
+    }
+    // A single paper is sent without a final overview, so its other pages stay as they were checked.
+    if (paperStudentId !== null) {
+      await commitEdit((current) => freezeOtherHeaderRatios(current, page.id, assignment));
     }
     await setHeaderHeightRatio(database, assignment.id, headerHeightRatio);
     const editedAssignment = { ...assignment, headerHeightRatio };
