@@ -8,6 +8,7 @@ import { App } from '@/App';
 import { createExpoServices } from '@/platform/createExpoServices';
 import type { Services } from '@/services/types';
 
+import { addSimulatedFailures } from './browser/addSimulatedFailures';
 import { BROWSER_SERVICES } from './browser/browserServices';
 import { createDevelopmentImagingServices } from './imaging/createDevelopmentImagingServices';
 import { javaScriptCipher } from './javaScriptCipher';
@@ -15,7 +16,7 @@ import { javaScriptCipher } from './javaScriptCipher';
 const isBrowser = Platform.OS === 'web';
 const backendHost = isBrowser ? location.hostname : process.env.EXPO_PUBLIC_DEV_HOST;
 
-const services: Services = {
+const baseServices: Services = {
   ...createExpoServices(),
   ...createDevelopmentImagingServices(),
   ...(isBrowser && BROWSER_SERVICES),
@@ -25,5 +26,7 @@ const services: Services = {
     accessKey: process.env.EXPO_PUBLIC_DEV_ACCESS_KEY ?? '',
   }),
 };
+
+const services = isBrowser ? addSimulatedFailures(baseServices) : baseServices;
 
 registerRootComponent(() => <App services={services} />);

@@ -1,8 +1,21 @@
-import { expect } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
 
 import { test, type PreviewDriver } from '../previewDriver';
 
-const READ_PAGE_URL = '**/v1/ai/read-page';
+const AI_URL = '**/v1/ai/*';
+
+const FAILURE_REPLIES = [
+  { name: 'timeout', status: 504, title: 'That took too long' },
+  { name: 'rate-limited', status: 429, title: 'AI is busy' },
+  { name: 'server-error', status: 502, title: 'AI had a problem' },
+  // Last, because it offers no Retry.
+  { name: 'unauthorized', status: 401, title: 'AI access was refused' },
+];
+
+interface Point {
+  x: number;
+  y: number;
+}
 
 async function openAssignment(app: PreviewDriver, title: string) {
   await app.openSampleClass();
@@ -12,16 +25,33 @@ async function openAssignment(app: PreviewDriver, title: string) {
 /** Answers each later request in the browser, instead of the dev backend. */
 async function stubReply(app: PreviewDriver, status: number, json: object) {
   const headers = { 'Access-Control-Allow-Origin': '*' };
-  await app.page.route(READ_PAGE_URL, (route) => route.fulfill({ status, json, headers }));
+  await app.page.route(AI_URL, (route) => route.fulfill({ status, json, headers }));
 }
 
-async function dismissSheet(app: PreviewDriver) {
-  await app.getControl('Dismiss').click({ position: { x: 8, y: 8 } });
+/** Selects a failure of dev/browser/addSimulatedFailures.tsx, or none. */
+async function simulateFailure(app: PreviewDriver, failure = '') {
+  await app.page.evaluate((hash) => location.replace(`#${hash}`), failure);
+}
+
+async function openQueue(app: PreviewDriver) {
+  await openAssignment(app, 'Enzyme lab report');
+  await app.press(/^(Start|Continue) marking/);
+}
+
+async function dragPointer({ page }: PreviewDriver, start: Point, offset: Point) {
+  await page.mouse.move(start.x, start.y);
+  await page.mouse.down();
+  await page.mouse.move(start.x + offset.x, start.y + offset.y, { steps: 8 });
+  await page.mouse.up();
+}
+
+async function getCenter(locator: Locator): Promise<Point> {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
 }
 
 test('one paper', async ({ app, context, page }) => {
-  await openAssignment(app, 'Enzyme lab report');
-  await app.press(/^(Start|Continue) marking/);
+  await openQueue(app);
   await context.setOffline(true);
   await app.press('Scan this paper');
   await app.expectText('Needs a connection');
@@ -35,13 +65,13 @@ test('one paper', async ({ app, context, page }) => {
   await app.expectText('Header removed, 1 name covered');
   await app.saveScreenshot('scanning-check');
 
-  const canvas = await app.getControl(/^The page/, 'img').boundingBox();
-  const center = { x: canvas.x + canvas.width / 2, y: canvas.y + canvas.height / 2 };
-  await page.mouse.move(center.x - 40, center.y);
-  await page.mouse.down();
-  await page.mouse.move(center.x + 40, center.y, { steps: 8 });
-  await page.mouse.up();
+  const headerLine = page.getByTestId('headerLine');
+  const lineCenter = await getCenter(headerLine);
+  await dragPointer(app, lineCenter, { x: 0, y: 16 });
+  await expect.poll(async () => (await getCenter(headerLine)).y).toBeGreaterThan(lineCenter.y + 10);
+  await dragPointer(app, await getCenter(app.getControl(/^The page/, 'img')), { x: 60, y: 0 });
   await app.expectText('Header removed, 2 names covered');
+  await app.saveScreenshot('scanning-check-dragged');
   await app.press('Cover a word');
   await app.saveScreenshot('scanning-cover-word');
   await app.press('glucose');
@@ -57,14 +87,14 @@ test('one paper', async ({ app, context, page }) => {
   await app.press('Read 2 pages');
   await app.expectText('Could not read this page');
   await app.saveScreenshot('scanning-refused');
-  await page.unroute(READ_PAGE_URL);
+  await page.unroute(AI_URL);
   await app.press('Retry');
   await app.saveScreenshot('scanning-reading');
   await app.expectText('Suggested score');
   await app.saveScreenshot('scanning-review');
   await app.press('Show the photo');
   await app.saveScreenshot('scanning-review-photo');
-  await dismissSheet(app);
+  await app.dismissSheet();
   await app.fillField('Score', '25');
   await app.saveScreenshot('scanning-review-invalid');
   await app.fillField('Score', '16');
@@ -89,7 +119,7 @@ test('a stack', async ({ app, page }) => {
   await app.saveScreenshot('scanning-stack-reassign');
   await app.press('Page 6');
   await app.saveScreenshot('scanning-stack-student');
-  await dismissSheet(app);
+  await app.dismissSheet();
   await app.press('Same paper');
   await app.press('Maya Patel');
   await app.expectText('7 of 7 matched');
@@ -101,11 +131,11 @@ test('a stack', async ({ app, page }) => {
   await app.press('Read 7 pages');
   await app.expectText('6 failed');
   await app.saveScreenshot('scanning-stack-failed');
-  await page.unroute(READ_PAGE_URL);
+  await page.unroute(AI_URL);
   await app.press(/6 failed/);
   await app.press('Retry failed');
   await app.saveScreenshot('scanning-stack-progress');
-  await dismissSheet(app);
+  await app.dismissSheet();
   for (let paperNumber = 1; paperNumber <= 6; paperNumber += 1) {
     await app.expectText(`Paper ${paperNumber} of 6`);
     await app.expectText('Suggested score');
@@ -121,4 +151,83 @@ test('a stack', async ({ app, page }) => {
   await app.press(/^AI reading/);
   await app.expectText('Transcript');
   await app.saveScreenshot('scanning-result');
+});
+
+test('failures', async ({ app }) => {
+  await openQueue(app);
+  await simulateFailure(app, 'cameraDenied');
+  await app.press('Scan this paper');
+  await app.expectText('The camera is not allowed');
+  await app.saveScreenshot('scan-failure-camera-denied');
+  await app.press('Enter the score myself');
+
+  await simulateFailure(app, 'cameraStopped');
+  await app.press('Scan this paper');
+  await app.press('Continue');
+  await app.expectText('The camera stopped');
+  await app.saveScreenshot('scan-failure-camera-stopped');
+
+  await simulateFailure(app, 'recognitionFailed');
+  await app.press('Retry');
+  await app.press('Take photo');
+  await app.expectText('Could not check for names');
+  await app.saveScreenshot('scan-failure-recognition');
+
+  await simulateFailure(app, 'redactionFailed');
+  await app.press('Retry');
+  await app.press('Read this page');
+  await app.expectText('Could not cover the names');
+  await app.saveScreenshot('scan-failure-redaction');
+
+  await simulateFailure(app);
+  for (const { name, status, title } of FAILURE_REPLIES) {
+    await stubReply(app, status, {});
+    await app.press('Retry');
+    await app.expectText(title);
+    await app.saveScreenshot(`scan-failure-${name}`);
+  }
+});
+
+test('AI not set up, then switched off', async ({ app, page }) => {
+  await simulateFailure(app, 'notConfigured');
+  await page.reload();
+  await openAssignment(app, 'Enzyme lab report');
+  await app.press('Scan stack');
+  await app.expectText('AI is not set up');
+  await app.saveScreenshot('scan-failure-not-configured');
+
+  await page.reload();
+  await app.press('Settings', 'tab');
+  await app.press(/^AI assistance/);
+  await app.saveScreenshot('scan-failure-settings');
+  await app.press(/^Use AI/, 'switch');
+  await app.leaveDetail();
+  await app.press('Classes', 'tab');
+  await app.press(/^10B Biology/);
+  await app.press(/^Enzyme lab report/);
+  await app.press('Scan stack');
+  await app.expectText('AI is switched off');
+  await app.saveScreenshot('scan-failure-disabled');
+});
+
+test('a feedback draft', async ({ app, page }) => {
+  await openAssignment(app, 'Photosynthesis quiz');
+  await app.press(/^Amara Okafor/);
+  await app.press('Details');
+  await app.press('Draft with AI');
+  await app.saveScreenshot('feedback-form');
+  await app.fillField('Your tone', 'Lovely diagrams, Ben! Next time, label both axes.');
+  await stubReply(app, 200, { refused: true });
+  await app.press('Write a draft');
+  await app.expectText('Could not write a draft');
+  await app.saveScreenshot('feedback-failed');
+  await page.unroute(AI_URL);
+  await app.press('Retry');
+  await app.expectText('Not saved yet');
+  await app.saveScreenshot('feedback-draft');
+  await app.press('Approve');
+  await app.press('Draft with AI');
+  await app.press('Write a draft');
+  await app.expectText('Approving replaces this feedback');
+  await app.saveScreenshot('feedback-replacing');
 });

@@ -103,7 +103,11 @@ export function RedactionCanvas(props: RedactionCanvasProps): ReactElement {
           </Row>
         </View>
         <GestureDetector gesture={lineGesture}>
-          <View collapsable={false} style={[styles.lineTarget, { top: lineOffset }]}>
+          <View
+            testID="headerLine"
+            collapsable={false}
+            style={[styles.lineTarget, { top: lineOffset }]}
+          >
             <View style={styles.line} />
             <View style={styles.grip}>
               <Icon icon={GripHorizontal} color="onAccent" size={16} />
