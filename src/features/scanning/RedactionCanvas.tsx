@@ -1,6 +1,6 @@
 import GripHorizontal from 'lucide-react-native/icons/grip-horizontal';
 import Lock from 'lucide-react-native/icons/lock';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -19,19 +19,18 @@ const MINIMUM_STROKE_RATIO = 0.055;
 /** In points. A narrower page has room for the lock icon only. */
 const LABELLED_PAGE_WIDTH = 240;
 
-interface Drag {
+/** In points, relative to the page. */
+interface Point {
   x: number;
   y: number;
-  translationX: number;
-  translationY: number;
 }
 
-function getDraggedRegion(drag: Drag, size: ImageSize): PageRegion {
+function getStrokeRegion(start: Point, end: Point, size: ImageSize): PageRegion {
   const minimumSize = size.height * MINIMUM_STROKE_RATIO;
-  const centerX = drag.x - drag.translationX / 2;
-  const centerY = drag.y - drag.translationY / 2;
-  const halfWidth = Math.max(Math.abs(drag.translationX), minimumSize) / 2;
-  const halfHeight = Math.max(Math.abs(drag.translationY), minimumSize) / 2;
+  const centerX = (start.x + end.x) / 2;
+  const centerY = (start.y + end.y) / 2;
+  const halfWidth = Math.max(Math.abs(end.x - start.x), minimumSize) / 2;
+  const halfHeight = Math.max(Math.abs(end.y - start.y), minimumSize) / 2;
   return createRegionFromCorners(
     { x: (centerX - halfWidth) / size.width, y: (centerY - halfHeight) / size.height },
     { x: (centerX + halfWidth) / size.width, y: (centerY + halfHeight) / size.height },
@@ -54,11 +53,13 @@ export function RedactionCanvas(props: RedactionCanvasProps): ReactElement {
   // A draft stays on screen until its edit is stored.
   const [draftRatio, setDraftRatio] = useState<number>();
   const [draftRegion, setDraftRegion] = useState<PageRegion>();
+  // A pan's translation starts at its activation, which would leave a name's first letter visible.
+  const strokeStartRef = useRef<Point>({ x: 0, y: 0 });
   const scale = Math.min(bounds.width / page.width, bounds.height / page.height);
   const size = { width: page.width * scale, height: page.height * scale };
   const lineOffset = formatCssPercent(draftRatio ?? headerHeightRatio);
 
-  const getDraggedRatio = (drag: Drag): number =>
+  const getDraggedRatio = (drag: { translationY: number }): number =>
     clampHeaderRatio(headerHeightRatio + drag.translationY / size.height);
   const lineGesture = Gesture.Pan()
     .withTestId('headerLine')
@@ -68,14 +69,21 @@ export function RedactionCanvas(props: RedactionCanvasProps): ReactElement {
     .onEnd((drag) => {
       void onMoveHeaderLine(getDraggedRatio(drag)).then(() => setDraftRatio(undefined));
     });
+  /* eslint-disable react-hooks/refs -- The builder stores these callbacks and does not call them. */
   const redactionGesture = Gesture.Pan()
     .withTestId('redaction')
     .runOnJS(true)
     .minDistance(1)
-    .onUpdate((drag) => setDraftRegion(getDraggedRegion(drag, size)))
+    .onBegin(({ x, y }) => {
+      strokeStartRef.current = { x, y };
+    })
+    .onUpdate((drag) => setDraftRegion(getStrokeRegion(strokeStartRef.current, drag, size)))
     .onEnd((drag) => {
-      void onAddRegion(getDraggedRegion(drag, size)).then(() => setDraftRegion(undefined));
+      void onAddRegion(getStrokeRegion(strokeStartRef.current, drag, size)).then(() =>
+        setDraftRegion(undefined),
+      );
     });
+  /* eslint-enable react-hooks/refs */
 
   return (
     <View

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { decode } from 'jpeg-js';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -110,17 +110,23 @@ describe('page scan', () => {
     expect(countDarkPixels(decodeSentImage(readPage))).toBeGreaterThanOrEqual(20 * 10);
   });
 
-  test('a drag adds a cover', async () => {
-    await renderScanApp();
+  test('a drag covers the page from the point that was first touched', async () => {
+    const { readPage } = await renderScanApp();
     await capturePage();
+    const layout = { width: 60, height: 80 };
+    await fireEventAsync(screen.getByLabelText(/^The page/), 'layout', { nativeEvent: { layout } });
 
     await act(async () =>
       fireGestureHandler(getByGestureTestId('redaction'), [
-        { state: State.END, x: 90, y: 90, translationX: 40, translationY: 0 },
+        { state: State.BEGAN, x: 10, y: 50 },
+        { state: State.ACTIVE, x: 30, y: 60, translationX: 0, translationY: 0 },
+        { state: State.END, x: 50, y: 70, translationX: 20, translationY: 10 },
       ]),
     );
+    await pressLabel('Read this page');
 
-    expect(await screen.findByText('Header removed, 1 name covered')).toBeOnTheScreen();
+    await screen.findByText('Suggested score');
+    expect(countDarkPixels(decodeSentImage(readPage))).toBeGreaterThanOrEqual(40 * 20);
   });
 
   test('a page whose recognition failed cannot be sent', async () => {
