@@ -2,11 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 
 import type { AiFailure } from '@/ai/AiClient';
 import { Button } from '@/ui/Button';
-import { EmptyState } from '@/ui/EmptyState';
 import { Notice } from '@/ui/Notice';
-import { Screen } from '@/ui/Screen';
 
 import { describeAiFailure, type AiTaskKind } from './aiFailures';
+import { FailureScreen, type FailureAction } from './FailureScreen';
 
 interface AiFailureProps {
   failure: AiFailure;
@@ -15,38 +14,24 @@ interface AiFailureProps {
   onRetry?: () => void;
 }
 
-interface ManualAction {
-  label: string;
-  onPress: () => void;
-}
-
 /** A whole screen for `failure`, whose primary action is the manual alternative. */
 export function AiFailureScreen(
   props: AiFailureProps & {
     header: ReactNode;
-    manualAction: ManualAction;
-    extraAction?: ReactNode;
+    manualAction: FailureAction;
+    alternativeAction?: FailureAction;
   },
 ): ReactElement {
-  const { failure, taskKind, onRetry, header, manualAction, extraAction } = props;
+  const { failure, taskKind, onRetry, ...screenProps } = props;
   const { canRetry, ...description } = describeAiFailure(failure, taskKind);
-  const footer = (
-    <>
-      <Button {...manualAction} />
-      {canRetry && onRetry && <Button label="Retry" variant="secondary" onPress={onRetry} />}
-      {extraAction}
-    </>
-  );
   return (
-    <Screen header={header} footer={footer}>
-      <EmptyState {...description} />
-    </Screen>
+    <FailureScreen {...screenProps} {...description} onRetry={canRetry ? onRetry : undefined} />
   );
 }
 
 /** An inline message for `failure`. Omit `manualAction` where the screen itself is the alternative. */
 export function AiFailureNotice(
-  props: AiFailureProps & { manualAction?: ManualAction },
+  props: AiFailureProps & { manualAction?: FailureAction },
 ): ReactElement {
   const { failure, taskKind, onRetry, manualAction } = props;
   const { canRetry, ...description } = describeAiFailure(failure, taskKind);

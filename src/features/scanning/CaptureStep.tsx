@@ -3,11 +3,10 @@ import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { FailureScreen } from '@/components/ai/FailureScreen';
 import { useTask } from '@/components/useTask';
 import type { CameraHandle } from '@/services/imaging';
 import { useServices } from '@/services/ServicesContext';
-import { Button } from '@/ui/Button';
-import { EmptyState } from '@/ui/EmptyState';
 import { Screen } from '@/ui/Screen';
 import { Column, Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
@@ -53,21 +52,16 @@ function Viewfinder(props: CaptureStepProps): ReactElement {
   }
 
   if (status === 'failed') {
-    const footer = (
-      <>
-        <Button {...manualAction} />
-        <Button label="Retry" variant="secondary" onPress={() => setStatus('starting')} />
-      </>
-    );
     return (
-      <Screen header={header} footer={footer}>
-        <EmptyState
-          icon={CameraOff}
-          tone="warning"
-          title="The camera stopped"
-          message="Another app may be using it. Pages that you have scanned are kept."
-        />
-      </Screen>
+      <FailureScreen
+        header={header}
+        icon={CameraOff}
+        tone="warning"
+        title="The camera stopped"
+        message="Another app may be using it. Pages that you have scanned are kept."
+        manualAction={manualAction}
+        onRetry={() => setStatus('starting')}
+      />
     );
   }
 

@@ -2,10 +2,10 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import type { ReactElement, ReactNode } from 'react';
 
+import { FailureScreen } from '@/components/ai/FailureScreen';
 import type { ScanPage } from '@/domain/entities/scanPage';
 import { getAnalyzedPage } from '@/domain/scanning/scanPageEdits';
 import { Button, IconButton } from '@/ui/Button';
-import { EmptyState } from '@/ui/EmptyState';
 import { CompactHeader } from '@/ui/Header';
 import { Screen } from '@/ui/Screen';
 import { Column, Row } from '@/ui/Stack';
@@ -31,7 +31,6 @@ interface PageCheckStepProps {
 export function PageCheckStep(props: PageCheckStepProps): ReactElement {
   const { session, page, subtitle, pageSelector, extraTool, onRescan } = props;
   const analyzedPage = getAnalyzedPage(page);
-  const hasFailed = session.hasAnalysisFailed(page);
 
   const header = (
     <CompactHeader
@@ -48,29 +47,30 @@ export function PageCheckStep(props: PageCheckStepProps): ReactElement {
       }
     />
   );
+
+  if (session.hasAnalysisFailed(page)) {
+    return (
+      <FailureScreen
+        header={header}
+        icon={ScanText}
+        tone="warning"
+        title="Could not check for names"
+        message="This page cannot be sent until its names are covered."
+        manualAction={props.fallbackAction}
+        alternativeAction={{ label: 'Rescan', onPress: onRescan }}
+        onRetry={() => session.retryAnalysis(page)}
+      >
+        {pageSelector}
+      </FailureScreen>
+    );
+  }
+
   const footer = (
     <Row gap="sm" align="stretch">
       <Button label="Rescan" variant="secondary" onPress={onRescan} />
-      <Button {...(hasFailed ? props.fallbackAction : props.primaryAction)} style={{ flex: 1 }} />
+      <Button {...props.primaryAction} style={{ flex: 1 }} />
     </Row>
   );
-
-  if (hasFailed) {
-    return (
-      <Screen header={header} footer={footer}>
-        {pageSelector}
-        <EmptyState
-          icon={ScanText}
-          tone="warning"
-          title="Could not check for names"
-          message="This page cannot be sent until its names are covered."
-          action={
-            <Button label="Retry" variant="tinted" onPress={() => session.retryAnalysis(page)} />
-          }
-        />
-      </Screen>
-    );
-  }
   return (
     <Screen layout="fill" header={header} footer={footer}>
       <Column isFlexible gap="sm" style={{ paddingHorizontal: SPACING.lg }}>

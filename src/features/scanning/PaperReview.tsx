@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { PageReading } from '@/ai/requestPageReading';
 import { AiFailureScreen } from '@/components/ai/AiFailureViews';
+import { FailureScreen } from '@/components/ai/FailureScreen';
 import { useDatabase } from '@/components/DatabaseContext';
 import { MarkEditorSheet } from '@/components/markEntry/MarkEditorSheet';
 import { approveReading } from '@/database/commands/scanCommands';
@@ -11,7 +12,6 @@ import { formatStudentName } from '@/domain/entities/student';
 import type { Paper } from '@/domain/scanning/groupScanPages';
 import { useServices } from '@/services/ServicesContext';
 import { Button } from '@/ui/Button';
-import { EmptyState } from '@/ui/EmptyState';
 import { CompactHeader } from '@/ui/Header';
 import { Screen } from '@/ui/Screen';
 
@@ -85,9 +85,6 @@ export function PaperReview(props: PaperReviewProps): ReactElement {
     }
 
     const manualAction = { label: MANUAL_ENTRY_LABEL, onPress: () => setIsEnteringScore(true) };
-    const alternativeButton = alternativeAction && (
-      <Button {...alternativeAction} variant="secondary" />
-    );
     if (state.status !== 'failed') {
       const illustration = pages[0] && (
         <View aria-hidden style={{ width: 160 }}>
@@ -104,34 +101,18 @@ export function PaperReview(props: PaperReviewProps): ReactElement {
         </Screen>
       );
     }
+    const failureProps = { header: renderHeader(), manualAction, alternativeAction, onRetry };
     if (state.failure !== 'redactionFailed') {
-      return (
-        <AiFailureScreen
-          failure={state.failure}
-          taskKind="page"
-          header={renderHeader()}
-          manualAction={manualAction}
-          extraAction={alternativeButton}
-          onRetry={onRetry}
-        />
-      );
+      return <AiFailureScreen {...failureProps} failure={state.failure} taskKind="page" />;
     }
-    const footer = (
-      <>
-        <Button {...manualAction} />
-        <Button label="Retry" variant="secondary" onPress={onRetry} />
-        {alternativeButton}
-      </>
-    );
     return (
-      <Screen header={renderHeader()} footer={footer}>
-        <EmptyState
-          icon={ShieldAlert}
-          tone="danger"
-          title="Could not cover the names"
-          message="So nothing was sent. Try again, or scan the page again."
-        />
-      </Screen>
+      <FailureScreen
+        {...failureProps}
+        icon={ShieldAlert}
+        tone="danger"
+        title="Could not cover the names"
+        message="Nothing was sent. Try again, or scan the page again."
+      />
     );
   }
 
