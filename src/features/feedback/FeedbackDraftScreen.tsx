@@ -1,3 +1,5 @@
+import Check from 'lucide-react-native/icons/check';
+import Replace from 'lucide-react-native/icons/replace';
 import { useState, type ReactElement } from 'react';
 
 import { useDatabase } from '@/components/DatabaseContext';
@@ -18,9 +20,11 @@ import { Screen } from '@/ui/Screen';
 import { Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
+import { SPACING } from '@/ui/theme';
 import { useDiscardGuard } from '@/ui/useDiscardGuard';
 
 import { FeedbackRequestForm } from './FeedbackRequestForm';
+import { FeedbackSourceCard } from './FeedbackSourceCard';
 
 export function FeedbackDraftScreen({ route }: ScreenProps<'FeedbackDraft'>): ReactElement {
   const { assignmentId, studentId } = route.params;
@@ -56,6 +60,7 @@ function FeedbackDraft({ source }: { source: FeedbackSource }): ReactElement {
       <Button label="Discard" variant="secondary" onPress={() => setDraft(null)} />
       <Button
         label="Approve"
+        icon={Check}
         isDisabled={draft.trim() === '' || errorMessage !== undefined}
         onPress={() => approveDraft(draft.trim())}
         style={{ flex: 1 }}
@@ -64,7 +69,8 @@ function FeedbackDraft({ source }: { source: FeedbackSource }): ReactElement {
   );
   return (
     <Screen header={header} footer={footer}>
-      <Row justify="space-between" gap="sm" isWrapping>
+      <FeedbackSourceCard source={source} />
+      <Row justify="space-between" gap="sm" isWrapping style={{ paddingLeft: SPACING.xs }}>
         <Text variant="label" color="textSecondary">
           Edit it as you like
         </Text>
@@ -79,7 +85,12 @@ function FeedbackDraft({ source }: { source: FeedbackSource }): ReactElement {
         onChangeText={setDraft}
       />
       {savedFeedback !== '' && (
-        <Notice title="Approving replaces this feedback" message={savedFeedback} />
+        <Notice
+          tone="warning"
+          icon={Replace}
+          title="Approving replaces this feedback"
+          message={savedFeedback}
+        />
       )}
     </Screen>
   );

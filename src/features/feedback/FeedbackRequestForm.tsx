@@ -10,18 +10,15 @@ import { AiFailureNotice } from '@/components/ai/AiFailureViews';
 import { useAiAvailability } from '@/components/ai/useAiAvailability';
 import { useAiRequest } from '@/components/ai/useAiRequest';
 import { useSettings, useUpdateSettings } from '@/components/SettingsProvider';
-import { useFormatters } from '@/components/useFormatters';
 import type { FeedbackSource } from '@/database/queries/feedbackQueries';
 import { optionalNameSchema, textSchema } from '@/domain/entities/fields';
-import { joinDetails } from '@/domain/format/descriptions';
 import { getLatestAttempt } from '@/domain/marks/attempts';
 import { useAppNavigation } from '@/navigation/routes';
-import { IconAvatar } from '@/ui/Avatar';
 import { Button } from '@/ui/Button';
-import { RowGroup } from '@/ui/Card';
-import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
 import { FormTextField } from '@/ui/TextField';
+
+import { FeedbackSourceCard } from './FeedbackSourceCard';
 
 const formSchema = z.object({
   aiLanguage: optionalNameSchema.min(1, 'Enter a language.'),
@@ -43,7 +40,6 @@ export function FeedbackRequestForm({
   const navigation = useAppNavigation();
   const { aiLanguage, toneSample } = useSettings();
   const saveSettings = useUpdateSettings();
-  const { formatScore, formatNumber } = useFormatters();
   const { status, checkAgain } = useAiAvailability();
   const sendAiRequest = useAiRequest(assignment.classId);
   const [requestFailure, setRequestFailure] = useState<AiFailure>();
@@ -66,7 +62,6 @@ export function FeedbackRequestForm({
 
   const unavailability = status === 'checking' || status === 'available' ? undefined : status;
   const failure = unavailability ?? requestFailure;
-  const score = mark?.rawScore ?? null;
   return (
     <Screen
       header={header}
@@ -88,18 +83,7 @@ export function FeedbackRequestForm({
           manualAction={{ label: 'Write it myself', onPress: navigation.goBack }}
         />
       )}
-      <RowGroup>
-        <ListRow
-          title={assignment.title}
-          subtitle={joinDetails(
-            score === null
-              ? 'No score yet'
-              : `${formatScore(score)} out of ${formatNumber(assignment.maxPoints)}`,
-            transcript !== '' && 'with the scanned answer',
-          )}
-          leading={<IconAvatar icon={Sparkles} tone="incomplete" />}
-        />
-      </RowGroup>
+      <FeedbackSourceCard source={source} />
       <FormTextField control={control} name="aiLanguage" label="Language" autoCapitalize="words" />
       <FormTextField
         control={control}

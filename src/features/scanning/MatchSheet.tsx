@@ -17,7 +17,7 @@ import { Text } from '@/ui/Text';
 import { RADII, SPACING } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
-import { PageImage } from './PageImages';
+import { HeaderPreview, PageImage } from './PageImages';
 import type { ScanSession } from './useScanSession';
 
 export type OpenSheet =
@@ -112,8 +112,9 @@ function StudentPickerSheet(props: StudentPickerSheetProps): ReactElement {
   ].filter((section) => section.students.length > 0);
   return (
     <Sheet
-      title="Whose paper is this?"
+      title="Who is this?"
       subtitle={formatPageNumbers(pages, session.pages)}
+      titleTrailing={pages[0] && <HeaderPreview session={session} page={pages[0]} />}
       onClose={onClose}
     >
       {sections.map((section) => (

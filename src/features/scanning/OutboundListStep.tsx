@@ -53,7 +53,7 @@ export function OutboundListStep(props: OutboundListStepProps): ReactElement {
       <Notice
         icon={ShieldCheck}
         title="The pages are sent as you see them"
-        message="Their captions are not. A handwritten name can be missed: tap a page to cover more."
+        message="The names under them stay here. Handwritten names can be missed: tap a page to cover one."
       />
     </View>
   );
