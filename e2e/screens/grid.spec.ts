@@ -26,7 +26,10 @@ test('the grid of the sample class', async ({ app, page }) => {
   await app.press('Details');
   await app.press('Increase days late');
   await app.saveScreenshot('grid-mark-late');
-  await app.press('Mark as on time');
+  await app.press('Decrease days late');
+  await app.expectText('0 days');
+  await app.press('Decrease days late');
+  await app.expectText('On time');
   await app.press('Back');
 
   await page.getByTestId('grid-columns').evaluate((view) => (view.scrollLeft = 400));

@@ -9,8 +9,6 @@ import type { AiResult } from '@/domain/entities/aiResult';
 import { createMarkId, type Mark } from '@/domain/entities/mark';
 import type { Criterion } from '@/domain/entities/rubric';
 import { toLocalDate } from '@/domain/format/localDates';
-import { formatCount } from '@/domain/format/numbers';
-import { LIMITS } from '@/domain/limits';
 import { getLatestAttempt } from '@/domain/marks/attempts';
 import type { MarkChange } from '@/domain/marks/markAction';
 import { createCellAction, type MarkCell } from '@/domain/marks/markCell';
@@ -20,8 +18,9 @@ import { Badge } from '@/ui/Badge';
 import { RowGroup, Section } from '@/ui/Card';
 import { ListRow } from '@/ui/ListRow';
 import { Row } from '@/ui/Stack';
-import { Stepper } from '@/ui/Stepper';
 import { Text } from '@/ui/Text';
+
+import { DaysLateRow } from './DaysLateRow';
 
 interface AttemptSectionProps {
   cell: MarkCell;
@@ -67,25 +66,10 @@ export function AttemptSection(props: AttemptSectionProps): ReactElement {
           onPress={onEditScore}
         />
         {(status === 'none' || status === 'late') && (
-          <ListRow
-            title="Days late"
-            trailing={
-              <Stepper
-                label={hasRetakes ? `days late of attempt ${attempt}` : 'days late'}
-                value={mark?.daysLate ?? 0}
-                valueText={mark?.status === 'late' ? formatCount(mark.daysLate, 'day') : 'On time'}
-                maximum={LIMITS.daysLate}
-                onChange={(daysLate) => saveChange({ type: 'setLate', daysLate })}
-              />
-            }
-          />
-        )}
-        {status === 'late' && (
-          <ListRow
-            title="Mark as on time"
-            accessibleName={hasRetakes ? `Mark attempt ${attempt} as on time` : undefined}
-            titleColor="accent"
-            onPress={() => saveChange({ type: 'setStatus', status: 'none' })}
+          <DaysLateRow
+            label={hasRetakes ? `days late of attempt ${attempt}` : 'days late'}
+            daysLate={mark?.status === 'late' ? mark.daysLate : null}
+            onChange={saveChange}
           />
         )}
         {assignment.rubric?.criteria.map((criterion) => {
