@@ -106,7 +106,7 @@ function CategoryRow({ records, category, index }: CategoryRowProps): ReactEleme
       title={name}
       subtitle={joinDetails(
         formatCount(assignments.length, 'assignment'),
-        dropLowest > 0 && `Drops lowest\u00A0${dropLowest}`,
+        dropLowest > 0 && `Drops\u00A0lowest\u00A0${dropLowest}`,
       )}
       leading={<CategorySwatch index={index} />}
       trailing={

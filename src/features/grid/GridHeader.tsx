@@ -58,7 +58,10 @@ export function GridHeader(props: GridHeaderProps): ReactElement {
                   variant="badge"
                   align="center"
                   numberOfLines={2}
-                  style={[styles.assignmentTitle, !layout.isCompact && styles.title]}
+                  style={[
+                    styles.assignmentTitle,
+                    !layout.isCompact && [styles.title, styles.insetTitle],
+                  ]}
                 >
                   {truncateLongWords(assignment.title, layout.titleLineLength)}
                 </GridText>
@@ -89,5 +92,6 @@ const useStyles = createStylesHook((colors) => ({
     paddingBottom: SPACING.xs,
   },
   assignmentTitle: { alignSelf: 'stretch' },
+  insetTitle: { paddingHorizontal: SPACING.xs },
   title: { fontSize: 13, lineHeight: 17 },
 }));
