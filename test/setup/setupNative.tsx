@@ -10,6 +10,9 @@ configure({ asyncUtilTimeout: 15_000 });
 // test's last `findBy` left pending would then update state outside act().
 afterEach(cleanupAsync);
 
+// React's development build captures a stack for each element, and Jest raises the limit to 100.
+Error.stackTraceLimit = 10;
+
 jest.mock('react-native-reanimated', () => ({
   ...require('react-native-reanimated/mock'),
   useReducedMotion: () => false,
