@@ -31,6 +31,7 @@ test('the sample class', async ({ app }) => {
   await app.press('Create class');
   await app.expectText('0 students');
   await app.page.reload();
+  await app.expectText(/^Continue marking/);
   await app.press(/^10B Biology/);
   await app.saveScreenshot('assignments-segment');
   await app.press(/^Photosynthesis quiz,/);

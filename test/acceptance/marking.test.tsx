@@ -20,9 +20,12 @@ const SCORES_OF_30 = Object.fromEntries(
 function createTapCounter() {
   const counter = {
     tapCount: 0,
+    async tapControl(control) {
+      counter.tapCount += 1;
+      await tapControl(control);
+    },
     async tap(...labels) {
-      counter.tapCount += labels.length;
-      await pressKeys(...labels);
+      for (const label of labels) await counter.tapControl(screen.getByLabelText(label));
     },
   };
   return counter;
@@ -163,11 +166,11 @@ describe('tap counts', () => {
     const { sqlDriver } = await renderQueue(records, { isOneTapScoringEnabled: true });
     const counter = createTapCounter();
     const visibleTileCount = 10;
-    const isTileVisible = (name) =>
+    const findVisibleTile = (name) =>
       screen
         .getAllByLabelText(/^.da Pupil\d+$/)
         .slice(0, visibleTileCount)
-        .includes(screen.getByLabelText(name));
+        .find((tile) => tile.props.accessibilityLabel === name);
     const findRangeLabel = (name) =>
       screen
         .getAllByText(/^[A-Z]–[A-Z]$/)
@@ -177,9 +180,10 @@ describe('tap counts', () => {
     await counter.tap('Mark in any order');
     for (let step = 0; step < 30; step++) {
       const { id, displayName } = CLASS_OF_30[(step * 7 + 9) % 30];
-      if (!isTileVisible(displayName)) await counter.tap(findRangeLabel(displayName));
-      expect(isTileVisible(displayName)).toBe(true);
-      await counter.tap(displayName, String(SCORES_OF_30[id]));
+      const tile = findVisibleTile(displayName);
+      if (!tile) await counter.tap(findRangeLabel(displayName));
+      await counter.tapControl(tile ?? findVisibleTile(displayName));
+      await counter.tap(String(SCORES_OF_30[id]));
     }
 
     await expectScores(sqlDriver, SCORES_OF_30);

@@ -3,7 +3,6 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ScoreKeypad } from '@/components/markEntry/ScoreKeypad';
 import { useSettings } from '@/components/SettingsProvider';
 import { formatStudentName } from '@/domain/entities/student';
 import type { QueuePaper } from '@/domain/queue/queuePapers';
@@ -12,6 +11,7 @@ import { SPACING } from '@/ui/theme';
 import { useIsTwoPane } from '@/ui/useIsTwoPane';
 
 import { CardStack } from './CardStack';
+import { DigitKeypad } from './DigitKeypad';
 import { LastEntry } from './LastEntry';
 import { OneTapKeypad } from './OneTapKeypad';
 import { PaperCard } from './PaperCard';
@@ -59,14 +59,7 @@ export function MarkingPanel({ actor, papers, paper, inputMode }: MarkingPanelPr
       return <RubricKeypad key={paper.student.id} actor={actor} paper={paper} rubric={rubric} />;
     }
     if (inputMode === 'oneTap') return <OneTapKeypad actor={actor} maxPoints={maxPoints} />;
-    return (
-      <ScoreKeypad
-        onEntryKey={(key) => actor.send({ type: 'pressEntryKey', key })}
-        onEnter={() => actor.send({ type: 'pressEnter' })}
-        onStatus={() => actor.send({ type: 'openStatusSheet' })}
-        cornerKey={{ label: 'Skip', onPress: () => actor.send({ type: 'skipPaper' }) }}
-      />
-    );
+    return <DigitKeypad actor={actor} />;
   }
 
   const rowDirection = isLeftHanded ? 'row-reverse' : 'row';

@@ -1,6 +1,6 @@
 import { useSelector } from '@xstate/react';
 import { range } from 'd3-array';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { Key, useKeyHeight } from '@/components/markEntry/Key';
@@ -14,8 +14,11 @@ const MINIMUM_COLUMN_COUNT = 4;
 /** Half point, Skip and Status. */
 const FUNCTION_KEY_COUNT = 3;
 
-/** One key for each whole score, in no more rows than the keypad has. */
-export function OneTapKeypad(props: { actor: QueueActor; maxPoints: number }): ReactElement {
+/** One key for each whole score, in no more rows than the keypad has. A new card skips it. */
+export const OneTapKeypad = memo(function OneTapKeypad(props: {
+  actor: QueueActor;
+  maxPoints: number;
+}): ReactElement {
   const { actor, maxPoints } = props;
   const keyHeight = useKeyHeight();
   const isLeftHanded = useSettings().keypadHand === 'left';
@@ -82,4 +85,4 @@ export function OneTapKeypad(props: { actor: QueueActor; maxPoints: number }): R
       ))}
     </Column>
   );
-}
+});

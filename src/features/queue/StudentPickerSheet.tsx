@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
@@ -66,12 +66,7 @@ export function StudentPickerSheet(props: StudentPickerSheetProps): ReactElement
           // This scroll view takes precedence over the sheet's own drag gesture.
           renderScrollComponent={ScrollView}
           nestedScrollEnabled
-          renderItem={({ item }) => (
-            <StudentTile
-              student={item}
-              onPress={() => actor.send({ type: 'goToStudent', studentId: item.id })}
-            />
-          )}
+          renderItem={({ item }) => <StudentTile actor={actor} student={item} />}
         />
       </View>
       {rowCount > visibleRowCount && (
@@ -102,18 +97,20 @@ export function StudentPickerSheet(props: StudentPickerSheetProps): ReactElement
   );
 }
 
-function StudentTile({
-  student,
-  onPress,
-}: {
+const StudentTile = memo(function StudentTile(props: {
+  actor: QueueActor;
   student: Student;
-  onPress: () => void;
 }): ReactElement {
+  const { actor, student } = props;
   const styles = useStyles();
   const name = formatStudentName(student);
   const [firstWord, ...otherWords] = name.split(' ');
   return (
-    <Touchable aria-label={name} onPress={() => onPress()} style={styles.tile}>
+    <Touchable
+      aria-label={name}
+      onPress={() => actor.send({ type: 'goToStudent', studentId: student.id })}
+      style={styles.tile}
+    >
       <Avatar name={student.displayName} size={32} />
       <Column isFlexible>
         <Text variant="headline" numberOfLines={1} maxFontSizeMultiplier={1.3}>
@@ -133,7 +130,7 @@ function StudentTile({
       </Column>
     </Touchable>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   grid: { margin: -SPACING.xs },
