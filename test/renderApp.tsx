@@ -41,7 +41,7 @@ export function waitForTabTransition() {
   return act(() => new Promise((resolve) => setTimeout(resolve, 40)));
 }
 
-async function waitUntilLaunched() {
+export async function waitUntilLaunched() {
   await screen.findAllByText('Classes', { includeHiddenElements: true });
   await waitForTabTransition();
 }

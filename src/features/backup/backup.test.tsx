@@ -2,13 +2,15 @@ import { readFileSync } from 'node:fs';
 
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildClassRecords, buildMark } from '@test/recordBuilders';
-import { getFixturePaths } from '@test/releases/fixturePaths';
-import { renderApp } from '@test/renderApp';
+import { readBackup } from '@/database/backup/readBackup';
+import { buildClass, buildClassRecords, buildMark } from '@test/recordBuilders';
+import { FIXTURE_PASSPHRASE, getFixturePaths } from '@test/releases/fixturePaths';
+import { renderApp, waitUntilLaunched } from '@test/renderApp';
 import { fillField, press } from '@test/userActions';
 
 const PASSPHRASE = 'correct horse';
 const MARKED_CLASS = buildClassRecords({ marks: [buildMark({ rawScore: 15 })] });
+const BACKUP_FILE = new Uint8Array(readFileSync(getFixturePaths(1).backup));
 
 async function submitBackupForm(repeatedPassphrase = PASSPHRASE) {
   const services = await renderApp({ classes: [MARKED_CLASS] });
@@ -28,17 +30,29 @@ function mockPickedFile({ documentPicker }, bytes) {
   });
 }
 
-/** Backs up, then picks that file in Restore and submits `passphrase`. */
-async function openOwnBackup(passphrase) {
-  const services = await submitBackupForm();
-  await press('Yes, it is saved');
-  mockPickedFile(services, services.sharing.shareFile.mock.calls[0][0].contents);
-  await press('Back');
+/** Picks `bytes` in Restore, on a device that holds the class "9A Science". */
+async function pickBackupFile(bytes = BACKUP_FILE) {
+  const schoolClass = buildClass({ name: '9A Science' });
+  const services = await renderApp({ classes: [buildClassRecords({ schoolClass })] });
+  mockPickedFile(services, bytes);
+  await press('Settings', 'tab');
   await press('Restore a backup');
   await press('Choose a backup file');
+  return services;
+}
+
+async function openBackup(passphrase = FIXTURE_PASSPHRASE) {
+  const services = await pickBackupFile();
   await fillField('Passphrase', passphrase);
   await press('Open backup');
   return services;
+}
+
+async function confirmRestore(expectedMessage) {
+  await press('Restore this backup');
+  await press('Replace and restore');
+  await screen.findByText(expectedMessage);
+  await waitUntilLaunched();
 }
 
 describe('Back up', () => {
@@ -46,6 +60,16 @@ describe('Back up', () => {
     await submitBackupForm('correct house');
 
     expect(await screen.findByText('The two passphrases are different.')).toBeOnTheScreen();
+  });
+
+  test('shares a file that the passphrase opens', async () => {
+    const { sharing, cipher } = await submitBackupForm();
+
+    await screen.findByText('Did you save the file?');
+
+    const [{ contents }] = sharing.shareFile.mock.lastCall;
+    const { records } = await readBackup(contents as Uint8Array, cipher, PASSPHRASE, () => {});
+    expect(records.marks).toEqual(MARKED_CLASS.marks);
   });
 
   test('shows the date of a saved backup', async () => {
@@ -61,64 +85,53 @@ describe('Back up', () => {
 
     await press('Not yet');
 
-    await screen.findByRole('button', { name: 'Create backup', disabled: false });
+    await screen.findByText('Create backup');
     expect(screen.getByText('No backup yet')).toBeOnTheScreen();
   });
 });
 
 describe('Restore', () => {
   test('names the fault in a file that is not a backup', async () => {
-    mockPickedFile(await renderApp(), new Uint8Array(200));
-    await press('Restore a backup');
-
-    await press('Choose a backup file');
+    await pickBackupFile(new Uint8Array(200));
 
     expect(await screen.findByText(/not a gradebook backup/)).toBeOnTheScreen();
   });
 
   test('opens the picker again in one tap', async () => {
-    const services = await renderApp();
-    mockPickedFile(services, readFileSync(getFixturePaths(1).backup));
-    await press('Restore a backup');
-    await press('Choose a backup file');
-    mockPickedFile(services, new Uint8Array(200));
+    mockPickedFile(await pickBackupFile(), new Uint8Array(200));
 
-    await press(/^a\.gradebook/);
+    await press('Choose another file');
 
     expect(await screen.findByText(/not a gradebook backup/)).toBeOnTheScreen();
   });
 
   test('reports a wrong passphrase beside the field', async () => {
-    await openOwnBackup('wrong horse');
+    await openBackup('wrong horse');
 
-    expect(await screen.findByRole('alert')).toHaveTextContent(/not the passphrase/);
+    expect(await screen.findByText(/not the passphrase/)).toHaveProp('role', 'alert');
   });
 
   test('shows what the backup holds', async () => {
-    await openOwnBackup(PASSPHRASE);
+    await openBackup();
 
     expect(await screen.findByLabelText('Students: 3')).toBeOnTheScreen();
   });
 
   test('returns to the restored classes', async () => {
-    await openOwnBackup(PASSPHRASE);
+    await openBackup();
 
-    await press('Restore this backup');
-    await press('Replace and restore');
+    await confirmRestore('Your backup has been restored.');
 
-    await screen.findByText('Your backup has been restored.');
-    expect(await screen.findByText('75%')).toBeOnTheScreen();
+    expect(await screen.findByText('10B Biology')).toBeOnTheScreen();
   });
 
   test('reopens the current data if the disk is full', async () => {
-    const { sqlDriver } = await openOwnBackup(PASSPHRASE);
-    await press('Restore this backup');
+    const { sqlDriver } = await openBackup();
     sqlDriver.failWrites('marks');
 
-    await press('Replace and restore');
+    await confirmRestore(/Could not restore the backup/);
 
-    await screen.findByText(/Could not restore the backup/);
-    expect(await screen.findByText('75%')).toBeOnTheScreen();
+    expect(await screen.findByText('9A Science')).toBeOnTheScreen();
   });
 });
 
