@@ -23,6 +23,10 @@ describe('with the default configuration', () => {
     expect(await response.json()).toEqual({ status: 'ok' });
   });
 
+  test('forbids caching of a reply', async () => {
+    expect((await server.postRequest({})).headers.get('Cache-Control')).toBe('no-store');
+  });
+
   test('accepts any of the access keys', async () => {
     const headers = { Authorization: 'Bearer second-key' };
 

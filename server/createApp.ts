@@ -86,6 +86,12 @@ function addModelRoute<Request, Reply>(
   });
 }
 
+/** Keeps replies, which quote students' work, out of proxy and device caches. */
+const forbidCaching: MiddlewareHandler = (context, next) => {
+  context.header('Cache-Control', 'no-store');
+  return next();
+};
+
 export function createApp({ model, accessKeys, limits, logRequest }: AppOptions): Hono {
   const app = new Hono();
   app.onError(handleError);
@@ -95,6 +101,7 @@ export function createApp({ model, accessKeys, limits, logRequest }: AppOptions)
   app.use(
     AI_ROUTES,
     createLogMiddleware(logRequest),
+    forbidCaching,
     bearerAuth({
       token: accessKeys,
       noAuthenticationHeader: { message: rejectAccessKey },
