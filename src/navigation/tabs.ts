@@ -25,7 +25,10 @@ export const TABS: Record<keyof TabParams, TabDefinition> = {
     label: 'Classes',
     icon: Library,
     ListScreen: ClassListScreen,
-    noSelection: { title: 'Choose a class', message: 'Its roster and assignments open here.' },
+    noSelection: {
+      title: 'No class open',
+      message: 'Choose or add a class to see its roster and assignments here.',
+    },
   },
   MarkTab: {
     label: 'Mark',

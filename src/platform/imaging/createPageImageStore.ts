@@ -1,19 +1,21 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { imageFileNameSchema } from '@/domain/entities/fields';
 import type { PageImageStore } from '@/services/imaging';
 
 const DIRECTORY_NAME = 'page-images';
 
-/** File names come from records, which a restored backup can supply. */
-const FILE_NAME_PATTERN = /^[\w-]+\.jpg$/;
+function isValidFileName(fileName: string): boolean {
+  return imageFileNameSchema.safeParse(fileName).success;
+}
 
 export function createPageImageStore(): PageImageStore {
   const directory = new Directory(Paths.document, DIRECTORY_NAME);
   directory.create({ idempotent: true });
 
   function getFile(fileName: string): File {
-    if (!FILE_NAME_PATTERN.test(fileName)) {
+    if (!isValidFileName(fileName)) {
       throw new Error(`Invalid page image fileName: ${JSON.stringify(fileName)}.`);
     }
     return new File(directory, fileName);
@@ -26,7 +28,7 @@ export function createPageImageStore(): PageImageStore {
     writeImage: async (fileName, jpeg) => getFile(fileName).write(jpeg),
     listFileNames: async () => directory.list().map((entry) => entry.name),
     async deleteImages(fileNames) {
-      const files = fileNames.filter((name) => FILE_NAME_PATTERN.test(name)).map(getFile);
+      const files = fileNames.filter(isValidFileName).map(getFile);
       for (const file of files) if (file.exists) file.delete();
     },
     async deleteAllImages() {
