@@ -38,6 +38,12 @@ test('typed comments', async ({ app }) => {
   await app.press('Continue');
   await app.expectText('Marks changed after approval');
   await app.saveScreenshot('comments-editor-outdated');
+
+  await app.press('Full history');
+  await app.press('Hide marks');
+  await app.press('Back');
+  await app.expectText('Comments are hidden');
+  await app.saveScreenshot('comments-editor-hidden');
 });
 
 test('AI drafts', async ({ app }) => {
@@ -60,7 +66,7 @@ test('AI drafts', async ({ app }) => {
   await app.saveScreenshot('comments-ai-drafts');
   await app.press('Stop');
   await app.press(/^Edit, /);
-  await app.expectText(/characters · Saved as you type/);
+  await app.expectText(/characters · Saved when you approve it/);
   await app.saveScreenshot('comments-ai-edit');
   await app.press('Approve');
   await app.expectText('Resume');

@@ -42,8 +42,16 @@ export type PaneScreenParams = {
   Export: { classId: string; assignmentId?: string };
   SchoolSystemExport: { system: SchoolSystem; classId: string; assignmentId?: string };
   ReportComments: { classId: string };
-  /** With `isDraftEdit`, it stays on one student and returns to the AI drafts. */
-  ReportCommentEditor: { classId: string; studentId: string; isDraftEdit?: boolean };
+  /**
+   * With `isDraftEdit`, it stays on one student and returns to the AI drafts. `draftText` is an AI
+   * draft, which is stored only on approval.
+   */
+  ReportCommentEditor: {
+    classId: string;
+    studentId: string;
+    isDraftEdit?: boolean;
+    draftText?: string;
+  };
   ReportCommentDrafts: { classId: string };
   FeedbackDraft: { assignmentId: string; studentId: string };
   AiResultDetail: { aiResultId: string };

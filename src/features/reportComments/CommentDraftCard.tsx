@@ -3,6 +3,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { describeAiFailure } from '@/components/ai/aiFailures';
+import { useSettings } from '@/components/SettingsProvider';
 import { useFormatters } from '@/components/useFormatters';
 import { formatStudentName } from '@/domain/entities/student';
 import { joinDetails } from '@/domain/format/descriptions';
@@ -16,6 +17,7 @@ import { Column, Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { SIZES, SPACING, useColors } from '@/ui/theme';
 
+import { HIDDEN_COMMENT_TEXT } from './HiddenCommentNotice';
 import type { CommentDraft } from './useCommentDrafts';
 
 interface CommentDraftCardProps {
@@ -32,6 +34,7 @@ interface CommentDraftCardProps {
 export function CommentDraftCard(props: CommentDraftCardProps): ReactElement {
   const { draft, grades, isApproved, onApprove, onEdit, onDiscard, onRetry } = props;
   const { student, state } = draft;
+  const { areMarksHidden } = useSettings();
   const colors = useColors();
   const { formatPercent, formatGrade } = useFormatters();
   const name = formatStudentName(student);
@@ -66,7 +69,11 @@ export function CommentDraftCard(props: CommentDraftCardProps): ReactElement {
         </Column>
         {state.status === 'drafting' && <ActivityIndicator color={colors.accent} />}
       </Row>
-      {state.status === 'ready' && <Text>{state.text}</Text>}
+      {state.status === 'ready' && (
+        <Text color={areMarksHidden ? 'textSecondary' : 'textPrimary'}>
+          {areMarksHidden ? HIDDEN_COMMENT_TEXT : state.text}
+        </Text>
+      )}
       {isApproved && (
         <Row gap="sm" justify="flex-end" style={{ minHeight: SIZES.touchTarget }}>
           <Icon icon={Check} color="success" size={20} />
@@ -75,7 +82,7 @@ export function CommentDraftCard(props: CommentDraftCardProps): ReactElement {
           </Text>
         </Row>
       )}
-      {state.status === 'ready' && !isApproved && (
+      {state.status === 'ready' && !isApproved && !areMarksHidden && (
         <Row gap="sm" isWrapping>
           <Button {...getButtonProps('Discard')} variant="muted" onPress={onDiscard} />
           <Button {...getButtonProps('Edit')} variant="muted" onPress={onEdit} />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { AiFailureNotice } from '@/components/ai/AiFailureViews';
+import { useSettings } from '@/components/SettingsProvider';
 import type { Student } from '@/domain/entities/student';
 import { joinDetails } from '@/domain/format/descriptions';
 import { Button } from '@/ui/Button';
@@ -9,6 +10,7 @@ import { ProgressBar } from '@/ui/Progress';
 import { Column, Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
+import { HiddenCommentNotice } from './HiddenCommentNotice';
 import type { CommentDraft, DraftState } from './useCommentDrafts';
 
 interface CommentDraftProgressProps {
@@ -21,6 +23,7 @@ interface CommentDraftProgressProps {
 
 export function CommentDraftProgress(props: CommentDraftProgressProps): ReactElement {
   const { drafts, totalCount, onStop, onRetry } = props;
+  const { areMarksHidden } = useSettings();
   const countDrafts = (status: DraftState['status']): number =>
     drafts.filter(({ state }) => state.status === status).length;
   const failures = drafts.flatMap(({ student, state }) =>
@@ -56,6 +59,7 @@ export function CommentDraftProgress(props: CommentDraftProgressProps): ReactEle
         </Row>
         <ProgressBar ratio={draftedCount / totalCount} />
       </Card>
+      {areMarksHidden && <HiddenCommentNotice />}
       {lastFailure && !isStopped && (
         <AiFailureNotice failure={lastFailure} taskKind="draft" onRetry={retryFailures} />
       )}

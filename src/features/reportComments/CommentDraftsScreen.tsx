@@ -75,15 +75,12 @@ function CommentDrafts({ records, comments }: CommentedClass): ReactElement {
     await saveCommentDraft(database, student.id, { text, marksFingerprint });
   }
 
-  async function editDraft({ student, state }: CommentDraft): Promise<void> {
-    if (state.status === 'ready') {
-      await saveCommentDraft(database, student.id, { text: state.text, marksFingerprint: null });
-      closeDraft(student);
-    }
+  function editDraft({ student, state }: CommentDraft): void {
     navigation.navigate('ReportCommentEditor', {
       classId,
       studentId: student.id,
       isDraftEdit: true,
+      draftText: state.status === 'ready' ? state.text : undefined,
     });
   }
 
@@ -156,7 +153,7 @@ function CommentDrafts({ records, comments }: CommentedClass): ReactElement {
             grades={grades}
             isApproved={isApproved(item)}
             onApprove={() => runTask(() => approveDraft(item), 'The comment was not approved.')}
-            onEdit={() => runTask(() => editDraft(item), 'The draft was not saved.')}
+            onEdit={() => editDraft(item)}
             onDiscard={() => closeDraft(item.student)}
             onRetry={() => requestDrafts([item.student], style)}
           />

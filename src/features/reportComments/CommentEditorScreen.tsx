@@ -7,6 +7,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useDatabase } from '@/components/DatabaseContext';
 import { ScreenQueryBoundary } from '@/components/QueryBoundary';
+import { useSettings } from '@/components/SettingsProvider';
 import { useClassGrades } from '@/components/useClassGrades';
 import { useQuery } from '@/components/useQuery';
 import { useTask } from '@/components/useTask';
@@ -21,7 +22,6 @@ import type { ClassRecords } from '@/domain/entities/classRecords';
 import type { ReportComment } from '@/domain/entities/reportComment';
 import { formatStudentName, type Student } from '@/domain/entities/student';
 import { joinDetails } from '@/domain/format/descriptions';
-import { formatCount } from '@/domain/format/numbers';
 import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
 import { useServices } from '@/services/ServicesContext';
 import { Button, IconButton } from '@/ui/Button';
@@ -29,10 +29,11 @@ import { CompactHeader } from '@/ui/Header';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { Row } from '@/ui/Stack';
-import { TextField } from '@/ui/TextField';
 import { useToast } from '@/ui/ToastProvider';
 import { useDiscardGuard } from '@/ui/useDiscardGuard';
 
+import { CommentDraftEditor } from './CommentDraftEditor';
+import { CommentField } from './CommentField';
 import { GradeSummary, RecentResults } from './StudentResults';
 import { useCommentText } from './useCommentText';
 
@@ -53,7 +54,7 @@ function findStudentComment(
 }
 
 export function CommentEditorScreen({ route }: ScreenProps<'ReportCommentEditor'>): ReactElement {
-  const { classId, isDraftEdit = false } = route.params;
+  const { classId, isDraftEdit = false, draftText } = route.params;
   const [studentId, setStudentId] = useState(route.params.studentId);
   // One query serves every student, so that moving to the next displays no loading state.
   const classQuery = useQuery(observeCommentedClass, classId);
@@ -63,14 +64,18 @@ export function CommentEditorScreen({ route }: ScreenProps<'ReportCommentEditor'
       : classQuery;
   return (
     <ScreenQueryBoundary query={studentQuery}>
-      {(data) => (
-        <CommentEditor
-          key={studentId}
-          {...data}
-          isDraftEdit={isDraftEdit}
-          onChangeStudent={setStudentId}
-        />
-      )}
+      {(data) =>
+        draftText === undefined ? (
+          <CommentEditor
+            key={studentId}
+            {...data}
+            isDraftEdit={isDraftEdit}
+            onChangeStudent={setStudentId}
+          />
+        ) : (
+          <CommentDraftEditor records={data.records} student={data.student} draftText={draftText} />
+        )
+      }
     </ScreenQueryBoundary>
   );
 }
@@ -85,6 +90,7 @@ function CommentEditor(props: CommentEditorProps): ReactElement {
   const database = useDatabase();
   const navigation = useAppNavigation();
   const { clipboard } = useServices();
+  const { areMarksHidden } = useSettings();
   const showToast = useToast();
   const { runTask, isRunning } = useTask();
   const grades = useClassGrades(records);
@@ -146,7 +152,9 @@ function CommentEditor(props: CommentEditorProps): ReactElement {
       <Button
         label={status === 'approved' ? 'Approved' : 'Approve'}
         icon={Check}
-        isDisabled={isBlank || status === 'approved' || errorMessage !== undefined}
+        isDisabled={
+          areMarksHidden || isBlank || status === 'approved' || errorMessage !== undefined
+        }
         isBusy={isRunning}
         style={{ flex: 1 }}
         onPress={() => runTask(approveComment, 'The comment was not approved.')}
@@ -173,18 +181,11 @@ function CommentEditor(props: CommentEditorProps): ReactElement {
         />
       )}
       <GradeSummary grades={grades} studentId={student.id} />
-      <TextField
-        label="Comment"
-        isLabelHidden
-        placeholder="What went well this term, and what to work on next"
-        multiline
-        value={text}
-        onChangeText={changeText}
+      <CommentField
+        text={text}
+        hint={status === 'approved' ? 'An edit needs approving again' : 'Saved as you type'}
         errorMessage={errorMessage}
-        hint={joinDetails(
-          formatCount(Array.from(text).length, 'character'),
-          status === 'approved' ? 'An edit needs approving again' : 'Saved as you type',
-        )}
+        onChangeText={changeText}
       />
       <RecentResults grades={grades} studentId={student.id} />
     </Screen>

@@ -34,6 +34,7 @@ import { SPACING } from '@/ui/theme';
 
 import { CommentOutputMenu } from './CommentOutputMenu';
 import { CommentStatusBadge } from './CommentStatusBadge';
+import { HIDDEN_COMMENT_TEXT } from './HiddenCommentNotice';
 
 const TITLE = 'Report comments';
 
@@ -78,7 +79,7 @@ function CommentList({ records, comments }: CommentedClass): ReactElement {
 
   function getPreview({ text, status }: CommentEntry): string {
     if (status === 'empty') return 'No comment yet';
-    return areMarksHidden ? 'Hidden with the marks' : text;
+    return areMarksHidden ? HIDDEN_COMMENT_TEXT : text;
   }
 
   const nextEntry = entries.find(({ status }) => status !== 'approved');

@@ -123,15 +123,26 @@ describe('typed comments', () => {
 
     expect(screen.queryByText('A careful term.')).toBeNull();
   });
+
+  test('Hide marks hides the text in the editor until Show marks is pressed', async () => {
+    await renderComments({ comments: [buildReportComment()], settings: { areMarksHidden: true } });
+    await press('Amara Okafor');
+    await screen.findByText('Comments are hidden');
+    expect(screen.queryByDisplayValue('A careful term.')).toBeNull();
+
+    await press('Show marks');
+
+    expect(await screen.findByDisplayValue('A careful term.')).toBeOnTheScreen();
+  });
 });
 
 describe('AI drafts', () => {
   /** Starts drafting with a client whose requests stay pending until the test resolves them. */
-  async function startDrafting(comments = []) {
+  async function startDrafting(comments = [], options = {}) {
     const calls = [];
     const writeComments = (request, signal) =>
       new Promise((resolve) => calls.push({ request, signal, resolve }));
-    await renderComments({ comments, services: { aiClient: { writeComments } } });
+    await renderComments({ comments, services: { aiClient: { writeComments } }, ...options });
     await press('Draft with AI');
     await press('Formal', 'tab');
     await press(/^Draft \d comments/);
@@ -147,6 +158,14 @@ describe('AI drafts', () => {
 
   function failDraft({ resolve }, failure) {
     return act(async () => resolve({ ok: false, failure }));
+  }
+
+  async function editFirstDraft(text) {
+    const calls = await startDrafting();
+    await resolveDraft(calls[0]);
+    await press('Edit, Amara Okafor');
+    await screen.findByDisplayValue('Amara did well.');
+    await fillField('Comment', text);
   }
 
   test('sends the chosen style', async () => {
@@ -207,13 +226,42 @@ describe('AI drafts', () => {
     expect(screen.getByText('0 of 3 drafted')).toBeOnTheScreen();
   });
 
-  test('Edit opens the draft in the editor', async () => {
-    const calls = await startDrafting();
+  test('an edited draft is not stored before approval', async () => {
+    await editFirstDraft('Amara did very well.');
+
+    await restartApp();
+
+    await openReportComments();
+    expect(screen.getAllByText('No comment yet')).toHaveLength(5);
+  });
+
+  test('Approve stores the edited draft', async () => {
+    await editFirstDraft('Amara did very well.');
+
+    await press('Approve');
+    await screen.findByText('0 to review');
+    await press('Close');
+
+    expect(await screen.findByText('Amara did very well.')).toBeOnTheScreen();
+    expect(screen.getByText('1 of 5 approved')).toBeOnTheScreen();
+  });
+
+  test('leaving an edited draft asks first', async () => {
+    await editFirstDraft('Amara did very well.');
+
+    await press('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('Hide marks hides a draft and its Approve button', async () => {
+    const calls = await startDrafting([], { settings: { areMarksHidden: true } });
+
     await resolveDraft(calls[0]);
 
-    await press('Edit, Amara Okafor');
-
-    expect(await screen.findByDisplayValue('Amara did well.')).toBeOnTheScreen();
+    expect(await screen.findByText('Hidden with the marks')).toBeOnTheScreen();
+    expect(screen.queryByText('Amara did well.')).toBeNull();
+    expect(screen.queryByLabelText('Approve, Amara Okafor')).toBeNull();
   });
 
   test('one failed student can be retried', async () => {
