@@ -23,3 +23,10 @@ test.each([
 
   expect(await getProtectedNames(database, classId)).toEqual(expectedNames);
 });
+
+test('a distinguishing label is protected', async () => {
+  const students = [buildStudent({ displayName: 'Ben Carter', label: 'Benji' })];
+  const { database } = await openTestDatabase(buildClassRecords({ students }));
+
+  expect(await getProtectedNames(database, null)).toEqual(['Ben Carter', 'Benji']);
+});

@@ -3,7 +3,7 @@ import { getRecords } from '@/database/readRecords';
 
 /**
  * Returns the names that must not leave the device: those in every current class and in `classId`,
- * archived students included.
+ * archived students included. A student's `label` counts, since it can be a nickname or middle name.
  */
 export async function getProtectedNames(
   database: Database,
@@ -15,5 +15,6 @@ export async function getProtectedNames(
       .filter(({ id, archived }) => !archived || id === classId)
       .map(({ id }) => getRecords(database, 'students', { classId: id })),
   );
-  return [...new Set(rosters.flat().map((student) => student.displayName))];
+  const names = rosters.flat().flatMap(({ displayName, label }) => [displayName, label]);
+  return [...new Set(names)].filter((name) => name !== '');
 }
