@@ -19,8 +19,13 @@ import { useScoreEntry } from './useScoreEntry';
 
 interface MarkEditorSheetProps {
   cell: MarkCell;
-  /** The attempt to edit, which must be the last of `cell.attempts`. Defaults to the latest stored. */
+  /**
+   * The attempt to edit: the last of `cell.attempts`, or a new one if that is empty. Defaults to
+   * the latest stored.
+   */
   attempt?: number;
+  /** Displayed in the subtitle: a consequence of saving. */
+  advice?: string;
   /** Makes the corner key Details instead of Cancel. The sheet closes first. */
   onOpenDetails?: () => void;
   /** Called once the edit is stored. */
@@ -32,6 +37,7 @@ interface MarkEditorSheetProps {
 export function MarkEditorSheet({
   cell,
   attempt,
+  advice,
   onOpenDetails,
   onSaved,
   onClose,
@@ -57,11 +63,15 @@ export function MarkEditorSheet({
     onOpenDetails?.();
   }
 
-  const attemptCount = cell.attempts.length;
+  const attemptNumber = attempt ?? cell.attempts.length;
   return (
     <Sheet
       title={formatStudentName(cell.student)}
-      subtitle={joinDetails(cell.assignment.title, attemptCount > 1 && `Attempt ${attemptCount}`)}
+      subtitle={joinDetails(
+        cell.assignment.title,
+        attemptNumber > 1 && `Attempt ${attemptNumber}`,
+        advice,
+      )}
       titleTrailing={
         isChoosingStatus && (
           <Button

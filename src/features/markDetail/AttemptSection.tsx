@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useDatabase } from '@/components/DatabaseContext';
 import { useSettings } from '@/components/SettingsProvider';
@@ -9,10 +9,11 @@ import type { AiResult } from '@/domain/entities/aiResult';
 import { createMarkId, type Mark } from '@/domain/entities/mark';
 import type { Criterion } from '@/domain/entities/rubric';
 import { toLocalDate } from '@/domain/format/localDates';
+import { NO_VALUE_TEXT } from '@/domain/format/numbers';
 import { getLatestAttempt } from '@/domain/marks/attempts';
 import type { MarkChange } from '@/domain/marks/markAction';
 import { createCellAction, type MarkCell } from '@/domain/marks/markCell';
-import { getCriterionMaximum } from '@/domain/rubrics/rubricScore';
+import { computeRubricScore, getCriterionMaximum } from '@/domain/rubrics/rubricScore';
 import { useAppNavigation } from '@/navigation/routes';
 import { Badge } from '@/ui/Badge';
 import { RowGroup, Section } from '@/ui/Card';
@@ -21,6 +22,7 @@ import { Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
 import { DaysLateRow } from './DaysLateRow';
+import { RubricLevelSheet } from './RubricLevelSheet';
 
 interface AttemptSectionProps {
   cell: MarkCell;
@@ -34,11 +36,15 @@ interface AttemptSectionProps {
 export function AttemptSection(props: AttemptSectionProps): ReactElement {
   const { cell, attempt, isCounted, aiResults, onEditScore } = props;
   const { assignment, student, attempts } = cell;
+  const { rubric, maxPoints } = assignment;
   const database = useDatabase();
   const { areMarksHidden } = useSettings();
+  const [editedCriterion, setEditedCriterion] = useState<Criterion>();
   const markId = createMarkId(assignment.id, student.id, attempt);
   const mark = attempts.find(({ id }) => id === markId);
   const status = mark?.status ?? 'none';
+  const savedScores = mark?.criterionScores ?? {};
+  const hasLevels = Object.keys(savedScores).length > 0;
   const hasRetakes = attempts.length > 1;
   const isLatest = mark === getLatestAttempt(attempts);
   const attemptAiResults = aiResults.filter((result) => result.markId === markId);
@@ -61,7 +67,7 @@ export function AttemptSection(props: AttemptSectionProps): ReactElement {
         <AttemptScoreRow
           name={hasRetakes ? `Score of attempt ${attempt}` : 'Score'}
           mark={mark}
-          maxPoints={assignment.maxPoints}
+          maxPoints={maxPoints}
           hasCountedBadge={hasRetakes && isCounted && !areMarksHidden}
           onPress={onEditScore}
         />
@@ -72,14 +78,23 @@ export function AttemptSection(props: AttemptSectionProps): ReactElement {
             onChange={saveChange}
           />
         )}
-        {assignment.rubric?.criteria.map((criterion) => {
-          const points = mark?.criterionScores[criterion.id];
-          return (
-            points !== undefined && (
-              <CriterionRow key={criterion.id} criterion={criterion} points={points} />
-            )
-          );
-        })}
+        {hasLevels &&
+          rubric?.criteria.map((criterion) => (
+            <CriterionRow
+              key={criterion.id}
+              criterion={criterion}
+              points={savedScores[criterion.id]}
+              onPress={() => setEditedCriterion(criterion)}
+            />
+          ))}
+        {!hasLevels && rubric && (
+          <ListRow
+            title="Use the rubric"
+            accessibleName={hasRetakes ? `Use the rubric for attempt ${attempt}` : undefined}
+            hasChevron
+            onPress={() => setEditedCriterion(rubric.criteria[0])}
+          />
+        )}
         {!isLatest && !areMarksHidden && mark?.feedback ? (
           <ListRow title="Feedback" subtitle={mark.feedback} />
         ) : null}
@@ -99,6 +114,18 @@ export function AttemptSection(props: AttemptSectionProps): ReactElement {
           <ListRow title="Remove retake" titleColor="danger" onPress={removeRetake} />
         )}
       </RowGroup>
+      {rubric && editedCriterion && (
+        <RubricLevelSheet
+          rubric={rubric}
+          initialCriterion={editedCriterion}
+          savedScores={savedScores}
+          onSave={(criterionScores) => {
+            const score = computeRubricScore(rubric, criterionScores, maxPoints);
+            saveChange({ type: 'setScore', score, criterionScores });
+          }}
+          onClose={() => setEditedCriterion(undefined)}
+        />
+      )}
     </Section>
   );
 }
@@ -142,25 +169,28 @@ function AttemptScoreRow(props: AttemptScoreRowProps): ReactElement {
   );
 }
 
-function CriterionRow({
-  criterion,
-  points,
-}: {
+interface CriterionRowProps {
   criterion: Criterion;
-  points: number;
-}): ReactElement {
+  points: number | undefined;
+  onPress: () => void;
+}
+
+function CriterionRow({ criterion, points, onPress }: CriterionRowProps): ReactElement {
   const { areMarksHidden } = useSettings();
   const { formatNumber, formatScore } = useFormatters();
   const level = criterion.levels.find((candidate) => candidate.points === points);
+  const pointsText = points === undefined ? NO_VALUE_TEXT : formatScore(points);
   return (
     <ListRow
       title={criterion.name}
       subtitle={areMarksHidden ? undefined : level?.label}
       trailing={
         <Text color="textSecondary" isTabular>
-          {formatScore(points)}/{formatNumber(getCriterionMaximum(criterion))}
+          {pointsText}/{formatNumber(getCriterionMaximum(criterion))}
         </Text>
       }
+      hasChevron
+      onPress={onPress}
     />
   );
 }

@@ -2,17 +2,15 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactElement } from 'react';
 
 import { useCurrentDate } from '@/components/CurrentDateProvider';
-import { useDatabase } from '@/components/DatabaseContext';
 import { MarkEditorSheet } from '@/components/markEntry/MarkEditorSheet';
 import { ScreenQueryBoundary } from '@/components/QueryBoundary';
 import { UndoButton } from '@/components/UndoButton';
 import { useQuery } from '@/components/useQuery';
-import { submitMarkAction } from '@/database/commands/markCommands';
 import { observeMarkDetail, type MarkDetailRecords } from '@/database/queries/markDetailQueries';
+import type { Mark } from '@/domain/entities/mark';
 import { formatStudentName } from '@/domain/entities/student';
 import { computeAssignmentResult } from '@/domain/grading/computeAssignmentResult';
 import { getLatestAttempt, isUnmarked } from '@/domain/marks/attempts';
-import { createCellAction } from '@/domain/marks/markCell';
 import type { ScreenProps } from '@/navigation/routes';
 import { Button } from '@/ui/Button';
 import { CompactHeader } from '@/ui/Header';
@@ -35,17 +33,15 @@ export function MarkDetailScreen({ route }: ScreenProps<'MarkDetail'>): ReactEle
 
 function MarkDetail({ cell, aiResults }: MarkDetailRecords): ReactElement {
   const { schoolClass, assignment, student, attempts } = cell;
-  const database = useDatabase();
   const feedbackEditor = useFeedbackEditor(cell);
   const [editedAttempt, setEditedAttempt] = useState<number>();
   const result = computeAssignmentResult(attempts, assignment, schoolClass, useCurrentDate());
   // An unmarked paper has no record yet, and is displayed as a blank first attempt.
   const attemptNumbers = attempts.length === 0 ? [1] : attempts.map(({ attempt }) => attempt);
 
-  function addRetake(): void {
-    const attempt = (getLatestAttempt(attempts)?.attempt ?? 0) + 1;
-    void submitMarkAction(database, createCellAction(cell, { type: 'addAttempt' }, attempt));
-    setEditedAttempt(attempt);
+  /** The attempt is stored only once the editor saves a score or status. */
+  function startRetake(): void {
+    setEditedAttempt((getLatestAttempt(attempts)?.attempt ?? 0) + 1);
   }
 
   const header = (
@@ -77,16 +73,22 @@ function MarkDetail({ cell, aiResults }: MarkDetailRecords): ReactElement {
         />
       ))}
       {!isUnmarked(attempts) && (
-        <Button label="Add a retake" icon={RotateCcw} variant="secondary" onPress={addRetake} />
+        <Button label="Add a retake" icon={RotateCcw} variant="secondary" onPress={startRetake} />
       )}
       <FeedbackSection cell={cell} editor={feedbackEditor} />
       {editedAttempt !== undefined && (
         <MarkEditorSheet
-          cell={{ ...cell, attempts: attempts.filter(({ attempt }) => attempt <= editedAttempt) }}
+          cell={{ ...cell, attempts: getAttemptsThrough(attempts, editedAttempt) }}
           attempt={editedAttempt}
           onClose={() => setEditedAttempt(undefined)}
         />
       )}
     </Screen>
   );
+}
+
+/** Returns the attempts up to `lastAttempt`, or none if it is not stored, so that it starts blank. */
+function getAttemptsThrough(attempts: Mark[], lastAttempt: number): Mark[] {
+  const isStored = attempts.some(({ attempt }) => attempt === lastAttempt);
+  return isStored ? attempts.filter(({ attempt }) => attempt <= lastAttempt) : [];
 }

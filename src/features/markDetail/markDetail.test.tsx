@@ -5,10 +5,17 @@ import { buildAssignment, buildClass, buildClassRecords, buildMark } from '@test
 import { renderApp } from '@test/renderApp';
 import { enterScore, fillField, openAssignment, press } from '@test/userActions';
 
+const levels = [
+  { label: 'Emerging', points: 2 },
+  { label: 'Secure', points: 4 },
+];
 const rubric = {
   id: 'rubric1',
   title: 'Lab report',
-  criteria: [{ id: 'method', name: 'Method', levels: [{ label: 'Secure', points: 4 }] }],
+  criteria: [
+    { id: 'method', name: 'Method', levels },
+    { id: 'results', name: 'Results', levels },
+  ],
 };
 const firstAttempt = buildMark({ rawScore: 12 });
 const retake = buildMark({ attempt: 2, rawScore: 16 });
@@ -38,6 +45,15 @@ describe('attempts', () => {
       await screen.findByLabelText('Score of attempt 2, 16 out of 20, counts'),
     ).toBeOnTheScreen();
     expect(screen.getByLabelText('Score of attempt 1, 12 out of 20')).toBeOnTheScreen();
+  });
+
+  test('cancelling a retake adds no attempt', async () => {
+    await renderMarkDetail([firstAttempt]);
+
+    await press('Add a retake');
+    await press('Cancel');
+
+    expect(screen.getByLabelText('Score, 12 out of 20')).toBeOnTheScreen();
   });
 
   test('editing an earlier attempt leaves the retake unchanged', async () => {
@@ -123,6 +139,34 @@ describe('attempts', () => {
     expect(screen.getByText('Method')).toBeOnTheScreen();
     expect(screen.queryByText('Secure')).toBeNull();
     expect(screen.queryByDisplayValue('Full marks')).toBeNull();
+  });
+});
+
+describe('rubric', () => {
+  test('changing a level saves the scaled total', async () => {
+    await renderMarkDetail([
+      buildMark({ rawScore: 20, criterionScores: { method: 4, results: 4 } }),
+    ]);
+
+    await press('Method');
+    await press('Emerging', 'radio');
+
+    expect(await screen.findByLabelText('Score, 15 out of 20')).toBeOnTheScreen();
+  });
+
+  test('a typed score is replaced only once every criterion has a level', async () => {
+    const { sqlDriver } = await renderMarkDetail([firstAttempt]);
+    await press('Use the rubric');
+
+    await press('Emerging', 'radio');
+    expect(sqlDriver.readStoredRecords('marks')).toEqual([firstAttempt]);
+    await press('Secure', 'radio');
+
+    await waitFor(() =>
+      expect(sqlDriver.readStoredRecords('marks')).toMatchObject([
+        { rawScore: 15, criterionScores: { method: 2, results: 4 } },
+      ]),
+    );
   });
 });
 
