@@ -124,9 +124,9 @@ function BatchScan({ records, pages }: { records: ScanRecords; pages: ScanPage[]
         session={session}
         page={page}
         subtitle={formatPageNumbers([page], pages)}
-        extraTool={<IconButton icon={Trash} label="Delete this page" onPress={deletePage} />}
+        extraTool={<IconButton icon={Trash} label="Delete this photo" onPress={deletePage} />}
         primaryAction={{ label: 'Done', onPress: popStep }}
-        fallbackAction={{ label: 'Delete this page', onPress: deletePage }}
+        fallbackAction={{ label: 'Delete this photo', onPress: deletePage }}
         onRescan={() => pushStep({ name: 'capture', replacedPageId: page.id })}
       />
     );

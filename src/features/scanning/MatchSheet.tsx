@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import type { ScanPage } from '@/domain/entities/scanPage';
 import { formatStudentName, type Student } from '@/domain/entities/student';
+import { formatCount } from '@/domain/format/numbers';
 import { formatPageNumbers, type Paper } from '@/domain/scanning/groupScanPages';
 import { Avatar } from '@/ui/Avatar';
 import { RowGroup, Section } from '@/ui/Card';
@@ -18,6 +19,7 @@ import { RADII, SPACING } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
 import { HeaderPreview, PageImage } from './PageImages';
+import { usePhotoDeletionGuard } from './usePhotoDeletionGuard';
 import type { ScanSession } from './useScanSession';
 
 export type OpenSheet =
@@ -35,8 +37,14 @@ interface MatchSheetProps {
 
 export function MatchSheet(props: MatchSheetProps): ReactElement {
   const { session, sheet, onChange, onAssign, onOpenPage } = props;
+  const confirmPhotoDeletion = usePhotoDeletionGuard();
   const sheetProps = { session, onClose: () => onChange(undefined) };
   const chooseStudent = ({ pages }: Paper): void => onChange({ name: 'student', pages });
+
+  async function deletePages(pages: ScanPage[]): Promise<void> {
+    const isConfirmed = await confirmPhotoDeletion(pages, 'It cannot be undone. No mark changes.');
+    if (isConfirmed) await session.deletePages(pages);
+  }
 
   switch (sheet.name) {
     case 'student':
@@ -52,12 +60,12 @@ export function MatchSheet(props: MatchSheetProps): ReactElement {
         <PaperPickerSheet
           {...sheetProps}
           title="Which one do you keep?"
-          subtitle="The rest are deleted."
+          subtitle="The photos of the rest are deleted."
           papers={sheet.papers}
           onSelect={(keptPaper) => {
             const otherPapers = sheet.papers.filter((paper) => paper !== keptPaper);
             onChange(undefined);
-            void session.deletePages(otherPapers.flatMap((paper) => paper.pages));
+            void deletePages(otherPapers.flatMap((paper) => paper.pages));
           }}
         />
       );
@@ -83,9 +91,10 @@ export function MatchSheet(props: MatchSheetProps): ReactElement {
         { label: 'Change student', icon: UserRound, onPress: () => chooseStudent(paper) },
         {
           label: 'Delete this paper',
+          description: `Deletes its ${formatCount(paper.pages.length, 'photo')}`,
           icon: Trash,
           isDestructive: true,
-          onPress: () => session.deletePages(paper.pages),
+          onPress: () => deletePages(paper.pages),
         },
       ];
       const title = formatStudentName(paper.student);

@@ -88,7 +88,7 @@ function PageScan({ records, student }: { records: ScanRecords; student: Student
     const replacedPageId = step.name === 'capture' ? step.replacedPageId : undefined;
     return (
       <CaptureStep
-        header={<CompactHeader title="Scan page" subtitle={studentName} />}
+        header={<CompactHeader title="Scan this paper" subtitle={studentName} />}
         hint="Fit the whole page, name at the top"
         manualAction={manualAction}
         onCapture={async (fileName) => {
@@ -110,7 +110,7 @@ function PageScan({ records, student }: { records: ScanRecords; student: Student
       </Column>
       <IconButton
         icon={Trash}
-        label="Delete this page"
+        label="Delete this photo"
         onPress={() => session.deletePages([page])}
       />
     </Row>

@@ -20,6 +20,7 @@ import type { ReadingState } from './ReadingScheduler';
 import { ResultReview } from './ResultReview';
 import type { ApprovedScores } from './reviewMachine';
 import { BusyState, MANUAL_ENTRY_LABEL, type StepAction } from './stepParts';
+import { usePhotoDeletionGuard } from './usePhotoDeletionGuard';
 import type { ScanSession } from './useScanSession';
 
 interface PaperReviewProps {
@@ -45,6 +46,7 @@ export function PaperReview(props: PaperReviewProps): ReactElement {
   const { student, pages } = paper;
   const database = useDatabase();
   const { haptics } = useServices();
+  const confirmPhotoDeletion = usePhotoDeletionGuard();
   const [isEnteringScore, setIsEnteringScore] = useState(false);
   const attempts = session.marks.filter((mark) => mark.studentId === student.id);
   const cell = { schoolClass, assignment, student, attempts };
@@ -57,10 +59,20 @@ export function PaperReview(props: PaperReviewProps): ReactElement {
     return isSaved;
   }
 
-  async function discardPaper(): Promise<boolean> {
+  async function deletePaper(): Promise<boolean> {
     const isDeleted = await session.deletePages(pages);
     if (isDeleted) props.onFinished();
     return isDeleted;
+  }
+
+  async function discardPaper(): Promise<boolean> {
+    const message = 'The AI’s result is discarded too. The mark stays as it is.';
+    return (await confirmPhotoDeletion(pages, message)) && deletePaper();
+  }
+
+  async function startManualEntry(): Promise<void> {
+    const message = 'They are deleted when you save your own score.';
+    if (await confirmPhotoDeletion(pages, message)) setIsEnteringScore(true);
   }
 
   const renderHeader = (action?: ReactNode): ReactElement => (
@@ -84,7 +96,7 @@ export function PaperReview(props: PaperReviewProps): ReactElement {
       );
     }
 
-    const manualAction = { label: MANUAL_ENTRY_LABEL, onPress: () => setIsEnteringScore(true) };
+    const manualAction = { label: MANUAL_ENTRY_LABEL, onPress: startManualEntry };
     if (state.status !== 'failed') {
       const illustration = pages[0] && (
         <View aria-hidden style={{ width: 160 }}>
@@ -122,7 +134,8 @@ export function PaperReview(props: PaperReviewProps): ReactElement {
       {isEnteringScore && (
         <MarkEditorSheet
           cell={cell}
-          onSaved={discardPaper}
+          advice={`Saving deletes the ${pages.length === 1 ? 'photo' : 'photos'}`}
+          onSaved={deletePaper}
           onClose={() => setIsEnteringScore(false)}
         />
       )}
