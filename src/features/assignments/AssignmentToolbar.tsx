@@ -5,10 +5,12 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 
+import { useSettings } from '@/components/SettingsProvider';
 import type { AssignmentRecords } from '@/domain/entities/classRecords';
 import type { MarkingProgress } from '@/domain/marks/markingProgress';
 import { useAppNavigation } from '@/navigation/routes';
 import { Icon } from '@/ui/Icon';
+import type { MenuItem } from '@/ui/MenuSheet';
 import { Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { createStylesHook, RADII, SPACING } from '@/ui/theme';
@@ -30,21 +32,23 @@ export function AssignmentToolbar({
   const { id: assignmentId, classId } = records.assignment;
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const { isAiEnabled } = useSettings();
   const [isBulkScoreOpen, setIsBulkScoreOpen] = useState(false);
   const openExport = (): void => navigation.navigate('Export', { classId, assignmentId });
 
-  const actions = [
+  const scanAction = {
+    label: 'Scan stack',
+    icon: ScanLine,
+    onPress: () => navigation.navigate('BatchScan', { assignmentId }),
+  };
+  const actions: MenuItem[] = [
     {
       label: 'Score all',
       icon: CopyCheck,
       isDisabled: progress.unmarkedCount === 0,
       onPress: () => setIsBulkScoreOpen(true),
     },
-    {
-      label: 'Scan stack',
-      icon: ScanLine,
-      onPress: () => navigation.navigate('BatchScan', { assignmentId }),
-    },
+    ...(isAiEnabled ? [scanAction] : []),
     {
       label: 'Read back',
       icon: Presentation,

@@ -50,7 +50,7 @@ function CommentList({ records, comments }: CommentedClass): ReactElement {
   const { schoolClass } = records;
   const classId = schoolClass.id;
   const navigation = useAppNavigation();
-  const { areMarksHidden } = useSettings();
+  const { areMarksHidden, isAiEnabled } = useSettings();
   const grades = useClassGrades(records);
   const entries = useMemo(() => listCommentEntries(grades, comments), [grades, comments]);
   const subtitle = joinDetails(schoolClass.name, schoolClass.term);
@@ -85,7 +85,7 @@ function CommentList({ records, comments }: CommentedClass): ReactElement {
   const nextEntry = entries.find(({ status }) => status !== 'approved');
   const footer = nextEntry && (
     <Row gap="sm" isWrapping>
-      {listDraftableStudents(grades, entries).length > 0 && (
+      {isAiEnabled && listDraftableStudents(grades, entries).length > 0 && (
         <Button
           label="Draft with AI"
           icon={Sparkles}

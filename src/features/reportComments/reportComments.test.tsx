@@ -150,6 +150,12 @@ describe('AI drafts', () => {
     return calls;
   }
 
+  test('are not offered when AI is switched off', async () => {
+    await renderComments({ settings: { isAiEnabled: false } });
+
+    expect(screen.queryByText('Draft with AI')).toBeNull();
+  });
+
   function resolveDraft({ request, resolve }) {
     return act(async () =>
       resolve({ ok: true, value: { comment: `${request.studentToken} did well.` } }),

@@ -9,6 +9,7 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useFieldArray, useForm, useWatch, type FieldErrors } from 'react-hook-form';
 
 import { useDatabase } from '@/components/DatabaseContext';
+import { useSettings } from '@/components/SettingsProvider';
 import { useFormatters } from '@/components/useFormatters';
 import { useTask } from '@/components/useTask';
 import type { Assignment } from '@/domain/entities/assignment';
@@ -63,6 +64,7 @@ export function RubricForm(props: RubricFormProps): ReactElement {
   const isDraft = source === 'draft';
   const database = useDatabase();
   const navigation = useAppNavigation();
+  const { isAiEnabled } = useSettings();
   const { decimalSeparator } = useServices().locale;
   const { runTask, isRunning } = useTask();
   const { control, handleSubmit, getValues, trigger, formState } = useForm({
@@ -127,7 +129,7 @@ export function RubricForm(props: RubricFormProps): ReactElement {
     ];
   }
 
-  const builderButton = source === 'blank' && (
+  const builderButton = isAiEnabled && source === 'blank' && (
     <IconButton
       icon={Sparkles}
       label="Draft with AI"

@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 
 import { useDatabase } from '@/components/DatabaseContext';
 import { ScreenQueryBoundary } from '@/components/QueryBoundary';
+import { useSettings } from '@/components/SettingsProvider';
 import { useFormatters } from '@/components/useFormatters';
 import { useQuery } from '@/components/useQuery';
 import { useTask } from '@/components/useTask';
@@ -41,6 +42,7 @@ export function RubricListScreen(): ReactElement {
 
 function RubricList({ rubrics }: { rubrics: Rubric[] }): ReactElement {
   const navigation = useAppNavigation();
+  const { isAiEnabled } = useSettings();
   const header = <LargeHeader title="Rubrics" />;
   const footer = (
     <>
@@ -49,12 +51,14 @@ function RubricList({ rubrics }: { rubrics: Rubric[] }): ReactElement {
         icon={Plus}
         onPress={() => navigation.navigate('RubricEditor', {})}
       />
-      <Button
-        label="Draft with AI"
-        icon={Sparkles}
-        variant="secondary"
-        onPress={() => navigation.navigate('RubricBuilder', {})}
-      />
+      {isAiEnabled && (
+        <Button
+          label="Draft with AI"
+          icon={Sparkles}
+          variant="secondary"
+          onPress={() => navigation.navigate('RubricBuilder', {})}
+        />
+      )}
     </>
   );
 

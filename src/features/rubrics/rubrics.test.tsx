@@ -203,10 +203,19 @@ describe('the rubric builder', () => {
     expect(screen.getByLabelText('Describe the work')).toHaveDisplayValue(/^An essay/);
   });
 
-  test('offers the editor when AI is switched off', async () => {
+  test('is not offered when AI is switched off', async () => {
     await openRubricList({ settings: { isAiEnabled: false } });
+
+    await press('New rubric');
+    await screen.findByLabelText('Rubric title');
+
+    expect(screen.queryByLabelText('Draft with AI', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('offers the editor when AI is not set up', async () => {
+    await openRubricList();
     await press('Draft with AI');
-    await screen.findByText('AI is switched off');
+    await screen.findByText('AI is not set up');
 
     await press('Write it myself');
 

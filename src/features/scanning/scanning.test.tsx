@@ -207,6 +207,19 @@ describe('result review', () => {
     await waitFor(() => expect(screen.getByLabelText('Approve 17.5')).toBeEnabled());
   });
 
+  test('declining to delete several photos keeps the result open', async () => {
+    await renderScanApp({ headers: ['Amara Okafor', ''] });
+    await capturePage();
+    await pressLabel('Add a page');
+    await takePhotos();
+    await pressLabel('Read 2 pages');
+
+    await pressLabel('Discard');
+    await pressLabel('Keep them');
+
+    await waitFor(() => expect(screen.getByLabelText('Approve 14')).toBeEnabled());
+  });
+
   test('choosing a level updates the score', async () => {
     await renderScanApp({
       records: { assignments: [buildAssignment({ rubric: buildRubric() })] },
@@ -255,6 +268,15 @@ describe('result review', () => {
 });
 
 describe('stack scan', () => {
+  test('is not offered when AI is switched off', async () => {
+    await renderApp({ classes: [buildClassRecords()], settings: { isAiEnabled: false } });
+
+    await openAssignment();
+
+    await screen.findByText('Score all');
+    expect(screen.queryByText('Scan stack')).toBeNull();
+  });
+
   test('pages and their matches survive a restart', async () => {
     await renderScanApp({ headers: ['Amara Okafor', 'Ben'] });
     await captureBatch(2);
@@ -291,6 +313,17 @@ describe('stack scan', () => {
 
     await screen.findByText('1 of 1 matched');
     await expectImageCount(pageImageStore, 1);
+  });
+
+  test('Keep one asks before it deletes several photos', async () => {
+    const { pageImageStore } = await renderScanApp({ headers: Array(3).fill('Ben Carter') });
+    await captureBatch(3);
+
+    await pressLabel('Keep one');
+    await press('Page 2');
+
+    await screen.findByText('Delete 2 photos?');
+    await expectImageCount(pageImageStore, 3);
   });
 
   test('Reassign gives one of two papers to another student', async () => {
