@@ -205,9 +205,9 @@ test('AI not set up, then switched off', async ({ app, page }) => {
   await app.press('Classes', 'tab');
   await app.press(/^10B Biology/);
   await app.press(/^Enzyme lab report/);
-  await app.press('Scan stack');
-  await app.expectText('AI is switched off');
-  await app.saveScreenshot('scan-failure-disabled');
+  await app.expectText('Score all');
+  await expect(app.getControl('Scan stack')).toHaveCount(0);
+  await app.saveScreenshot('scan-switched-off');
 });
 
 test('a feedback draft', async ({ app, page }) => {
@@ -216,7 +216,7 @@ test('a feedback draft', async ({ app, page }) => {
   await app.press('Details');
   await app.press('Draft with AI');
   await app.saveScreenshot('feedback-form');
-  await app.fillField('Your tone', 'Lovely diagrams, Ben! Next time, label both axes.');
+  await app.fillField('Tone sample', 'Lovely diagrams, Ben! Next time, label both axes.');
   await stubReply(app, 200, { refused: true });
   await app.press('Write a draft');
   await app.expectText('Could not write a draft');

@@ -106,7 +106,7 @@ test('check 9: a feedback request holds no name', async () => {
   await press('Details');
   await press('Draft with AI');
 
-  await fillField('Your tone', 'Lovely diagrams, Chloé! Ask ben for help.');
+  await fillField('Tone sample', 'Lovely diagrams, Chloé! Ask ben for help.');
   await press('Write a draft');
 
   expect(await screen.findByLabelText('Feedback draft')).toHaveDisplayValue(/Maya/);

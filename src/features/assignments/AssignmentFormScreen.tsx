@@ -90,7 +90,7 @@ function AssignmentForm({ records, editedAssignment }: AssignmentFormProps): Rea
     <Screen
       header={
         <CompactHeader
-          title={editedAssignment ? 'Edit assignment' : 'New assignment'}
+          title={editedAssignment ? 'Edit assignment' : 'Add an assignment'}
           subtitle={schoolClass.name}
         />
       }

@@ -84,7 +84,7 @@ export function BackupScreen(): ReactElement {
       <RowGroup>
         <ListRow
           title={lastBackupAt ? `Last backup ${formatTimestamp(lastBackupAt)}` : 'No backup yet'}
-          subtitle="One encrypted file with every class, mark, comment and setting. Page images are left out."
+          subtitle="One encrypted file with every class, mark, comment and setting. Photos of pages are left out."
           leading={
             lastBackupAt ? (
               <IconAvatar icon={ShieldCheck} tone="success" />

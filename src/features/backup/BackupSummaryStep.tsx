@@ -66,7 +66,7 @@ export function BackupSummaryStep({ header, backup }: BackupSummaryStepProps): R
     >
       <Section
         title={`Backup from ${formatTimestamp(backup.createdAt)}`}
-        footnote="Page images are not part of a backup."
+        footnote="Photos of pages are not part of a backup."
       >
         <Card>
           <StatRow stats={stats} />

@@ -94,7 +94,7 @@ function ClassForm({ classes, editedClass }: ClassFormProps): ReactElement {
 
   return (
     <Screen
-      header={<CompactHeader title={editedClass ? 'Edit class' : 'New class'} />}
+      header={<CompactHeader title={editedClass ? 'Edit class' : 'Add a class'} />}
       footer={
         <Button
           label={editedClass ? 'Save' : 'Create class'}

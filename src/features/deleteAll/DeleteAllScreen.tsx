@@ -49,7 +49,7 @@ export function DeleteAllScreen(): ReactElement {
         tone="danger"
         icon={TriangleAlert}
         title="This cannot be undone"
-        message={`It erases ${classesText} and every student, mark, comment, rubric, page image and setting in this app. Backups and exports that you saved elsewhere are not touched.`}
+        message={`It erases ${classesText} and every student, mark, comment, rubric, photo and setting in this app. Backups and exports that you saved elsewhere are not touched.`}
         actions={
           <Button
             label="Back up first"

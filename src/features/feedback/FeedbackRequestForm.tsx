@@ -88,7 +88,7 @@ export function FeedbackRequestForm({
       <FormTextField
         control={control}
         name="toneSample"
-        label="Your tone"
+        label="Tone sample"
         placeholder="Optional. Paste feedback that sounds like you."
         hint="Remembered for next time. Roster names are replaced before anything is sent."
         multiline

@@ -49,7 +49,7 @@ test('approval saves the edited draft', async () => {
 test('the language and tone sample are remembered', async () => {
   const { sqlDriver } = await openFeedbackDraft();
   await fillField('Language', 'Welsh');
-  await fillField('Your tone', 'Da iawn!');
+  await fillField('Tone sample', 'Da iawn!');
 
   await press('Write a draft');
 

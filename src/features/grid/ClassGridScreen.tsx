@@ -80,7 +80,7 @@ function ClassGrid({ records }: { records: ClassRecords }): ReactElement {
       <IconButton icon={Share} label="Export" onPress={openExport} />
       <Button
         label="Assignment"
-        accessibleName="New assignment"
+        accessibleName="Add an assignment"
         icon={Plus}
         shape="compact"
         style={{ borderRadius: RADII.pill }}
@@ -107,7 +107,7 @@ function ClassGrid({ records }: { records: ClassRecords }): ReactElement {
           <IconButton icon={Share} label="Export and print" onPress={openExport} />
           <IconButton
             icon={Plus}
-            label="New assignment"
+            label="Add an assignment"
             variant="primary"
             onPress={openAssignmentForm}
           />

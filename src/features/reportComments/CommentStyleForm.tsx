@@ -104,7 +104,7 @@ export function CommentStyleForm({
         tone="success"
         icon={ShieldCheck}
         title="Names stay on this device"
-        message="Each student’s marks are sent under a code, with the class name, the titles and any writing sample you have saved."
+        message="Each student’s marks are sent under a code, with the class name, the titles and any tone sample you have saved."
       />
     </Screen>
   );

@@ -27,7 +27,7 @@ export function PrivacyScreen(): ReactElement {
         <RowGroup>
           <ListRow
             title="Your gradebook"
-            subtitle="Classes, student names and ids, assignments, answer keys, rubrics, marks, feedback and report comments. No other column of a roster file is kept."
+            subtitle="Classes, student names and IDs, assignments, answer keys, rubrics, marks, feedback and report comments. No other column of a roster file is kept."
             leading={<IconAvatar icon={Users} />}
           />
           <ListRow
@@ -72,7 +72,7 @@ export function PrivacyScreen(): ReactElement {
           />
           <ListRow
             title="Nothing kept after deleting"
-            subtitle="Deleting a student or a class erases their records and page images from this device."
+            subtitle="Deleting a student or a class erases their records and photos from this device."
             leading={<IconAvatar icon={Trash2} tone="success" />}
           />
         </RowGroup>

@@ -23,7 +23,7 @@ const SENT_DATA = [
     subtitle:
       'The title, maximum, score, rubric scores and transcript, with your language and tone sample.',
   },
-  { title: 'To build a rubric', subtitle: 'Your description and the maximum.' },
+  { title: 'To draft a rubric', subtitle: 'Your description and the maximum.' },
   {
     title: 'To draft a report comment',
     subtitle:
