@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useSettings } from '@/components/SettingsProvider';
 import { StatusBadge } from '@/components/StatusBadge';
@@ -22,6 +23,7 @@ interface StudentResultsProps {
 /** Short enough to stay visible above the comment while the keyboard is open. */
 export function GradeSummary({ grades, studentId }: StudentResultsProps): ReactElement {
   const { formatPercent, formatGrade } = useFormatters();
+  const { fontScale } = useWindowDimensions();
   const { overallPct } = grades.getStudentGrade(studentId);
   const categoryTexts = grades
     .getCategoryResults(studentId)
@@ -35,7 +37,11 @@ export function GradeSummary({ grades, studentId }: StudentResultsProps): ReactE
             {formatGrade(overallPct, grades.records.schoolClass)}
           </Text>
         </Text>
-        <Text variant="caption" color="textSecondary" style={{ flex: 1, minWidth: 120 }}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          style={{ flex: 1, minWidth: 120 * fontScale }}
+        >
           {overallPct === null ? 'No marks yet' : joinDetails(...categoryTexts)}
         </Text>
       </Row>
