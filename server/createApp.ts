@@ -87,9 +87,9 @@ function addModelRoute<Request, Reply>(
 }
 
 /** Keeps replies, which quote students' work, out of proxy and device caches. */
-const forbidCaching: MiddlewareHandler = (context, next) => {
+const forbidCaching: MiddlewareHandler = async (context, next) => {
+  await next();
   context.header('Cache-Control', 'no-store');
-  return next();
 };
 
 export function createApp({ model, accessKeys, limits, logRequest }: AppOptions): Hono {
