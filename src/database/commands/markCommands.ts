@@ -6,8 +6,8 @@ import type { Database } from '@/database/Database';
 import type { MarkRevision, RelatedChanges } from '@/database/MarkActionLog';
 import { getRecord, getRecords, requireRecord } from '@/database/readRecords';
 import type { Mark } from '@/domain/entities/mark';
-import { applyMarkEdits, getTargetAttempt } from '@/domain/marks/applyMarkEdits';
-import { isSameCell, type MarkAction, type MarkEdit } from '@/domain/marks/markAction';
+import { applyMarkEdits, resolveAttempts } from '@/domain/marks/applyMarkEdits';
+import type { MarkAction, MarkEdit } from '@/domain/marks/markAction';
 import { isValidScore } from '@/domain/marks/scoreEntry';
 
 /**
@@ -81,7 +81,7 @@ async function writeAction(
   await validateEdits(database, action.edits);
 
   const storedMarks = await getEditedAssignmentMarks(database, action.edits);
-  const edits = action.edits.map((edit) => resolveAttempt(edit, storedMarks));
+  const edits = resolveAttempts(action.edits, storedMarks);
   const editedMarks = applyMarkEdits(storedMarks, edits, { classId, updatedAt: submittedAt });
   const revisions = diffMarks(storedMarks, editedMarks);
   try {
@@ -137,11 +137,6 @@ async function getEditedAssignmentMarks(database: Database, edits: MarkEdit[]): 
     assignmentIds.map((assignmentId) => getRecords(database, 'marks', { assignmentId })),
   );
   return markLists.flat();
-}
-
-function resolveAttempt(edit: MarkEdit, marks: Mark[]): MarkEdit {
-  const attempts = marks.filter((mark) => isSameCell(mark, edit));
-  return { ...edit, attempt: getTargetAttempt(edit, attempts) };
 }
 
 function indexMarks(marks: Mark[]): Map<string, Mark> {

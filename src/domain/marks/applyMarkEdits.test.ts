@@ -72,7 +72,19 @@ test('removing the only score leaves no mark', () => {
 });
 
 test('adding the same attempt twice adds it once', () => {
-  const marks = applyChange([buildMark({ rawScore: 9 })], { type: 'addAttempt' }, 2);
+  const marks = applyChange([buildMark({ rawScore: 9 })], SET_15, 2);
 
-  expect(applyChange(marks, { type: 'addAttempt' }, 2)).toHaveLength(2);
+  expect(applyChange(marks, SET_15, 2)).toHaveLength(2);
+});
+
+test('a later edit of a cell builds on the earlier one', () => {
+  const cell = { assignmentId: 'assignment1', studentId: 'student1' };
+  const edits = [
+    { ...cell, change: SET_15 },
+    { ...cell, change: { type: 'setLate', daysLate: 2 } },
+  ];
+
+  const marks = applyMarkEdits([], edits, { classId: 'class1', updatedAt: '' });
+
+  expect(marks).toMatchObject([{ rawScore: 15, status: 'late' }]);
 });

@@ -1,7 +1,9 @@
+import { group } from 'd3-array';
+
 import { createMarkId, type Mark } from '@/domain/entities/mark';
 
 import { getLatestAttempt } from './attempts';
-import { isSameCell, type MarkChange, type MarkEdit } from './markAction';
+import { createCellKey, type MarkChange, type MarkEdit } from './markAction';
 
 interface EditContext {
   classId: string;
@@ -10,15 +12,25 @@ interface EditContext {
 
 /** Returns `marks` after `edits`, in no particular order. Unedited marks keep their identity. */
 export function applyMarkEdits(marks: Mark[], edits: MarkEdit[], context: EditContext): Mark[] {
-  return edits.reduce((currentMarks, edit) => {
-    const attempts = currentMarks.filter((mark) => isSameCell(mark, edit));
-    const otherMarks = currentMarks.filter((mark) => !isSameCell(mark, edit));
-    return [...otherMarks, ...editAttempts(attempts, edit, context)];
-  }, marks);
+  const attemptsByCell = group(marks, createCellKey);
+  for (const edit of edits) {
+    const cellKey = createCellKey(edit);
+    attemptsByCell.set(cellKey, editAttempts(attemptsByCell.get(cellKey) ?? [], edit, context));
+  }
+  return [...attemptsByCell.values()].flat();
+}
+
+/** Returns `edits`, each with the number of the attempt that it changes among `marks`. */
+export function resolveAttempts(edits: MarkEdit[], marks: Mark[]): MarkEdit[] {
+  const attemptsByCell = group(marks, createCellKey);
+  return edits.map((edit) => ({
+    ...edit,
+    attempt: getTargetAttempt(edit, attemptsByCell.get(createCellKey(edit)) ?? []),
+  }));
 }
 
 /** Returns the number of the attempt that `edit` changes among its cell's `attempts`. */
-export function getTargetAttempt(edit: MarkEdit, attempts: Mark[]): number {
+function getTargetAttempt(edit: MarkEdit, attempts: Mark[]): number {
   return edit.attempt ?? getLatestAttempt(attempts)?.attempt ?? 1;
 }
 
@@ -63,7 +75,6 @@ function getChangedFields(mark: Mark, change: MarkChange): Partial<Mark> {
       return { rawScore: null, criterionScores: {}, source: 'manual' };
     case 'setFeedback':
       return { feedback: change.feedback };
-    case 'addAttempt':
     case 'removeAttempt':
       return {};
   }

@@ -15,13 +15,12 @@ export type MarkChange =
   | { type: 'setLate'; daysLate: number }
   | { type: 'removeScore' }
   | { type: 'setFeedback'; feedback: string }
-  | { type: 'addAttempt' }
   | { type: 'removeAttempt' };
 
 export interface MarkEdit {
   assignmentId: string;
   studentId: string;
-  /** Defaults to the latest attempt. `addAttempt` and `removeAttempt` must specify it. */
+  /** Defaults to the latest attempt. A new number adds a retake. `removeAttempt` must specify it. */
   attempt?: number;
   change: MarkChange;
 }
@@ -39,4 +38,9 @@ export function isSameCell(
   right: Pick<MarkEdit, 'assignmentId' | 'studentId'>,
 ): boolean {
   return left.assignmentId === right.assignmentId && left.studentId === right.studentId;
+}
+
+/** Returns a map key that is equal for the marks and edits of one cell. */
+export function createCellKey(cell: Pick<MarkEdit, 'assignmentId' | 'studentId'>): string {
+  return `${cell.assignmentId}:${cell.studentId}`;
 }

@@ -53,7 +53,6 @@ function trimChange(failed: MarkChange, saved: MarkChange): MarkChange | null {
       return writesScore(saved) ? null : failed;
     case 'setFeedback':
       return saved.type === 'setFeedback' ? null : failed;
-    case 'addAttempt':
     case 'removeAttempt':
       return null;
   }
