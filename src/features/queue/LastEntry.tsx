@@ -1,26 +1,36 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { StatusBadge } from '@/components/StatusBadge';
 import { useQuery } from '@/components/useQuery';
 import { observeUndoableAction } from '@/database/queries/markQueries';
 import { formatStudentName } from '@/domain/entities/student';
+import { getCurrentStatus } from '@/domain/marks/attempts';
+import type { MarkChange } from '@/domain/marks/markAction';
 import { findPaperIndex, type QueuePaper } from '@/domain/queue/queuePapers';
 import { Text } from '@/ui/Text';
 import { createStylesHook, RADII, SHADOWS, SPACING } from '@/ui/theme';
-
-import { PaperResult } from './PaperResult';
 
 interface LastEntryProps {
   papers: QueuePaper[];
   currentPaper: QueuePaper;
 }
 
-/** Confirms the newest entry after its card has left, so that a wrong tap is noticed. */
+function setsStatus(change: MarkChange): boolean {
+  if (change.type === 'setStatus') return change.status !== 'none';
+  return change.type === 'setLate' || (change.type === 'setScore' && change.daysLate !== undefined);
+}
+
+/**
+ * Confirms the status that the newest entry set, after its card has left. It never displays a score,
+ * which could be mistaken for the current student's.
+ */
 export function LastEntry({ papers, currentPaper }: LastEntryProps): ReactElement | null {
   const styles = useStyles();
   const action = useQuery(observeUndoableAction, { assignmentId: currentPaper.assignment.id }).data;
-  const studentId = action?.edits.length === 1 ? action.edits[0]?.studentId : undefined;
-  const paper = papers[findPaperIndex(papers, studentId)];
+  const edit = action?.edits.length === 1 ? action.edits[0] : undefined;
+  if (edit === undefined || !setsStatus(edit.change)) return null;
+  const paper = papers[findPaperIndex(papers, edit.studentId)];
   if (paper === undefined || paper === currentPaper) return null;
   return (
     <View testID="last-entry" accessible style={styles.pill}>
@@ -33,7 +43,7 @@ export function LastEntry({ papers, currentPaper }: LastEntryProps): ReactElemen
       >
         Last: {formatStudentName(paper.student)}
       </Text>
-      <PaperResult paper={paper} variant="label" />
+      <StatusBadge status={getCurrentStatus(paper.attempts)} />
     </View>
   );
 }

@@ -6,13 +6,8 @@ import { getCurrentStatus, getLatestAttempt } from '@/domain/marks/attempts';
 import type { QueuePaper } from '@/domain/queue/queuePapers';
 import { Text } from '@/ui/Text';
 
-interface PaperResultProps {
-  paper: QueuePaper;
-  variant: 'label' | 'headline';
-}
-
 /** The status and score of the latest attempt. A score that the status overrides is left out. */
-export function PaperResult({ paper, variant }: PaperResultProps): ReactElement {
+export function PaperResult({ paper }: { paper: QueuePaper }): ReactElement {
   const { formatScore } = useFormatters();
   const status = getCurrentStatus(paper.attempts);
   const score = getLatestAttempt(paper.attempts)?.rawScore ?? null;
@@ -20,7 +15,7 @@ export function PaperResult({ paper, variant }: PaperResultProps): ReactElement 
     <>
       <StatusBadge status={status} />
       {score !== null && (status === 'none' || status === 'late') && (
-        <Text variant={variant} maxFontSizeMultiplier={1.4} isTabular>
+        <Text variant="headline" maxFontSizeMultiplier={1.4} isTabular>
           {formatScore(score)}
         </Text>
       )}

@@ -55,7 +55,7 @@ export function QueueRoster({ actor, papers, currentIndex }: QueueRosterProps): 
               <ListRow
                 title={formatStudentName(item.student)}
                 leading={<Avatar name={item.student.displayName} />}
-                trailing={<PaperResult paper={item} variant="headline" />}
+                trailing={<PaperResult paper={item} />}
                 isSelected={index === currentIndex}
                 onPress={() => actor.send({ type: 'goToStudent', studentId: item.student.id })}
               />

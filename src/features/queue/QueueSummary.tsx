@@ -88,16 +88,27 @@ export function QueueSummary({ actor, assignment, papers }: QueueSummaryProps): 
           />
         )}
       </ScrollContent>
-      {/* The two lower buttons take the position of Enter, so a double tap must change no mark. */}
+      {/* The lower buttons take the position of Enter, so a double tap must change no mark. */}
       <Column gap="sm" style={styles.footer}>
         <Row>
           <QueueUndoButton actor={actor} assignmentId={assignment.id} isHiddenWhenEmpty />
         </Row>
-        <Button
-          label="Previous paper"
-          variant="secondary"
-          onPress={() => actor.send({ type: 'goBack' })}
-        />
+        <Row gap="sm" isWrapping>
+          <Button
+            label="Previous paper"
+            variant="secondary"
+            style={styles.wrappedButton}
+            onPress={() => actor.send({ type: 'goBack' })}
+          />
+          {!isComplete && (
+            <Button
+              label="Done"
+              variant="secondary"
+              style={styles.wrappedButton}
+              onPress={navigation.goBack}
+            />
+          )}
+        </Row>
         {isComplete ? (
           <Button label="Done" onPress={navigation.goBack} />
         ) : (
@@ -130,7 +141,7 @@ function UnmarkedList(props: {
             key={paper.student.id}
             title={formatStudentName(paper.student)}
             leading={<Avatar name={paper.student.displayName} />}
-            trailing={<PaperResult paper={paper} variant="headline" />}
+            trailing={<PaperResult paper={paper} />}
             hasChevron
             onPress={() => actor.send({ type: 'goToStudent', studentId: paper.student.id })}
           />
@@ -145,4 +156,5 @@ function UnmarkedList(props: {
 
 const styles = StyleSheet.create({
   footer: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  wrappedButton: { flexGrow: 1 },
 });

@@ -167,7 +167,25 @@ describe('input modes', () => {
   });
 });
 
+test('the next card does not show the previous score', async () => {
+  await renderQueue();
+
+  await pressKeys('1', '7', 'Enter');
+
+  await screen.findByLabelText('Undo Amara Okafor');
+  expect(screen.queryByText('17')).toBeNull();
+});
+
 describe('the summary', () => {
+  test('can be closed while papers are unmarked', async () => {
+    await renderQueue();
+    await pressKeys('Skip', 'Skip', 'Skip');
+
+    await pressKeys('Done');
+
+    await waitFor(() => expect(screen.queryByText('3 papers unmarked')).toBeNull());
+  });
+
   test('leads back to a skipped paper', async () => {
     await renderQueue();
     await pressKeys('9', 'Enter', 'Skip', '8', 'Enter');
