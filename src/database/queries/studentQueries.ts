@@ -1,7 +1,7 @@
 import { combineLatest, map, of, switchMap, type Observable } from 'rxjs';
 
 import type { Database } from '@/database/Database';
-import { getRecords, observeRecord, observeRecords } from '@/database/readRecords';
+import { observeRecord, observeRecords } from '@/database/readRecords';
 import type { ClassRecords } from '@/domain/entities/classRecords';
 import type { Student } from '@/domain/entities/student';
 import {
@@ -88,25 +88,4 @@ export function observeStudentProfile(
       );
     }),
   );
-}
-
-export interface StudentRecordCounts {
-  markCount: number;
-  commentCount: number;
-  pageCount: number;
-}
-
-/** Counts the records that deleting `student` would delete. */
-export async function countStudentRecords(
-  database: Database,
-  { id: studentId, classId }: Student,
-): Promise<StudentRecordCounts> {
-  const marks = await getRecords(database, 'marks', { studentId });
-  const comments = await getRecords(database, 'reportComments', { studentId });
-  const classPages = await getRecords(database, 'scanPages', { classId });
-  return {
-    markCount: marks.length,
-    commentCount: comments.length,
-    pageCount: classPages.filter((page) => page.studentId === studentId).length,
-  };
 }

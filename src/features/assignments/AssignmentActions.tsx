@@ -8,8 +8,9 @@ import { useDatabase } from '@/components/DatabaseContext';
 import { HeaderUndoButton } from '@/components/HeaderUndoButton';
 import { useTask } from '@/components/useTask';
 import { deleteAssignment } from '@/database/commands/deleteCommands';
+import { countAssignmentRecords } from '@/database/queries/deletionQueries';
 import type { AssignmentRecords } from '@/domain/entities/classRecords';
-import { formatCount } from '@/domain/format/numbers';
+import { describeDeletion } from '@/domain/format/describeDeletion';
 import { useAppNavigation } from '@/navigation/routes';
 import { useConfirmation } from '@/ui/ConfirmationProvider';
 import { MenuButton, type MenuItem } from '@/ui/MenuSheet';
@@ -17,24 +18,27 @@ import { MenuButton, type MenuItem } from '@/ui/MenuSheet';
 import { CopyAssignmentSheet } from './CopyAssignmentSheet';
 
 export function AssignmentActions({ records }: { records: AssignmentRecords }): ReactElement {
-  const { assignment, marks } = records;
+  const { assignment } = records;
   const { id: assignmentId, classId, title } = assignment;
   const database = useDatabase();
   const navigation = useAppNavigation();
   const requestConfirmation = useConfirmation();
   const { runTask } = useTask();
+  const deletionTask = useTask();
+  const failureMessage = `${title} was not deleted.`;
   const [isCopyOpen, setIsCopyOpen] = useState(false);
 
   async function confirmDeletion(): Promise<void> {
+    const recordCounts = await countAssignmentRecords(database, assignmentId);
     const isConfirmed = await requestConfirmation({
       title: `Delete ${title}?`,
-      message: `This erases the assignment and ${formatCount(marks.length, 'mark')}, with any feedback and scans. It cannot be undone.`,
+      message: `This erases ${describeDeletion(['the assignment'], recordCounts)}, with any feedback. It cannot be undone.`,
       confirmLabel: 'Delete assignment',
       isDestructive: true,
     });
     if (!isConfirmed) return;
     navigation.goBack();
-    runTask(() => deleteAssignment(database, assignmentId), `${title} was not deleted.`);
+    deletionTask.runTask(() => deleteAssignment(database, assignmentId), failureMessage);
   }
 
   const items: MenuItem[] = [
@@ -49,7 +53,12 @@ export function AssignmentActions({ records }: { records: AssignmentRecords }): 
       onPress: () => navigation.navigate('RubricEditor', { assignmentId }),
     },
     { label: 'Copy to other classes', icon: Copy, onPress: () => setIsCopyOpen(true) },
-    { label: 'Delete assignment', icon: Trash2, isDestructive: true, onPress: confirmDeletion },
+    {
+      label: 'Delete assignment',
+      icon: Trash2,
+      isDestructive: true,
+      onPress: () => runTask(confirmDeletion, failureMessage),
+    },
   ];
 
   return (

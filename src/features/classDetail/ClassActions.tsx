@@ -13,7 +13,9 @@ import { useDatabase } from '@/components/DatabaseContext';
 import { useTask } from '@/components/useTask';
 import { updateClass } from '@/database/commands/classCommands';
 import { deleteClass } from '@/database/commands/deleteCommands';
+import { countClassRecords } from '@/database/queries/deletionQueries';
 import type { ClassRecords } from '@/domain/entities/classRecords';
+import { describeDeletion } from '@/domain/format/describeDeletion';
 import { formatCount } from '@/domain/format/numbers';
 import { useAppNavigation } from '@/navigation/routes';
 import { IconButton } from '@/ui/Button';
@@ -21,23 +23,30 @@ import { useConfirmation } from '@/ui/ConfirmationProvider';
 import { MenuButton, type MenuItem } from '@/ui/MenuSheet';
 
 export function ClassActions({ records }: { records: ClassRecords }): ReactElement {
-  const { schoolClass, students, assignments, marks } = records;
+  const { schoolClass, students, assignments } = records;
   const classId = schoolClass.id;
   const database = useDatabase();
   const navigation = useAppNavigation();
   const requestConfirmation = useConfirmation();
   const { runTask } = useTask();
+  const deletionTask = useTask();
+  const failureMessage = `${schoolClass.name} was not deleted.`;
 
   async function confirmDeletion(): Promise<void> {
+    const subjects = [
+      formatCount(students.length, 'student'),
+      formatCount(assignments.length, 'assignment'),
+    ];
+    const recordCounts = await countClassRecords(database, classId);
     const isConfirmed = await requestConfirmation({
       title: `Delete ${schoolClass.name}?`,
-      message: `This erases ${formatCount(students.length, 'student')}, ${formatCount(assignments.length, 'assignment')} and ${formatCount(marks.length, 'mark')}, with their comments and scans. It cannot be undone.`,
+      message: `This erases ${describeDeletion(subjects, recordCounts)}. It cannot be undone.`,
       confirmLabel: 'Delete class',
       isDestructive: true,
     });
     if (!isConfirmed) return;
     navigation.goBack();
-    runTask(() => deleteClass(database, classId), `${schoolClass.name} was not deleted.`);
+    deletionTask.runTask(() => deleteClass(database, classId), failureMessage);
   }
 
   function toggleArchived(): void {
@@ -45,6 +54,11 @@ export function ClassActions({ records }: { records: ClassRecords }): ReactEleme
     runTask(() => updateClass(database, classId, { archived }), 'The class was not changed.');
   }
 
+  const nextTermItem: MenuItem = {
+    label: 'Start next term',
+    icon: CalendarPlus,
+    onPress: () => navigation.navigate('NextTerm', { classId }),
+  };
   const items: MenuItem[] = [
     {
       label: 'Export and print',
@@ -61,11 +75,7 @@ export function ClassActions({ records }: { records: ClassRecords }): ReactEleme
       icon: MessageSquareText,
       onPress: () => navigation.navigate('ReportComments', { classId }),
     },
-    {
-      label: 'Start next term',
-      icon: CalendarPlus,
-      onPress: () => navigation.navigate('NextTerm', { classId }),
-    },
+    ...(schoolClass.archived ? [] : [nextTermItem]),
     {
       label: 'Edit class',
       icon: Pencil,
@@ -74,7 +84,12 @@ export function ClassActions({ records }: { records: ClassRecords }): ReactEleme
     schoolClass.archived
       ? { label: 'Restore class', icon: ArchiveRestore, onPress: toggleArchived }
       : { label: 'Archive class', icon: Archive, onPress: toggleArchived },
-    { label: 'Delete class', icon: Trash2, isDestructive: true, onPress: confirmDeletion },
+    {
+      label: 'Delete class',
+      icon: Trash2,
+      isDestructive: true,
+      onPress: () => runTask(confirmDeletion, failureMessage),
+    },
   ];
 
   return (

@@ -12,9 +12,10 @@ import { useExcuseWork } from '@/components/useExcuseWork';
 import { useTask } from '@/components/useTask';
 import { deleteStudent } from '@/database/commands/deleteCommands';
 import { updateStudent } from '@/database/commands/studentCommands';
-import { countStudentRecords, type StudentRecordCounts } from '@/database/queries/studentQueries';
+import { countStudentRecords } from '@/database/queries/deletionQueries';
 import type { ClassRecords } from '@/domain/entities/classRecords';
 import { formatStudentName, type Student } from '@/domain/entities/student';
+import { describeDeletion } from '@/domain/format/describeDeletion';
 import { formatCount } from '@/domain/format/numbers';
 import { findEarlierWork } from '@/domain/roster/findEarlierWork';
 import { useAppNavigation } from '@/navigation/routes';
@@ -26,12 +27,6 @@ interface RosterStudentMenuProps {
   records: ClassRecords;
   student: Student;
   onClose: () => void;
-}
-
-function describeRecordCounts({ markCount, commentCount, pageCount }: StudentRecordCounts): string {
-  const marks = formatCount(markCount, 'mark');
-  if (commentCount + pageCount === 0) return marks;
-  return `${marks}, ${formatCount(commentCount, 'report comment')} and ${formatCount(pageCount, 'scanned page')}`;
 }
 
 export function RosterStudentMenu(props: RosterStudentMenuProps): ReactElement {
@@ -62,7 +57,7 @@ export function RosterStudentMenu(props: RosterStudentMenuProps): ReactElement {
     const recordCounts = await countStudentRecords(database, student);
     const isConfirmed = await requestConfirmation({
       title: `Delete ${name}?`,
-      message: `This erases the student and ${describeRecordCounts(recordCounts)} from this class. It cannot be undone.`,
+      message: `This erases ${describeDeletion(['the student'], recordCounts)} from this class. It cannot be undone.`,
       confirmLabel: 'Delete student',
       isDestructive: true,
     });
