@@ -6,8 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { HideMarksButton } from '@/components/HideMarksButton';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { useQuery } from '@/components/useQuery';
-import { observeClasses } from '@/database/queries/classQueries';
-import type { SchoolClass } from '@/domain/entities/schoolClass';
+import { observeClassList, type ClassListRecords } from '@/database/queries/classListQueries';
 import { formatCount } from '@/domain/format/numbers';
 import { useDetailPane } from '@/navigation/routes';
 import { Button, IconButton } from '@/ui/Button';
@@ -23,8 +22,8 @@ import { groupClassesByTerm } from './groupClassesByTerm';
 
 export function ClassListScreen(): ReactElement {
   const { openDetail } = useDetailPane();
-  const query = useQuery(observeClasses);
-  if (query.data?.length === 0) return <FirstClassScreen />;
+  const query = useQuery(observeClassList);
+  if (query.data?.classes.length === 0) return <FirstClassScreen />;
 
   const actions = (
     <>
@@ -44,12 +43,12 @@ export function ClassListScreen(): ReactElement {
   );
   return (
     <Screen layout="fill" header={<LargeHeader title="Classes" actions={query.data && actions} />}>
-      <QueryBoundary query={query}>{(classes) => <ClassList classes={classes} />}</QueryBoundary>
+      <QueryBoundary query={query}>{(records) => <ClassList {...records} />}</QueryBoundary>
     </Screen>
   );
 }
 
-function ClassList({ classes }: { classes: SchoolClass[] }): ReactElement {
+function ClassList({ classes, lastQueueRecords }: ClassListRecords): ReactElement {
   const [isArchiveVisible, setIsArchiveVisible] = useState(false);
   const archivedCount = classes.filter((schoolClass) => schoolClass.archived).length;
   const items = groupClassesByTerm(classes, isArchiveVisible);
@@ -62,7 +61,7 @@ function ClassList({ classes }: { classes: SchoolClass[] }): ReactElement {
       contentContainerStyle={LIST_PADDING}
       ListHeaderComponent={
         <>
-          <ContinueMarkingCard />
+          {lastQueueRecords && <ContinueMarkingCard records={lastQueueRecords} />}
           <BackupReminder />
         </>
       }

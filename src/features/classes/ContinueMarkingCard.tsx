@@ -3,9 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import { useSettings } from '@/components/SettingsProvider';
-import { useQuery } from '@/components/useQuery';
-import { observeAssignmentRecords } from '@/database/queries/assignmentQueries';
+import type { AssignmentRecords } from '@/domain/entities/classRecords';
 import { computeMarkingProgress } from '@/domain/marks/markingProgress';
 import { useAppNavigation } from '@/navigation/routes';
 import { Column } from '@/ui/Stack';
@@ -14,16 +12,15 @@ import { BRAND_GRADIENT, createStylesHook, RADII, SIZES, SPACING } from '@/ui/th
 import { Touchable } from '@/ui/Touchable';
 
 /** Resumes the most recently opened marking queue, while it has unmarked papers. */
-export function ContinueMarkingCard(): ReactElement | null {
-  const { lastQueueAssignmentId } = useSettings();
-  return lastQueueAssignmentId ? <AssignmentCard assignmentId={lastQueueAssignmentId} /> : null;
-}
-
-function AssignmentCard({ assignmentId }: { assignmentId: string }): ReactElement | null {
+export function ContinueMarkingCard({
+  records,
+}: {
+  records: AssignmentRecords;
+}): ReactElement | null {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const records = useQuery(observeAssignmentRecords, assignmentId).data;
-  if (!records || records.schoolClass.archived) return null;
+  const assignmentId = records.assignment.id;
+  if (records.schoolClass.archived) return null;
   const { doneCount, studentCount } = computeMarkingProgress(records.students, records.marks);
   if (doneCount === studentCount) return null;
 
