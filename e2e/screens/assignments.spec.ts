@@ -36,6 +36,9 @@ test('the sample class', async ({ app }) => {
   await app.saveScreenshot('assignments-segment');
   await app.press(/^Photosynthesis quiz,/);
   await app.saveScreenshot('assignments-detail');
+  await app.press('Print');
+  await app.saveScreenshot('assignments-print');
+  await app.press('Print');
 
   await app.press('Score all');
   await app.press('2');
@@ -83,6 +86,9 @@ test('a mark', async ({ app }) => {
   await app.saveScreenshot('assignments-mark-editor');
   await app.press('Details');
   await app.saveScreenshot('assignments-mark-rubric');
+  await app.press(/^Method/);
+  await app.saveScreenshot('assignments-mark-levels');
+  await app.page.getByRole('radio').nth(1).click();
   await app.press('Add a retake');
   await app.enterScore(9);
   await app.press('Increase days late of attempt 2');

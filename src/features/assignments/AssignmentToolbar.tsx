@@ -16,6 +16,7 @@ import { Text } from '@/ui/Text';
 import { createStylesHook, RADII, SPACING } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
+import { AssignmentPrintSheet } from './AssignmentPrintSheet';
 import { BulkScoreSheet } from './BulkScoreSheet';
 
 interface AssignmentToolbarProps {
@@ -34,6 +35,7 @@ export function AssignmentToolbar({
   const navigation = useAppNavigation();
   const { isAiEnabled } = useSettings();
   const [isBulkScoreOpen, setIsBulkScoreOpen] = useState(false);
+  const [isPrintOpen, setIsPrintOpen] = useState(false);
   const openExport = (): void => navigation.navigate('Export', { classId, assignmentId });
 
   const scanAction = {
@@ -55,7 +57,7 @@ export function AssignmentToolbar({
       onPress: () => navigation.navigate('ReadBack', { classId, assignmentId }),
     },
     { label: 'Export', icon: Share, isDisabled: !hasMarks, onPress: openExport },
-    { label: 'Print', icon: Printer, onPress: openExport },
+    { label: 'Print', icon: Printer, onPress: () => setIsPrintOpen(true) },
   ];
 
   return (
@@ -70,6 +72,13 @@ export function AssignmentToolbar({
       ))}
       {isBulkScoreOpen && (
         <BulkScoreSheet records={records} onClose={() => setIsBulkScoreOpen(false)} />
+      )}
+      {isPrintOpen && (
+        <AssignmentPrintSheet
+          records={records}
+          hasMarks={hasMarks}
+          onClose={() => setIsPrintOpen(false)}
+        />
       )}
     </Row>
   );

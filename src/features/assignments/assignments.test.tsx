@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { ClassRecords } from '@/domain/entities/classRecords';
 import {
@@ -88,6 +88,17 @@ describe('Assignment detail', () => {
     await press('Delete assignment');
 
     expect(await screen.findByText('No assignments yet')).toBeOnTheScreen();
+  });
+
+  test('prints the assignment sheet', async () => {
+    const { printing } = await renderAssignment({ marks: [buildMark({ rawScore: 15 })] });
+    await press('Print');
+    await screen.findByText('Assignment sheet');
+
+    await press('Print');
+
+    await waitFor(() => expect(printing.printDocument).toHaveBeenCalled());
+    expect(printing.printDocument.mock.lastCall[0].html).toContain('Amara Okafor');
   });
 
   test('copies the assignment to another class', async () => {
