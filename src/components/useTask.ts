@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
 import { UserFacingError } from '@/domain/UserFacingError';
-import { useToast } from '@/ui/ToastProvider';
+import { useScopedToast, useToast, type Toast } from '@/ui/ToastProvider';
 
 interface TaskRunner {
   /**
@@ -12,8 +12,17 @@ interface TaskRunner {
   isRunning: boolean;
 }
 
+/** A failure outlives the screen, so a task may navigate away first. */
 export function useTask(): TaskRunner {
-  const showToast = useToast();
+  return useTaskRunner(useToast());
+}
+
+/** Retry ends with the form, so it cannot save values that the teacher has discarded. */
+export function useFormTask(): TaskRunner {
+  return useTaskRunner(useScopedToast());
+}
+
+function useTaskRunner(showToast: (toast: Toast | null) => void): TaskRunner {
   const [isRunning, setIsRunning] = useState(false);
   // State alone would miss a second tap that arrives before the next render.
   const isRunningRef = useRef(false);

@@ -1,5 +1,15 @@
 import X from 'lucide-react-native/icons/x';
-import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useRef,
+  useState,
+  type Dispatch,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
@@ -15,20 +25,44 @@ const TOAST_DURATION_MS = 6000;
 /** Clears a footer button or the tab bar. A tablet displays both. */
 const BOTTOM_OFFSET = 80;
 
-interface Toast {
+export interface Toast {
   message: string;
   action?: { label: string; onPress: () => void };
   /** An error stays until it is dismissed or replaced. */
   isError?: boolean;
 }
 
-const ToastContext = createContext<(toast: Toast | null) => void>(() => {
+const ToastContext = createContext<Dispatch<SetStateAction<Toast | null>>>(() => {
   throw new Error('useToast requires a ToastProvider ancestor.');
 });
 
 /** Returns a function that replaces the current toast; `null` dismisses it. */
 export function useToast(): (toast: Toast | null) => void {
   return use(ToastContext);
+}
+
+/**
+ * Like `useToast`, for a toast whose action needs the calling component. Unmounting dismisses that
+ * toast, and one that is shown afterwards has no action.
+ */
+export function useScopedToast(): (toast: Toast | null) => void {
+  const setToast = use(ToastContext);
+  const ownToastRef = useRef<Toast | null>(null);
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+      const ownToast = ownToastRef.current;
+      setToast((currentToast) => (currentToast === ownToast ? null : currentToast));
+    };
+  }, [setToast]);
+
+  return function showToast(toast) {
+    ownToastRef.current = toast;
+    setToast(toast && !isMountedRef.current ? { ...toast, action: undefined } : toast);
+  };
 }
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { useCurrentDate } from '@/components/CurrentDateProvider';
 import { useDatabase } from '@/components/DatabaseContext';
 import { useFormatters } from '@/components/useFormatters';
-import { useTask } from '@/components/useTask';
+import { useFormTask } from '@/components/useTask';
 import { createAssignment, updateAssignment } from '@/database/commands/assignmentCommands';
 import { getNewAssignmentDetails } from '@/domain/assignments/getNewAssignmentDetails';
 import {
@@ -43,7 +43,7 @@ export function useAssignmentForm(
   const currentDate = useCurrentDate();
   const requestConfirmation = useConfirmation();
   const { formatNumber } = useFormatters();
-  const { runTask, isRunning } = useTask();
+  const { runTask, isRunning } = useFormTask();
   const initialDetails = editedAssignment ?? getNewAssignmentDetails(records, currentDate);
   const form = useForm({
     resolver: zodResolver(formSchema),

@@ -10,7 +10,7 @@ import { useCurrentDate } from '@/components/CurrentDateProvider';
 import { useDatabase } from '@/components/DatabaseContext';
 import { useSettings, useUpdateSettings } from '@/components/SettingsProvider';
 import { useFormatters } from '@/components/useFormatters';
-import { useTask } from '@/components/useTask';
+import { useFormTask } from '@/components/useTask';
 import { createBackup } from '@/database/backup/createBackup';
 import { useServices } from '@/services/ServicesContext';
 import { IconAvatar } from '@/ui/Avatar';
@@ -40,7 +40,7 @@ export function BackupScreen(): ReactElement {
   const { formatTimestamp } = useFormatters();
   const currentDate = useCurrentDate();
   const requestConfirmation = useConfirmation();
-  const { runTask, isRunning } = useTask();
+  const { runTask, isRunning } = useFormTask();
   const [progress, setProgress] = useState(0);
   const { control, handleSubmit, reset, setFocus } = useForm({
     resolver: zodResolver(formSchema),

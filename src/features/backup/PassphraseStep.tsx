@@ -1,7 +1,7 @@
 import FileLock from 'lucide-react-native/icons/file-lock';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
-import { useTask } from '@/components/useTask';
+import { useFormTask } from '@/components/useTask';
 import type { BackupContents } from '@/database/backup/backupContents';
 import { readBackup } from '@/database/backup/readBackup';
 import { UserFacingError } from '@/domain/UserFacingError';
@@ -34,7 +34,7 @@ export function PassphraseStep({
   onChooseAnother,
 }: PassphraseStepProps): ReactElement {
   const { cipher } = useServices();
-  const { runTask, isRunning } = useTask();
+  const { runTask, isRunning } = useFormTask();
   const [passphrase, setPassphrase] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
   const [progress, setProgress] = useState(0);

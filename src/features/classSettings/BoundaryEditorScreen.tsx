@@ -9,7 +9,7 @@ import { useDatabase } from '@/components/DatabaseContext';
 import { ScreenQueryBoundary } from '@/components/QueryBoundary';
 import { useFormatters } from '@/components/useFormatters';
 import { useQuery } from '@/components/useQuery';
-import { useTask } from '@/components/useTask';
+import { useFormTask } from '@/components/useTask';
 import { updateClass } from '@/database/commands/classCommands';
 import { observeClass } from '@/database/queries/classQueries';
 import { createDecimalTextSchema } from '@/domain/entities/decimalText';
@@ -56,7 +56,7 @@ function BoundaryForm({ schoolClass, system }: BoundaryFormProps): ReactElement 
   const database = useDatabase();
   const navigation = useAppNavigation();
   const { formatNumber } = useFormatters();
-  const { runTask, isRunning } = useTask();
+  const { runTask, isRunning } = useFormTask();
   const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(
       z.object({ minimums: minimumsSchema.pipe(gradeBoundariesSchema.shape[system]) }),

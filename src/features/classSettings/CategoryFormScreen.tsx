@@ -6,7 +6,7 @@ import { useDatabase } from '@/components/DatabaseContext';
 import { ScreenQueryBoundary } from '@/components/QueryBoundary';
 import { useFormatters } from '@/components/useFormatters';
 import { useQuery } from '@/components/useQuery';
-import { useTask } from '@/components/useTask';
+import { useFormTask } from '@/components/useTask';
 import {
   createCategory,
   updateCategory,
@@ -63,7 +63,7 @@ function CategoryForm({ structure, categoryId }: CategoryFormProps): ReactElemen
   const database = useDatabase();
   const navigation = useAppNavigation();
   const { formatNumber } = useFormatters();
-  const { runTask, isRunning } = useTask();
+  const { runTask, isRunning } = useFormTask();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(
       formSchema.refine(({ name }) => !isNameUsed(name, otherCategories), {

@@ -8,7 +8,7 @@ import { GradingSystemRow } from '@/components/GradingSystemRow';
 import { ScreenQueryBoundary } from '@/components/QueryBoundary';
 import { useFormatters } from '@/components/useFormatters';
 import { useQuery } from '@/components/useQuery';
-import { useTask } from '@/components/useTask';
+import { useFormTask } from '@/components/useTask';
 import { updateClass } from '@/database/commands/classCommands';
 import { observeClassStructure } from '@/database/queries/classQueries';
 import type { Assignment } from '@/domain/entities/assignment';
@@ -83,7 +83,7 @@ function ClassSettingsForm({ structure }: { structure: ClassStructure }): ReactE
   const database = useDatabase();
   const navigation = useAppNavigation();
   const { formatNumber } = useFormatters();
-  const { runTask, isRunning } = useTask();
+  const { runTask, isRunning } = useFormTask();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
     mode: 'onTouched',

@@ -11,7 +11,7 @@ import { useCurrentDate } from '@/components/CurrentDateProvider';
 import { useDatabase } from '@/components/DatabaseContext';
 import { ScreenQueryBoundary } from '@/components/QueryBoundary';
 import { useQuery } from '@/components/useQuery';
-import { useTask } from '@/components/useTask';
+import { useFormTask } from '@/components/useTask';
 import { copyClassToTerm } from '@/database/commands/classCommands';
 import { observeClasses, observeClassStructure } from '@/database/queries/classQueries';
 import type { ClassStructure } from '@/domain/entities/classRecords';
@@ -57,7 +57,7 @@ function NextTermForm({ structure, classes }: NextTermFormProps): ReactElement {
   const database = useDatabase();
   const navigation = useAppNavigation();
   const currentDate = useCurrentDate();
-  const { runTask, isRunning } = useTask();
+  const { runTask, isRunning } = useFormTask();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { name, term: suggestNextTerm(term, classes, currentDate) },

@@ -5,7 +5,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { useDatabase } from '@/components/DatabaseContext';
 import { ScreenQueryBoundary } from '@/components/QueryBoundary';
 import { useQuery } from '@/components/useQuery';
-import { useTask } from '@/components/useTask';
+import { useFormTask } from '@/components/useTask';
 import { createClass, updateClass, type ClassDetails } from '@/database/commands/classCommands';
 import { observeClasses } from '@/database/queries/classQueries';
 import {
@@ -58,7 +58,7 @@ interface ClassFormProps {
 function ClassForm({ classes, editedClass }: ClassFormProps): ReactElement {
   const database = useDatabase();
   const navigation = useAppNavigation();
-  const { runTask, isRunning } = useTask();
+  const { runTask, isRunning } = useFormTask();
   const [sourceClassId, setSourceClassId] = useState<string | null>(null);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),

@@ -55,6 +55,20 @@ describe('the class form', () => {
     ]);
   });
 
+  test('discarding the form withdraws Retry', async () => {
+    const { sqlDriver } = await renderApp();
+    await press('Add a class');
+    await fillField('Class name', '9A Science');
+    sqlDriver.failWrites();
+    await press('Create class');
+    await screen.findByText('Retry');
+
+    await press('Close');
+    await press('Discard');
+
+    await waitFor(() => expect(screen.queryByText('Retry')).toBeNull());
+  });
+
   test('renames a class', async () => {
     await renderApp({ classes: [buildClassRecords()] });
     await openClass();
@@ -86,10 +100,12 @@ describe('the class list', () => {
     await waitFor(() => expect(screen.queryByText('75%')).toBeNull());
   });
 
-  test('offers to continue the last marking queue', async () => {
+  test('offers to continue the last marking queue from its first paint', async () => {
     await renderApp({ classes: [markedClass], settings: { lastQueueAssignmentId: 'assignment1' } });
 
-    expect(await screen.findByText('Continue marking · 1 of 3 done')).toBeOnTheScreen();
+    await screen.findByText('10B Biology');
+
+    expect(screen.getByText('Continue marking · 1 of 3 done')).toBeOnTheScreen();
   });
 
   test('adds the sample class', async () => {
@@ -109,20 +125,47 @@ describe('the class list', () => {
 
     expect(await screen.findByText('Archived · Spring')).toBeOnTheScreen();
   });
+
+  test('an archived class cannot start the next term', async () => {
+    await renderApp({
+      classes: [buildClassRecords({ schoolClass: buildClass({ archived: true }) })],
+    });
+    await press('Show 1 archived class');
+    await openClass();
+
+    await press('Class actions');
+
+    await screen.findByText('Restore class');
+    expect(screen.queryByText('Start next term')).toBeNull();
+  });
 });
 
 describe('deleting a class', () => {
   async function requestDeletion() {
-    await renderApp({ classes: [buildClassRecords({ marks: [buildMark({ rawScore: 15 })] })] });
+    const services = await renderApp({
+      classes: [buildClassRecords({ marks: [buildMark({ rawScore: 15 })] })],
+    });
     await openClass();
     await press('Class actions');
     await press('Delete class');
+    await screen.findByText('Delete 10B Biology?');
+    return services;
   }
 
   test('states what will be erased', async () => {
     await requestDeletion();
 
-    expect(await screen.findByText(/3 students, 1 assignment and 1 mark/)).toBeOnTheScreen();
+    expect(screen.getByText(/3 students, 1 assignment and 1 mark/)).toBeOnTheScreen();
+  });
+
+  test('reports a failure after leaving the class', async () => {
+    const { sqlDriver } = await requestDeletion();
+    sqlDriver.failWrites();
+
+    await press('Delete class');
+
+    await waitFor(() => expect(screen.queryByLabelText('Class actions')).toBeNull());
+    expect(await screen.findByText('10B Biology was not deleted.')).toBeOnTheScreen();
   });
 
   test('returns to the empty list', async () => {

@@ -5,7 +5,7 @@ import { useDatabase } from '@/components/DatabaseContext';
 import { ScreenQueryBoundary } from '@/components/QueryBoundary';
 import { useExcuseWork } from '@/components/useExcuseWork';
 import { useQuery } from '@/components/useQuery';
-import { useTask } from '@/components/useTask';
+import { useFormTask } from '@/components/useTask';
 import { addStudents } from '@/database/commands/studentCommands';
 import { observeClassWithDirectory } from '@/database/queries/studentQueries';
 import type { ClassRecords } from '@/domain/entities/classRecords';
@@ -59,7 +59,7 @@ function AddStudents({ records, directory }: AddStudentsProps): ReactElement {
   const navigation = useAppNavigation();
   const currentDate = useCurrentDate();
   const showToast = useToast();
-  const { runTask, isRunning } = useTask();
+  const { runTask, isRunning } = useFormTask();
   const excuseWork = useExcuseWork(classId);
   // Keeps the preview from listing the students being saved as duplicates of themselves.
   const [directoryBeforeSave, setDirectoryBeforeSave] = useState<StudentDirectory>();

@@ -6,7 +6,7 @@ import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 import { useDatabase } from '@/components/DatabaseContext';
 import { ScreenQueryBoundary } from '@/components/QueryBoundary';
 import { useQuery } from '@/components/useQuery';
-import { useTask } from '@/components/useTask';
+import { useFormTask } from '@/components/useTask';
 import { setRosterOrder } from '@/database/commands/studentCommands';
 import { observeStudents } from '@/database/queries/classQueries';
 import type { Student } from '@/domain/entities/student';
@@ -42,7 +42,7 @@ function RosterOrder({
 }): ReactElement {
   const database = useDatabase();
   const navigation = useAppNavigation();
-  const { runTask, isRunning } = useTask();
+  const { runTask, isRunning } = useFormTask();
   const [orderedStudents, setOrderedStudents] = useState(students);
   const panGesture = useMemo(() => Gesture.Pan().activateAfterLongPress(PAN_DELAY_MS), []);
   const disableDiscardGuard = useDiscardGuard(

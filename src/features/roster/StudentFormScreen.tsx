@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useDatabase } from '@/components/DatabaseContext';
 import { ScreenQueryBoundary } from '@/components/QueryBoundary';
 import { useQuery } from '@/components/useQuery';
-import { useTask } from '@/components/useTask';
+import { useFormTask } from '@/components/useTask';
 import { updateStudent, type StudentDetails } from '@/database/commands/studentCommands';
 import { observeStudentProfile, type StudentProfile } from '@/database/queries/studentQueries';
 import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
@@ -29,7 +29,7 @@ export function StudentFormScreen({ route }: ScreenProps<'StudentForm'>): ReactE
 function StudentForm({ student, classmates, linkedEnrollments }: StudentProfile): ReactElement {
   const database = useDatabase();
   const navigation = useAppNavigation();
-  const { runTask, isRunning } = useTask();
+  const { runTask, isRunning } = useFormTask();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createStudentFormSchema(student, classmates)),
     defaultValues: {

@@ -4,7 +4,7 @@ import { useDatabase } from '@/components/DatabaseContext';
 import { PersonSearch } from '@/components/PersonSearch';
 import { ScreenQueryBoundary } from '@/components/QueryBoundary';
 import { useQuery } from '@/components/useQuery';
-import { useTask } from '@/components/useTask';
+import { useFormTask } from '@/components/useTask';
 import { linkStudent } from '@/database/commands/studentCommands';
 import { observeLinkCandidates } from '@/database/queries/studentQueries';
 import { formatStudentName } from '@/domain/entities/student';
@@ -16,7 +16,7 @@ export function StudentLinkScreen({ route }: ScreenProps<'StudentLink'>): ReactE
   const { studentId } = route.params;
   const database = useDatabase();
   const navigation = useAppNavigation();
-  const { runTask } = useTask();
+  const { runTask } = useFormTask();
 
   async function saveLink(personId: string): Promise<void> {
     await linkStudent(database, studentId, personId);

@@ -11,7 +11,7 @@ import { useFieldArray, useForm, useWatch, type FieldErrors } from 'react-hook-f
 import { useDatabase } from '@/components/DatabaseContext';
 import { useSettings } from '@/components/SettingsProvider';
 import { useFormatters } from '@/components/useFormatters';
-import { useTask } from '@/components/useTask';
+import { useFormTask } from '@/components/useTask';
 import type { Assignment } from '@/domain/entities/assignment';
 import type { Rubric } from '@/domain/entities/rubric';
 import { joinDetails } from '@/domain/format/descriptions';
@@ -66,7 +66,7 @@ export function RubricForm(props: RubricFormProps): ReactElement {
   const navigation = useAppNavigation();
   const { isAiEnabled } = useSettings();
   const { decimalSeparator } = useServices().locale;
-  const { runTask, isRunning } = useTask();
+  const { runTask, isRunning } = useFormTask();
   const { control, handleSubmit, getValues, trigger, formState } = useForm({
     resolver: zodResolver(rubricFormSchema),
     defaultValues: convertToFormValues(initialRubric, decimalSeparator),
