@@ -7,7 +7,8 @@ import { TEXT_VARIANTS, type TextVariant } from './typography';
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
-  align?: 'center' | 'right';
+  /** `left` keeps a right-to-left name beside its avatar; by default it aligns right. */
+  align?: 'left' | 'center' | 'right';
   /** Gives digits equal widths, for figures. */
   isTabular?: boolean;
 }

@@ -37,7 +37,7 @@ export function RosterRow({ student, grade, scale, onPress }: RosterRowProps): R
       <Touchable aria-label={name} onPress={onPress} style={[styles.control, styles.name]}>
         <Avatar name={student.displayName} />
         <Column isFlexible>
-          <Text variant="bodyMedium" color={textColor} numberOfLines={3}>
+          <Text variant="bodyMedium" color={textColor} align="left" numberOfLines={3}>
             {name}
           </Text>
           {isFlagged && (
