@@ -55,7 +55,12 @@ export function UndoButton(props: UndoButtonProps): ReactElement | null {
       <Icon icon={Undo2} size={18} />
       <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.label}>
         Undo{' '}
-        <Text variant="bodyMedium" color="textSecondary" style={styles.actionLabel}>
+        <Text
+          variant="bodyMedium"
+          color="textSecondary"
+          maxFontSizeMultiplier={1.4}
+          style={styles.actionLabel}
+        >
           {action?.label}
         </Text>
       </Text>

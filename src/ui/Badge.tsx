@@ -13,7 +13,13 @@ interface BadgeProps {
 export function Badge({ label, tone = 'accent', size = 'regular' }: BadgeProps): ReactElement {
   return (
     <View style={[styles[size], { backgroundColor: useColors()[`${tone}Muted`] }]}>
-      <Text variant={size === 'large' ? 'label' : 'badge'} color={tone} numberOfLines={1} isTabular>
+      <Text
+        variant={size === 'large' ? 'label' : 'badge'}
+        color={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={size === 'large' ? 1.7 : 2}
+        isTabular
+      >
         {label}
       </Text>
     </View>

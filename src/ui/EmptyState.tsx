@@ -13,7 +13,8 @@ const TEXT_LINE_WIDTHS = ['100%', '84%', '94%', '60%'] as const;
 function PaperIllustration({ icon, tone }: { icon: LucideIcon; tone: Tone }): ReactElement {
   const styles = useStyles();
   const colors = useColors();
-  const scale = useWindowDimensions().height < 700 ? 0.55 : 0.9;
+  const { height, fontScale } = useWindowDimensions();
+  const scale = height / fontScale < 700 ? 0.55 : 0.9;
   return (
     <View
       aria-hidden

@@ -8,6 +8,7 @@ import { IconButton } from './Button';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { SIZES, SPACING } from './theme';
+import { useIsLargeText } from './useIsLargeText';
 
 /** The average character width and the longest title of the `display` text variant. */
 const DISPLAY_CHARACTER_WIDTH = 17;
@@ -39,6 +40,7 @@ export function LargeHeader(props: LargeHeaderProps): ReactElement {
   const hasBackButton = use(HasBackButtonContext);
   const hasActionRow = hasBackButton || hasWideActions;
   const lineLength = (useWindowDimensions().width - SPACING.lg * 2) / DISPLAY_CHARACTER_WIDTH;
+  const isLargeText = useIsLargeText();
   const isLongTitle = title.length > Math.min(lineLength, MAXIMUM_DISPLAY_LENGTH);
   return (
     <Column gap="xs" style={styles.header}>
@@ -55,7 +57,7 @@ export function LargeHeader(props: LargeHeaderProps): ReactElement {
         <Column isFlexible gap="xs" style={styles.titles}>
           <Text
             role={title ? 'heading' : undefined}
-            variant={isLongTitle ? 'title' : 'display'}
+            variant={isLongTitle || isLargeText ? 'title' : 'display'}
             numberOfLines={2}
           >
             {title}

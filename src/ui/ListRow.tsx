@@ -4,10 +4,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { Switch, View } from 'react-native';
 
 import { Icon } from './Icon';
-import { Column } from './Stack';
+import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { createStylesHook, RADII, SIZES, SPACING, useColors, type ColorName } from './theme';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 interface RowContentProps {
   title: string;
@@ -22,20 +23,29 @@ interface RowContentProps {
 
 function RowContent(props: RowContentProps): ReactElement {
   const { title, subtitle, subtitleLineCount, titleColor, leading, trailing, hasChevron } = props;
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <>
       {leading}
-      <Column isFlexible>
-        <Text variant={subtitle ? 'headline' : 'bodyMedium'} color={titleColor} numberOfLines={3}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="textSecondary" numberOfLines={subtitleLineCount}>
-            {subtitle}
+      <Row isFlexible isWrapping={isLargeText} style={styles.content}>
+        <Column style={isLargeText ? styles.largeTitles : styles.titles}>
+          <Text
+            variant={subtitle ? 'headline' : 'bodyMedium'}
+            color={titleColor}
+            align="left"
+            numberOfLines={3}
+          >
+            {title}
           </Text>
-        ) : null}
-      </Column>
-      {trailing}
+          {subtitle ? (
+            <Text variant="caption" color="textSecondary" numberOfLines={subtitleLineCount}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+        {trailing}
+      </Row>
       {hasChevron && <Icon icon={ChevronRight} color="textSecondary" size={18} />}
     </>
   );
@@ -134,6 +144,10 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: 10,
   },
+  content: { columnGap: SPACING.md, rowGap: SPACING.xs },
+  titles: { flex: 1 },
+  // A `trailing` wider than the remainder wraps below, instead of breaking the title's words.
+  largeTitles: { flexGrow: 1, flexBasis: '75%' },
   selectedRow: { borderRadius: RADII.card, backgroundColor: colors.accentMuted },
   indicator: {
     width: 24,

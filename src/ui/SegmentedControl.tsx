@@ -27,6 +27,7 @@ export function SegmentedControl<Value>(props: ChoiceProps<Value>): ReactElement
               color={isSelected ? 'textPrimary' : 'textSecondary'}
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.4}
             >
               {option.label}
             </Text>

@@ -5,6 +5,7 @@ import type { ChoiceProps } from './choice';
 import { ChoiceRow, ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 /** A single choice with every option visible. */
 export function ChoiceList<Value>(props: Omit<ChoiceProps<Value>, 'label'>): ReactElement {
@@ -46,16 +47,20 @@ export function ChoiceSheet<Value>(
 /** A row that displays the current option and opens a `ChoiceSheet`. */
 export function SelectRow<Value>(props: ChoiceProps<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
+  const isLargeText = useIsLargeText();
   const valueLabel = props.options.find((option) => option.value === props.value)?.label ?? '';
   return (
     <>
       <ListRow
         title={props.label}
         accessibleName={`${props.label}, ${valueLabel}`}
+        subtitle={isLargeText ? valueLabel : undefined}
         trailing={
-          <Text color="textSecondary" align="right" numberOfLines={2} style={{ maxWidth: '52%' }}>
-            {valueLabel}
-          </Text>
+          !isLargeText && (
+            <Text color="textSecondary" align="right" numberOfLines={2} style={{ maxWidth: '58%' }}>
+              {valueLabel}
+            </Text>
+          )
         }
         hasChevron
         onPress={() => setIsOpen(true)}

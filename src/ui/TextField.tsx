@@ -64,7 +64,11 @@ export function TextField({
           {...inputProps}
         />
         {suffix !== undefined && (
-          <Text color="textSecondary" style={styles.suffix}>
+          <Text
+            color="textSecondary"
+            maxFontSizeMultiplier={inputProps.maxFontSizeMultiplier ?? 2}
+            style={styles.suffix}
+          >
             {suffix}
           </Text>
         )}

@@ -8,6 +8,7 @@ import { Avatar } from '@/ui/Avatar';
 import { ListRow } from '@/ui/ListRow';
 import { Column } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
+import { useIsLargeText } from '@/ui/useIsLargeText';
 
 interface StudentResultRowProps {
   student: Student;
@@ -20,6 +21,7 @@ interface StudentResultRowProps {
 
 export function StudentResultRow(props: StudentResultRowProps): ReactElement {
   const { student, result, resultCaption, isFlagged, isSelected, onOpenStudent } = props;
+  const isLargeText = useIsLargeText();
   const name = formatStudentName(student);
   return (
     <ListRow
@@ -27,7 +29,7 @@ export function StudentResultRow(props: StudentResultRowProps): ReactElement {
       accessibleName={[name, result, resultCaption].filter(Boolean).join(', ')}
       leading={<Avatar name={student.displayName} />}
       trailing={
-        <Column align="flex-end">
+        <Column align={isLargeText ? 'flex-start' : 'flex-end'}>
           <Text variant="headline" color={isFlagged ? 'danger' : 'textPrimary'} isTabular>
             {result}
           </Text>

@@ -10,6 +10,7 @@ import { Column, Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { createStylesHook, RADII, SIZES, SPACING } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
+import { useIsLargeText } from '@/ui/useIsLargeText';
 
 import { explainMark } from './explanations';
 
@@ -27,6 +28,7 @@ export function MarkRow({ mark, records, hasFeedback = false }: MarkRowProps): R
   const navigation = useAppNavigation();
   const formatters = useFormatters();
   const { areMarksHidden } = useSettings();
+  const isLargeText = useIsLargeText();
   const isDropped = result.isDropped && !areMarksHidden;
   const lines = explainMark(mark, schoolClass, formatters);
   if (isDropped) lines.push('Dropped, so it does not count');
@@ -40,8 +42,8 @@ export function MarkRow({ mark, records, hasFeedback = false }: MarkRowProps): R
 
   return (
     <Touchable onPress={openMarkDetail} style={styles.row}>
-      <Row gap="md">
-        <Column isFlexible>
+      <Row gap={isLargeText ? 'xs' : 'md'} isWrapping={isLargeText}>
+        <Column style={isLargeText ? styles.largeTitles : styles.titles}>
           <Text variant="headline" color={isDropped ? 'textSecondary' : 'textPrimary'}>
             {assignment.title}
           </Text>
@@ -51,7 +53,7 @@ export function MarkRow({ mark, records, hasFeedback = false }: MarkRowProps): R
             </Text>
           ))}
         </Column>
-        <Column gap="xs" align="flex-end">
+        <Column gap="xs" align={isLargeText ? 'flex-start' : 'flex-end'}>
           {result.isCounted && (
             <Row gap="sm" align="baseline">
               <Text
@@ -92,6 +94,8 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  titles: { flex: 1 },
+  largeTitles: { width: '100%' },
   dropped: { textDecorationLine: 'line-through' },
   feedback: {
     gap: 2,
