@@ -28,9 +28,10 @@ export function FirstClassScreen(): ReactElement {
       generateId: database.generateId,
       now: clock.getCurrentTime(),
     });
-    await insertClassRecords(database, records);
     const unfinished = computeClassProgress(records).find(({ unmarkedCount }) => unmarkedCount > 0);
+    // Queued first, so that the Continue marking card does not arrive after the class list.
     saveSettings({ lastQueueAssignmentId: unfinished?.assignment.id ?? null });
+    await insertClassRecords(database, records);
   }
 
   const footer = (

@@ -59,7 +59,7 @@ export function RubricLevelSheet(props: RubricLevelSheetProps): ReactElement {
       subtitle={
         nextCriterion
           ? 'The score is saved once every criterion has a level.'
-          : 'The score becomes the rubric’s total.'
+          : 'The score follows the levels.'
       }
       onClose={onClose}
     >
