@@ -39,6 +39,13 @@ async function sendPage() {
   await pressLabel('Read this page');
 }
 
+async function sendTwoPages() {
+  await capturePage();
+  await pressLabel('Add a page');
+  await takePhotos();
+  await pressLabel('Read 2 pages');
+}
+
 async function captureBatch(pageCount) {
   await openBatchScan();
   await takePhotos(pageCount);
@@ -181,6 +188,17 @@ describe('page scan', () => {
     await waitFor(() => expect(readPage.mock.calls[0][1].aborted).toBe(true));
   });
 
+  test('typing a score asks first when it would delete several photos', async () => {
+    const { readPage } = await renderScanApp({ headers: ['Amara Okafor', ''] });
+    readPage.mockResolvedValue({ ok: false, failure: 'timeout' });
+    await sendTwoPages();
+    await screen.findByText('That took too long');
+
+    await pressLabel('Enter the score myself');
+
+    expect(await screen.findByText('Delete 2 photos?')).toBeOnTheScreen();
+  });
+
   test('after a failure, a typed score is saved', async () => {
     const { readPage } = await renderScanApp();
     readPage.mockResolvedValue({ ok: false, failure: 'timeout' });
@@ -209,10 +227,7 @@ describe('result review', () => {
 
   test('declining to delete several photos keeps the result open', async () => {
     await renderScanApp({ headers: ['Amara Okafor', ''] });
-    await capturePage();
-    await pressLabel('Add a page');
-    await takePhotos();
-    await pressLabel('Read 2 pages');
+    await sendTwoPages();
 
     await pressLabel('Discard');
     await pressLabel('Keep them');
