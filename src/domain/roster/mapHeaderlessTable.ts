@@ -3,7 +3,7 @@ import { UserFacingError } from '@/domain/UserFacingError';
 import { getColumnValues, isEmailAddress, isTrueForMajority, padRows } from './cells';
 import { getHeaderRole } from './headerRoles';
 import { CLASSROOM_SUMMARY_ROW_COUNT } from './mapHeadedTable';
-import { describeTitleLines } from './mapNameList';
+import { countTitleLines, describeTitleLines } from './mapNameList';
 import { hasSeveralWords } from './personNames';
 import type { MappedTable, NameColumns } from './rosterTypes';
 
@@ -68,12 +68,24 @@ function removeClassroomSummaryRows(rows: string[][]): string[][] {
   );
 }
 
+/** Counts the leading rows of one cell, except names above full names, which only lack an id. */
+function countTitleRows(rows: string[][]): number {
+  const firstWideIndex = Math.max(
+    0,
+    rows.findIndex((row) => row.filter(Boolean).length > 1),
+  );
+  const wideRows = rows.slice(firstWideIndex);
+  const [firstCell = ''] = wideRows[0] ?? [];
+  const startsWithFullName =
+    isNameCell(firstCell) && hasSeveralWords(firstCell) && !hasUnknownHeader(wideRows);
+  if (!startsWithFullName) return firstWideIndex;
+  const lines = rows.slice(0, firstWideIndex).map((row) => row.join(''));
+  return countTitleLines([...lines, firstCell]);
+}
+
 /** Maps the columns by their contents. `nameOrder` decides between two name columns. */
 export function mapHeaderlessTable(allRows: string[][], nameOrder: NameOrder): MappedTable {
-  const titleRowCount = Math.max(
-    0,
-    allRows.findIndex((row) => row.filter(Boolean).length > 1),
-  );
+  const titleRowCount = countTitleRows(allRows);
   const warnings = describeTitleLines(allRows.slice(0, titleRowCount).map((row) => row.join('')));
   const tableRows = padRows(allRows.slice(titleRowCount));
   const [firstRow = []] = tableRows;

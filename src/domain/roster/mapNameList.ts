@@ -38,7 +38,7 @@ function assertIsName(text: string): void {
 }
 
 /** Counts the leading lines with a header, a title word, or a digit when the last line has none. */
-function countTitleLines(lines: string[]): number {
+export function countTitleLines(lines: string[]): number {
   const hasNumberedNames = /\d/.test(lines.at(-1) ?? '');
   const isTitle = (line: string, index: number): boolean =>
     isNameHeader(line) ||

@@ -58,6 +58,14 @@ describe('typed names', () => {
 });
 
 describe('cells without a header', () => {
+  test.each(['', 'Period 3\n'])('keeps leading students who have no id, after %j', (title) => {
+    const { students } = parseRosterText(
+      `${title}Amara Okafor\nSam Lee\t1001\nAda King\t1002\nJo Fox\t1003`,
+    );
+
+    expect(students.map((student) => student.externalId)).toEqual([null, '1001', '1002', '1003']);
+  });
+
   test.each([
     ['a title over two name columns', 'Students:\nAmara\tOkafor\nSam\tLee', null],
     [
