@@ -32,6 +32,10 @@ function createNativeProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx'],
+    moduleNameMapper: {
+      ...sharedOptions.moduleNameMapper,
+      '^lucide-react-native/icons/': '<rootDir>/test/setup/IconStub.tsx',
+    },
     resolver: 'react-native-worklets/jest/resolver.js',
     transform: { '\\.mjs$': 'babel-jest' },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
@@ -42,6 +46,7 @@ function createNativeProject(platform) {
 // A *.test.ts file runs once, on Node. A *.test.tsx file runs under both native presets.
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
   projects: [
     {

@@ -45,7 +45,7 @@ export function SecuritySettingsScreen(): ReactElement {
         <RowGroup>
           <SwitchRow
             title="Hide marks"
-            subtitle="Blanks scores and grades while others can see your screen."
+            subtitle="Blanks scores, grades, feedback and comments while others can see your screen."
             leading={<IconAvatar icon={EyeOff} />}
             isOn={areMarksHidden}
             onChange={(isOn) => saveSettings({ areMarksHidden: isOn })}
