@@ -7,7 +7,6 @@ import type { ClassRecords } from '@/domain/entities/classRecords';
 import { TestSqlDriver } from './TestSqlDriver';
 import { createDataUriImageStore } from '../dev/imaging/createDataUriImageStore';
 
-
 /** Creates what `openDatabase` needs. The clock starts on 11 March 2027, local time, and runs. */
 export function createDatabaseServices(sqlDriver = new TestSqlDriver()) {
   const clockOffsetMs = new Date(2027, 2, 11, 9).getTime() - Date.now();

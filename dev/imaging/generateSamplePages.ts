@@ -29,7 +29,10 @@ const CONTENTS = [
   createContent('Maya', STRONG_ANSWER, describeMethodWith('Hana'), CONCLUSION),
   // One student has two pages.
   createContent('Yosef Levi', SHORT_ANSWER, METHOD),
-  createContent('Yosef Levi', CONCLUSION, ['4. It stops rising when the carbon', 'dioxide runs out.']),
+  createContent('Yosef Levi', CONCLUSION, [
+    '4. It stops rising when the carbon',
+    'dioxide runs out.',
+  ]),
   // A misspelling matches with less than full confidence.
   createContent('Danial Kim', EQUATION_ANSWER, METHOD),
   createContent('Elif Yılmaz', STRONG_ANSWER, METHOD, CONCLUSION),

@@ -6,7 +6,6 @@ import type { RecognizedWord } from '@/domain/scanning/types';
 
 import { findChromiumPath } from '../../scripts/findChromiumPath';
 
-
 export interface PageContent {
   header: string;
   lines: string[];
