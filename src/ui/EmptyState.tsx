@@ -8,13 +8,18 @@ import { Text } from './Text';
 import { createStylesHook, RADII, SHADOWS, SPACING, useColors, type Tone } from './theme';
 
 const ILLUSTRATION_SIZE = 220;
+const COMPACT_HEIGHT_THRESHOLD = 700;
 const TEXT_LINE_WIDTHS = ['100%', '84%', '94%', '60%'] as const;
+
+function useIsCompactHeight(): boolean {
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale < COMPACT_HEIGHT_THRESHOLD;
+}
 
 function PaperIllustration({ icon, tone }: { icon: LucideIcon; tone: Tone }): ReactElement {
   const styles = useStyles();
   const colors = useColors();
-  const { height, fontScale } = useWindowDimensions();
-  const scale = height / fontScale < 700 ? 0.55 : 0.9;
+  const scale = useIsCompactHeight() ? 0.55 : 0.9;
   return (
     <View
       aria-hidden
@@ -55,8 +60,9 @@ interface EmptyStateProps {
 export function EmptyState(props: EmptyStateProps): ReactElement {
   const { icon, tone = 'accent', title, message, action } = props;
   const styles = useStyles();
+  const isCompactHeight = useIsCompactHeight();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isCompactHeight && styles.compactContainer]}>
       <PaperIllustration icon={icon} tone={tone} />
       <Column gap="sm" style={styles.text}>
         <Text role="heading" variant="title" align="center">
@@ -87,6 +93,7 @@ const useStyles = createStylesHook((colors) => ({
     gap: SPACING.xl,
     paddingVertical: SPACING.lg,
   },
+  compactContainer: { gap: SPACING.md, paddingVertical: SPACING.xs },
   text: { maxWidth: 340, paddingHorizontal: SPACING.sm },
   circle: {
     width: ILLUSTRATION_SIZE,
