@@ -14,10 +14,11 @@ export const STATUS_TONES = {
 interface StatusBadgeProps {
   status: MarkStatus;
   size?: 'regular' | 'large';
+  maxFontSizeMultiplier?: number;
 }
 
-export function StatusBadge({ status, size }: StatusBadgeProps): ReactElement | null {
+export function StatusBadge({ status, ...badgeProps }: StatusBadgeProps): ReactElement | null {
   return status === 'none' ? null : (
-    <Badge label={status} tone={STATUS_TONES[status]} size={size} />
+    <Badge label={status} tone={STATUS_TONES[status]} {...badgeProps} />
   );
 }

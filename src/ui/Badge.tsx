@@ -8,16 +8,23 @@ interface BadgeProps {
   label: string;
   tone?: Tone;
   size?: 'regular' | 'large';
+  /** Overrides the text scale limit, for a parent of fixed height. */
+  maxFontSizeMultiplier?: number;
 }
 
-export function Badge({ label, tone = 'accent', size = 'regular' }: BadgeProps): ReactElement {
+export function Badge({
+  label,
+  tone = 'accent',
+  size = 'regular',
+  maxFontSizeMultiplier = size === 'large' ? 1.7 : 2,
+}: BadgeProps): ReactElement {
   return (
     <View style={[styles[size], { backgroundColor: useColors()[`${tone}Muted`] }]}>
       <Text
         variant={size === 'large' ? 'label' : 'badge'}
         color={tone}
         numberOfLines={1}
-        maxFontSizeMultiplier={size === 'large' ? 1.7 : 2}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         isTabular
       >
         {label}

@@ -11,6 +11,9 @@ import { findPaperIndex, type QueuePaper } from '@/domain/queue/queuePapers';
 import { Text } from '@/ui/Text';
 import { createStylesHook, RADII, SHADOWS, SPACING } from '@/ui/theme';
 
+/** The largest text scale at which the status badge fits the pill's fixed height. */
+const MAXIMUM_FONT_SCALE = 1.2;
+
 interface LastEntryProps {
   papers: QueuePaper[];
   currentPaper: QueuePaper;
@@ -38,12 +41,15 @@ export function LastEntry({ papers, currentPaper }: LastEntryProps): ReactElemen
         variant="caption"
         color="textSecondary"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
         style={styles.name}
       >
         Last: {formatStudentName(paper.student)}
       </Text>
-      <StatusBadge status={getCurrentStatus(paper.attempts)} />
+      <StatusBadge
+        status={getCurrentStatus(paper.attempts)}
+        maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+      />
     </View>
   );
 }

@@ -18,6 +18,7 @@ import { Text } from '@/ui/Text';
 import { FormTextField } from '@/ui/TextField';
 import { RADII, SIZES, SPACING, useColors } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
+import { useIsLargeText } from '@/ui/useIsLargeText';
 
 import { LevelColumnTitles, LevelRow } from './LevelRow';
 import {
@@ -44,20 +45,24 @@ interface CriterionCardProps {
 export function CriterionCard(props: CriterionCardProps): ReactElement {
   const { index, criterion, errors, isExpanded, onToggle } = props;
   const { formatNumber } = useFormatters();
+  const isLargeText = useIsLargeText();
+  const badge =
+    errors && !isExpanded ? (
+      <Badge label="To fix" tone="danger" />
+    ) : (
+      <Badge label={`Out of ${formatNumber(getTypedMaximum(criterion))}`} />
+    );
   return (
     <Card style={styles.card}>
       <Touchable aria-expanded={isExpanded} onPress={onToggle}>
         <Row gap="sm" style={styles.header}>
-          <Column isFlexible>
+          <Column isFlexible gap="xs">
             <Text variant="headline" numberOfLines={3}>
               {criterion.name.trim() || `Criterion ${index + 1}`}
             </Text>
+            {isLargeText && <Row>{badge}</Row>}
           </Column>
-          {errors && !isExpanded ? (
-            <Badge label="To fix" tone="danger" />
-          ) : (
-            <Badge label={`Out of ${formatNumber(getTypedMaximum(criterion))}`} />
-          )}
+          {!isLargeText && badge}
           <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textSecondary" size={18} />
         </Row>
         {!isExpanded && <LevelSummary levels={criterion.levels} />}
