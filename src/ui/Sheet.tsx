@@ -98,7 +98,7 @@ export function Sheet(props: SheetProps): ReactElement {
             style={{ marginLeft, marginRight: spareWidth - marginLeft }}
           >
             <BottomSheetScrollView>
-              <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
+              <SheetContent>
                 <Row gap="md" style={styles.titleRow}>
                   <Column isFlexible gap="xs">
                     <Text role="heading" variant="title" numberOfLines={3}>
@@ -109,13 +109,19 @@ export function Sheet(props: SheetProps): ReactElement {
                   {titleTrailing}
                 </Row>
                 {children}
-              </View>
+              </SheetContent>
             </BottomSheetScrollView>
           </BottomSheet>
         </Animated.View>
       </NavigationContext>
     </Portal>
   );
+}
+
+/** Reads the insets inside the portal, because a screen above the tab bar has a bottom inset of 0. */
+function SheetContent({ children }: { children: ReactNode }): ReactElement {
+  const paddingBottom = useSafeAreaInsets().bottom + SPACING.lg;
+  return <View style={[useStyles().content, { paddingBottom }]}>{children}</View>;
 }
 
 // The library's own background and handle are unlabelled stops for a screen reader.
