@@ -1,5 +1,6 @@
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import ListTodo from 'lucide-react-native/icons/list-todo';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 
 import { HideMarksButton } from '@/components/HideMarksButton';
@@ -71,6 +72,7 @@ function NoClassesState(): ReactElement {
         action={
           <Button
             label="Add a class"
+            icon={Plus}
             onPress={() => openDetail({ name: 'ClassForm', params: {} })}
           />
         }

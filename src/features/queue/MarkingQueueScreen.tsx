@@ -1,4 +1,5 @@
 import { useSelector } from '@xstate/react';
+import Plus from 'lucide-react-native/icons/plus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useMemo, type ReactElement } from 'react';
 
@@ -53,6 +54,7 @@ function EmptyQueue({ records }: { records: AssignmentRecords }): ReactElement {
       footer={
         <Button
           label="Add students"
+          icon={Plus}
           onPress={() => navigation.navigate('AddStudents', { classId: schoolClass.id })}
         />
       }

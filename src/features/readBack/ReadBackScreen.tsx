@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 
@@ -57,7 +58,10 @@ function ReadBackView({ records, assignmentId }: ReadBackViewProps): ReactElemen
     const classId = records.schoolClass.id;
     const openAddStudents = (): void => navigation.replace('AddStudents', { classId });
     return (
-      <Screen header={header} footer={<Button label="Add students" onPress={openAddStudents} />}>
+      <Screen
+        header={header}
+        footer={<Button label="Add students" icon={Plus} onPress={openAddStudents} />}
+      >
         <EmptyState
           icon={Users}
           title="No students yet"

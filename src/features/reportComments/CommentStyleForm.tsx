@@ -16,6 +16,7 @@ import { Screen } from '@/ui/Screen';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Text } from '@/ui/Text';
 import { FormTextField } from '@/ui/TextField';
+import { SPACING } from '@/ui/theme';
 
 const TONE_OPTIONS: { value: CommentStyle['tone']; label: string }[] = [
   { value: 'encouraging', label: 'Encouraging' },
@@ -67,7 +68,7 @@ export function CommentStyleForm({
   );
   return (
     <Screen header={header} footer={footer}>
-      <Text color="textSecondary">
+      <Text color="textSecondary" style={{ paddingHorizontal: SPACING.xs }}>
         For each student who has a grade and no comment. You approve or edit the drafts one at a
         time.
       </Text>

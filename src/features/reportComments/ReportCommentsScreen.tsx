@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import Plus from 'lucide-react-native/icons/plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, type ReactElement } from 'react';
@@ -59,6 +60,7 @@ function CommentList({ records, comments }: CommentedClass): ReactElement {
     const action = (
       <Button
         label="Add students"
+        icon={Plus}
         onPress={() => navigation.navigate('AddStudents', { classId })}
       />
     );
