@@ -1,5 +1,6 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { undoMarkAction } from '@/database/commands/markCommands';
 import { observeUndoableAction, type UndoFilter } from '@/database/queries/markQueries';
@@ -52,7 +53,10 @@ export function UndoButton(props: UndoButtonProps): ReactElement | null {
       onPress={handlePress}
       style={styles.button}
     >
-      <Icon icon={Undo2} size={18} />
+      {/* Unlike a bare SVG, a View does not shrink beside a long label. */}
+      <View>
+        <Icon icon={Undo2} size={18} />
+      </View>
       <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.label}>
         Undo{' '}
         <Text
