@@ -19,11 +19,10 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { createStylesHook, RADII, SHADOWS, SIZES, SPACING } from './theme';
 import { Touchable } from './Touchable';
-import { useIsTwoPane } from './useIsTwoPane';
 
 const TOAST_DURATION_MS = 6000;
-/** Clears a footer button or the tab bar. A tablet displays both. */
-const BOTTOM_OFFSET = 80;
+/** Clears the tab bar and a footer or floating button above it. */
+const BOTTOM_OFFSET = 136;
 
 export interface Toast {
   message: string;
@@ -89,7 +88,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }): ReactElement {
   const { message, action, isError } = toast;
   const styles = useStyles();
-  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET + (useIsTwoPane() ? SIZES.row : 0);
+  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
   return (
     <KeyboardStickyView style={[styles.container, { bottom }]}>
       <Animated.View entering={FadeInDown} style={[styles.toast, isError && styles.errorToast]}>

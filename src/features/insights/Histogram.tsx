@@ -25,7 +25,9 @@ export function describeBin(bin: HistogramBin, formatNumber: (value: number) => 
 
 function formatAxisLabel({ minimumPct, maximumPct }: HistogramBin): string {
   if (minimumPct === 0) return `<${Math.ceil(maximumPct)}`;
-  return maximumPct === 100 ? `${minimumPct}+` : String(minimumPct);
+  if (maximumPct === 100) return `${minimumPct}+`;
+  const isWide = maximumPct - minimumPct > 10;
+  return isWide ? `${minimumPct}–${Math.floor(maximumPct)}` : String(minimumPct);
 }
 
 interface HistogramProps {
