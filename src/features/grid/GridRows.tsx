@@ -131,7 +131,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingRight: SPACING.xs,
   },
   compactName: { paddingLeft: SPACING.md },
-  nameText: { flex: 1, textAlign: 'left' },
+  nameText: { flex: 1, minWidth: 0, textAlign: 'left' },
   compactNameText: { fontSize: 14, lineHeight: 18 },
   overall: {
     flex: 1,
