@@ -42,7 +42,7 @@ test('typed comments', async ({ app }) => {
   await app.press('Full history');
   await app.press('Hide marks');
   await app.press('Back');
-  await app.getControl('Show marks').scrollIntoViewIfNeeded();
+  await app.getControl('Show marks').last().scrollIntoViewIfNeeded();
   await app.saveScreenshot('comments-editor-hidden');
 });
 
