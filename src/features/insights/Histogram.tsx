@@ -73,7 +73,14 @@ export function Histogram({ bins, thresholdPct, onSelectBin }: HistogramProps): 
 
 function BarLabel({ text, variant }: { text: string; variant: 'label' | 'caption' }): ReactElement {
   return (
-    <Text variant={variant} color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
+    <Text
+      variant={variant}
+      color="textSecondary"
+      align="center"
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.3}
+      style={styles.label}
+    >
       {text}
     </Text>
   );
@@ -100,6 +107,8 @@ function EmptyBar(): ReactElement {
 const styles = StyleSheet.create({
   chart: { marginHorizontal: -SPACING.xs },
   column: { flex: 1, justifyContent: 'flex-end', gap: SPACING.xs, paddingHorizontal: SPACING.xs },
+  // A range such as "50–69" is wider than its bar on a small phone.
+  label: { alignSelf: 'center', width: 60, maxWidth: 60 },
   bar: {
     overflow: 'hidden',
     borderRadius: EMPTY_BAR_HEIGHT,
