@@ -1,6 +1,7 @@
 import { sum } from 'd3-array';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ClassAvatar } from '@/components/ClassAvatar';
 import { useClassGrades } from '@/components/useClassGrades';
@@ -17,23 +18,23 @@ import { Badge } from '@/ui/Badge';
 import { Icon } from '@/ui/Icon';
 import { Column, Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
-import { createStylesHook, RADII, SPACING } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
+import { useSelectableCardStyle } from '@/ui/useSelectableCardStyle';
 
 /** The name is painted at once; the figures follow when the class's marks have loaded. */
 export function ClassCard({ schoolClass }: { schoolClass: SchoolClass }): ReactElement {
-  const styles = useStyles();
   const { selectedRoute, openDetail } = useDetailPane();
   const classId = schoolClass.id;
   const records = useQuery(observeClassRecords, classId).data;
   const isSelected =
     selectedRoute?.name === 'ClassDetail' && selectedRoute.params.classId === classId;
+  const cardStyle = useSelectableCardStyle(isSelected);
 
   return (
     <Touchable
       aria-selected={isSelected}
       onPress={() => openDetail({ name: 'ClassDetail', params: { classId } })}
-      style={[styles.card, isSelected && styles.selectedCard]}
+      style={cardStyle}
     >
       <Row gap="md">
         <ClassAvatar schoolClass={schoolClass} />
@@ -82,19 +83,7 @@ function ClassFigures({ records }: { records: ClassRecords }): ReactElement {
   );
 }
 
-const SELECTION_BORDER_WIDTH = 2;
-
-const useStyles = createStylesHook((colors) => ({
-  card: {
-    gap: SPACING.md,
-    marginBottom: SPACING.md,
-    padding: SPACING.lg - SELECTION_BORDER_WIDTH,
-    borderWidth: SELECTION_BORDER_WIDTH,
-    borderColor: colors.surface,
-    borderRadius: RADII.card,
-    backgroundColor: colors.surface,
-  },
-  selectedCard: { borderColor: colors.accent },
+const styles = StyleSheet.create({
   name: { fontSize: 18, lineHeight: 24 },
   figures: { minHeight: 24 },
-}));
+});

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ClassAvatar } from '@/components/ClassAvatar';
 import { useFormatters } from '@/components/useFormatters';
@@ -10,14 +10,14 @@ import { Button } from '@/ui/Button';
 import { ProgressBar } from '@/ui/Progress';
 import { Column, Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
-import { createStylesHook, RADII, SPACING } from '@/ui/theme';
+import { SPACING } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { useIsTwoPane } from '@/ui/useIsTwoPane';
+import { useSelectableCardStyle } from '@/ui/useSelectableCardStyle';
 
 /** The title opens the queue on a phone, and the assignment's marks beside the list on a tablet. */
 export function UnfinishedAssignmentCard({ item }: { item: UnfinishedAssignment }): ReactElement {
   const { assignment, schoolClass, doneCount, studentCount, nextStudentName } = item;
-  const styles = useStyles();
   const navigation = useAppNavigation();
   const isTwoPane = useIsTwoPane();
   const { selectedRoute, openDetail } = useDetailPane();
@@ -26,6 +26,7 @@ export function UnfinishedAssignmentCard({ item }: { item: UnfinishedAssignment 
   const isSelected =
     selectedRoute?.name === 'AssignmentDetail' &&
     selectedRoute.params.assignmentId === assignment.id;
+  const cardStyle = useSelectableCardStyle(isSelected);
   const actionLabel = doneCount === 0 ? 'Start' : 'Continue';
 
   function openQueue(): void {
@@ -33,7 +34,7 @@ export function UnfinishedAssignmentCard({ item }: { item: UnfinishedAssignment 
   }
 
   return (
-    <View style={[styles.card, isSelected && styles.selectedCard]}>
+    <View style={cardStyle}>
       <Touchable
         aria-selected={isSelected}
         onPress={isTwoPane ? () => openDetail({ name: 'AssignmentDetail', params }) : openQueue}
@@ -76,18 +77,6 @@ export function UnfinishedAssignmentCard({ item }: { item: UnfinishedAssignment 
   );
 }
 
-const SELECTION_BORDER_WIDTH = 2;
-
-const useStyles = createStylesHook((colors) => ({
-  card: {
-    gap: SPACING.md,
-    marginBottom: SPACING.md,
-    padding: SPACING.lg - SELECTION_BORDER_WIDTH,
-    borderWidth: SELECTION_BORDER_WIDTH,
-    borderColor: colors.surface,
-    borderRadius: RADII.card,
-    backgroundColor: colors.surface,
-  },
-  selectedCard: { borderColor: colors.accent },
+const styles = StyleSheet.create({
   titleButton: { gap: SPACING.md },
-}));
+});
