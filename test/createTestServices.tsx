@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { createCipher } from '@/platform/createCipher';
 import type { Services, SharedFile } from '@/services/types';
 
+import { createTestConnectivity } from './createTestConnectivity';
 import { createDatabaseServices } from './databaseServices';
 import { createSampleImagingServices } from '../dev/imaging/createSampleImagingServices';
 
@@ -30,7 +31,7 @@ export function createTestServices(overrides: Partial<Services> = {}) {
       copyText: jest.fn().mockResolvedValue(undefined),
       readText: jest.fn().mockResolvedValue(''),
     },
-    connectivity: { isConnected: jest.fn().mockResolvedValue(true) },
+    connectivity: createTestConnectivity(true),
     systemSettings: { openAppSettings: jest.fn().mockResolvedValue(undefined) },
     cipher: createCipher(nodeCrypto),
     temporaryFiles: { deleteTemporaryFiles: jest.fn() },

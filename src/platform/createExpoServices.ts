@@ -1,12 +1,12 @@
 import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
-import { getNetworkStateAsync } from 'expo-network';
 import { Linking } from 'react-native';
 
 import type { ImagingServices } from '@/services/imaging';
 import type { Services } from '@/services/types';
 
+import { expoConnectivity } from './expoConnectivity';
 import { expoDeviceSecurity } from './expoDeviceSecurity';
 import { expoDocumentPicker } from './expoDocumentPicker';
 import { expoHaptics } from './expoHaptics';
@@ -39,7 +39,7 @@ export function createExpoServices(): Omit<
         if (!(await setStringAsync(text))) throw new Error('setStringAsync returned false.');
       },
     },
-    connectivity: { isConnected: async () => (await getNetworkStateAsync()).isConnected !== false },
+    connectivity: expoConnectivity,
     systemSettings: { openAppSettings: () => Linking.openSettings() },
     temporaryFiles: expoTemporaryFiles,
     deviceSecurity: expoDeviceSecurity,

@@ -115,6 +115,8 @@ export interface DeviceSecurity {
 
 export interface Connectivity {
   isConnected(): Promise<boolean>;
+  /** Calls `listener` when the network state changes. Returns a function that unsubscribes. */
+  subscribe(listener: (isConnected: boolean) => void): () => void;
 }
 
 export interface SystemSettings {

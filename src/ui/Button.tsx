@@ -22,10 +22,12 @@ interface CommonButtonProps {
   isDisabled?: boolean;
 }
 
-interface ButtonProps extends CommonButtonProps {
+export interface ButtonProps extends CommonButtonProps {
   icon?: LucideIcon;
   shape?: 'regular' | 'compact' | 'floating';
   isBusy?: boolean;
+  /** A second, smaller line. Include it in `accessibleName`. */
+  caption?: string;
   /** Replaces `label` for screen readers. */
   accessibleName?: string;
   style?: StyleProp<ViewStyle>;
@@ -39,6 +41,7 @@ export function Button({
   shape = 'regular',
   isDisabled = false,
   isBusy = false,
+  caption,
   accessibleName = label,
   style,
 }: ButtonProps): ReactElement {
@@ -61,6 +64,14 @@ export function Button({
         style={styles.label}
       >
         {label}
+        {caption !== undefined && (
+          <>
+            {'\n'}
+            <Text variant="caption" color={foreground}>
+              {caption}
+            </Text>
+          </>
+        )}
       </Text>
     </Touchable>
   );

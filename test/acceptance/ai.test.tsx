@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { collectTextFields, startTestBackend } from '@test/backend/startTestBackend';
+import { createTestConnectivity } from '@test/createTestConnectivity';
 import {
   createOcrImagingPorts,
   readFixturePage,
@@ -53,7 +54,7 @@ test('check 8: offline, Page scan needs a connection and offers manual entry', a
     services: {
       ...createScriptedImaging([]),
       aiClient: backend.aiClient,
-      connectivity: { isConnected: async () => false },
+      connectivity: createTestConnectivity(false),
     },
   });
 

@@ -6,12 +6,12 @@ import { openAssignment, press, pressKeys } from '@test/userActions';
 /** Opens Page scan from the queue, for its first unmarked student. */
 export async function openPageScan() {
   await openQueue();
-  await pressKeys('Scan this paper');
+  await pressKeys(/^Scan this paper/);
 }
 
 /** Waits for the queue, and then for the deferred unmount effects of Page scan. */
 export async function waitUntilScanClosed() {
-  await screen.findByLabelText('Scan this paper');
+  await screen.findByLabelText(/^Scan this paper/);
   await act(() => new Promise((resolve) => setTimeout(resolve, 20)));
 }
 

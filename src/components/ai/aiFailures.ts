@@ -22,6 +22,8 @@ export interface AiFailureDescription {
   canRetry: boolean;
 }
 
+export const OFFLINE_TITLE = 'Needs a connection';
+
 const DESCRIPTIONS: Record<AiFailure, AiFailureDescription> = {
   disabled: {
     title: 'AI is switched off',
@@ -38,7 +40,7 @@ const DESCRIPTIONS: Record<AiFailure, AiFailureDescription> = {
     canRetry: false,
   },
   offline: {
-    title: 'Needs a connection',
+    title: OFFLINE_TITLE,
     message: 'AI uses the internet. You can keep marking without it.',
     icon: WifiOff,
     tone: 'warning',

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { startTestBackend } from '@test/backend/startTestBackend';
+import { createTestConnectivity } from '@test/createTestConnectivity';
 import { buildClassRecords, buildMark } from '@test/recordBuilders';
 import { renderApp } from '@test/renderApp';
 import { fillField, openAssignment, press } from '@test/userActions';
@@ -21,7 +22,7 @@ async function openFeedbackDraft(serviceOverrides = {}) {
   await openAssignment();
   await press(/^Amara Okafor/);
   await press('Details');
-  await press('Draft with AI');
+  await press(/^Draft with AI/);
   return services;
 }
 
@@ -60,7 +61,7 @@ test('the language and tone sample are remembered', async () => {
 });
 
 test('offline, it offers to write the feedback by hand', async () => {
-  await openFeedbackDraft({ connectivity: { isConnected: async () => false } });
+  await openFeedbackDraft({ connectivity: createTestConnectivity(false) });
 
   await screen.findByText('Needs a connection');
 

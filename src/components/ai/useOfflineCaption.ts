@@ -1,0 +1,17 @@
+import { OFFLINE_TITLE } from './aiFailures';
+import { useConnectionState } from './useConnectionState';
+
+interface OfflineCaption {
+  /** "Needs a connection" while offline, otherwise `undefined`. */
+  caption: string | undefined;
+  /** `label`, followed by the caption if there is one. */
+  accessibleName: string;
+}
+
+/** For a control that starts an AI task. It stays enabled: its screen offers the manual alternative. */
+export function useOfflineCaption(label: string): OfflineCaption {
+  const { isConnected } = useConnectionState();
+  return isConnected === false
+    ? { caption: OFFLINE_TITLE, accessibleName: `${label}, ${OFFLINE_TITLE}` }
+    : { caption: undefined, accessibleName: label };
+}
