@@ -168,8 +168,7 @@ test('a term of work keeps its grades through backup, deletion and restore', asy
     await app.press('Insights', 'tab');
     await app.press(/^10B Biology/, 'radio');
     await app.press(/^See all/);
-    await app.press('Print or share');
-    await app.press('Print');
+    await app.press('Print the list');
     await expect(getPrintout(app)).toContainText(/Ben Carter.*Exit ticket/s);
     await app.press('Score Ben Carter, Exit ticket');
     await app.enterScore(6);

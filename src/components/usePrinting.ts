@@ -12,6 +12,8 @@ import { useTask } from './useTask';
 export type DocumentBuilder = (context: PrintContext) => PrintDocument | Promise<PrintDocument>;
 
 interface PrintingControls {
+  printDocument: (buildDocument: DocumentBuilder) => void;
+  sharePdf: (buildDocument: DocumentBuilder) => void;
   /** Returns "Print" and "Share as PDF" for a `MenuSheet`. */
   createMenuItems: (buildDocument: DocumentBuilder) => MenuItem[];
   isPrinting: boolean;
@@ -23,23 +25,23 @@ export function usePrinting(): PrintingControls {
   const context = { ...locale, currentDate: useCurrentDate() };
   const { runTask, isRunning } = useTask();
 
+  function printDocument(buildDocument: DocumentBuilder): void {
+    runTask(
+      async () => printing.printDocument(await buildDocument(context)),
+      'That was not printed.',
+    );
+  }
+
+  function sharePdf(buildDocument: DocumentBuilder): void {
+    runTask(async () => printing.sharePdf(await buildDocument(context)), 'The PDF was not shared.');
+  }
+
   function createMenuItems(buildDocument: DocumentBuilder): MenuItem[] {
-    const printDocument = async (): Promise<void> =>
-      printing.printDocument(await buildDocument(context));
-    const sharePdf = async (): Promise<void> => printing.sharePdf(await buildDocument(context));
     return [
-      {
-        label: 'Print',
-        icon: Printer,
-        onPress: () => runTask(printDocument, 'That was not printed.'),
-      },
-      {
-        label: 'Share as PDF',
-        icon: FileDown,
-        onPress: () => runTask(sharePdf, 'The PDF was not shared.'),
-      },
+      { label: 'Print', icon: Printer, onPress: () => printDocument(buildDocument) },
+      { label: 'Share as PDF', icon: FileDown, onPress: () => sharePdf(buildDocument) },
     ];
   }
 
-  return { createMenuItems, isPrinting: isRunning };
+  return { printDocument, sharePdf, createMenuItems, isPrinting: isRunning };
 }

@@ -1,11 +1,13 @@
 import Check from 'lucide-react-native/icons/check';
+import FileDown from 'lucide-react-native/icons/file-down';
+import Printer from 'lucide-react-native/icons/printer';
 import { useState, type ReactElement } from 'react';
 
 import { useCurrentDate } from '@/components/CurrentDateProvider';
 import { useDatabase } from '@/components/DatabaseContext';
 import { HeaderUndoButton } from '@/components/HeaderUndoButton';
-import { PrintButton } from '@/components/PrintButton';
 import { QueryBoundary, ScreenQueryBoundary } from '@/components/QueryBoundary';
+import { usePrinting } from '@/components/usePrinting';
 import { useQuery } from '@/components/useQuery';
 import { getClassRecords, observeClasses } from '@/database/queries/classQueries';
 import { observeOutstandingWork } from '@/database/queries/outstandingWorkQueries';
@@ -16,6 +18,7 @@ import type { PrintContext, PrintDocument } from '@/domain/print/printDocument';
 import { listOutstandingWork, type OutstandingWorkItem } from '@/domain/statistics/outstandingWork';
 import type { ScreenProps } from '@/navigation/routes';
 import { useServices } from '@/services/ServicesContext';
+import { Button, IconButton } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { LargeHeader } from '@/ui/Header';
 import { Screen, ScrollContent } from '@/ui/Screen';
@@ -54,12 +57,14 @@ interface OutstandingWorkViewProps {
 function OutstandingWorkView({ classes, initialClassId }: OutstandingWorkViewProps): ReactElement {
   const database = useDatabase();
   const { clock } = useServices();
+  const { printDocument, sharePdf, isPrinting } = usePrinting();
   const [openedAt] = useState(() => clock.getCurrentTime().toISOString());
   const [chosenClassId, setChosenClassId] = useState(initialClassId);
   const chosenClass = classes.find(({ id }) => id === chosenClassId);
   const listedClasses = chosenClass ? [chosenClass] : classes.filter(({ archived }) => !archived);
   const classIds = listedClasses.map(({ id }) => id);
   const query = useQuery(observeOutstandingWork, classIds, useCurrentDate());
+  const hasWork = query.status === 'ready' && query.data.length > 0;
 
   async function buildSavedList(context: PrintContext): Promise<PrintDocument> {
     const classRecords = await Promise.all(classIds.map((id) => getClassRecords(database, id)));
@@ -72,10 +77,11 @@ function OutstandingWorkView({ classes, initialClassId }: OutstandingWorkViewPro
   const actions = (
     <>
       <HeaderUndoButton filter={{ classIds, submittedSince: openedAt }} />
-      <PrintButton
-        title="Chase list"
-        buildDocument={buildSavedList}
-        isDisabled={!query.data?.length}
+      <IconButton
+        icon={FileDown}
+        label="Share as PDF"
+        isDisabled={!hasWork || isPrinting}
+        onPress={() => sharePdf(buildSavedList)}
       />
     </>
   );
@@ -85,6 +91,16 @@ function OutstandingWorkView({ classes, initialClassId }: OutstandingWorkViewPro
     <Screen
       layout="fill"
       header={<LargeHeader title="Chase list" subtitle={subtitle} actions={actions} />}
+      footer={
+        hasWork && (
+          <Button
+            label="Print the list"
+            icon={Printer}
+            isBusy={isPrinting}
+            onPress={() => printDocument(buildSavedList)}
+          />
+        )
+      }
     >
       <ClassPicker
         options={[{ value: null, label: 'All classes' }, ...createClassOptions(classes)]}

@@ -249,8 +249,7 @@ describe('the chase list', () => {
     const { printing } = await openOutstandingWork();
     await press('9A Physics', 'radio');
 
-    await press('Print or share');
-    await press('Print');
+    await press('Print the list');
 
     await waitFor(() => expect(printing.printDocument).toHaveBeenCalled());
     const [{ html }] = printing.printDocument.mock.lastCall;
