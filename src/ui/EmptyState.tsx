@@ -107,7 +107,7 @@ const useStyles = createStylesHook((colors) => ({
     width: 130,
     height: 156,
     borderRadius: RADII.button,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.surfaceRaised,
     boxShadow: SHADOWS.card,
   },
   frontPaper: { top: 20, height: 164, gap: 10, padding: SPACING.lg },
