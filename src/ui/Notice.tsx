@@ -6,6 +6,7 @@ import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { RADII, SPACING, useColors, type Tone } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   title?: string;
@@ -21,15 +22,10 @@ export function Notice(props: NoticeProps): ReactElement {
   const { title, message, tone = 'accent', icon = Info, actions } = props;
   const backgroundColor = useColors()[`${tone}Muted`];
   const isAlert = tone === 'danger';
+  useAnnouncement(isAlert ? [title, message].filter(Boolean).join('. ') : undefined);
   return (
     <Column gap="md" style={{ padding: SPACING.md, borderRadius: RADII.button, backgroundColor }}>
-      <Row
-        gap="md"
-        align="flex-start"
-        accessible
-        role={isAlert ? 'alert' : undefined}
-        aria-live={isAlert ? 'assertive' : undefined}
-      >
+      <Row gap="md" align="flex-start" accessible role={isAlert ? 'alert' : undefined}>
         <Icon icon={icon} color={tone} size={20} />
         <Column isFlexible>
           {title !== undefined && (

@@ -1,11 +1,12 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { IconButton } from './Button';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { RADII, useColors } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 interface StepperProps {
   /** Completes the button names: "Decrease days late". */
@@ -24,6 +25,14 @@ export function Stepper({
   maximum,
   onChange,
 }: StepperProps): ReactElement {
+  const [hasChanged, setHasChanged] = useState(false);
+  useAnnouncement(hasChanged ? valueText : undefined);
+
+  function changeValue(nextValue: number): void {
+    setHasChanged(true);
+    onChange(nextValue);
+  }
+
   return (
     <Row style={{ borderRadius: RADII.pill, backgroundColor: useColors().surfaceMuted }}>
       <IconButton
@@ -31,9 +40,9 @@ export function Stepper({
         label={`Decrease ${label}`}
         variant="muted"
         isDisabled={value <= 0}
-        onPress={() => onChange(value - 1)}
+        onPress={() => changeValue(value - 1)}
       />
-      <Text variant="label" aria-live="polite" maxFontSizeMultiplier={1.4} isTabular>
+      <Text variant="label" maxFontSizeMultiplier={1.4} isTabular>
         {valueText}
       </Text>
       <IconButton
@@ -41,7 +50,7 @@ export function Stepper({
         label={`Increase ${label}`}
         variant="muted"
         isDisabled={value >= maximum}
-        onPress={() => onChange(value + 1)}
+        onPress={() => changeValue(value + 1)}
       />
     </Row>
   );

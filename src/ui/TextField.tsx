@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
+import { ErrorText } from './ErrorText';
 import { Column } from './Stack';
 import { Text } from './Text';
 import { createStylesHook, RADII, SIZES, SPACING, useColors } from './theme';
@@ -38,7 +39,6 @@ export function TextField({
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
-  const note = errorMessage ?? hint;
   return (
     <Column gap="xs">
       {!isLabelHidden && (
@@ -74,14 +74,10 @@ export function TextField({
         )}
         {trailing}
       </View>
-      {note !== undefined && (
-        <Text
-          role={errorMessage ? 'alert' : undefined}
-          variant="caption"
-          color={errorMessage ? 'danger' : 'textSecondary'}
-          style={styles.caption}
-        >
-          {note}
+      {errorMessage !== undefined && <ErrorText message={errorMessage} style={styles.caption} />}
+      {errorMessage === undefined && hint !== undefined && (
+        <Text variant="caption" color="textSecondary" style={styles.caption}>
+          {hint}
         </Text>
       )}
     </Column>
