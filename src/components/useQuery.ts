@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import isEqual from 'fast-deep-equal';
+import isEqual from 'fast-deep-equal/es6';
 import { use, useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import type { Observable } from 'rxjs';
 
@@ -31,7 +31,8 @@ function useIsScreenActive(): boolean {
 
 /**
  * Subscribes to `observe(database, ...args)`, where `observe` is a module-level function and
- * `args` are compared by value. A covered screen keeps its last result and does no work.
+ * `args` are compared by value. A covered screen keeps its last result and does no work. Equal
+ * data keeps its identity, so returning to a screen recomputes nothing that is memoized on it.
  */
 export function useQuery<Args extends unknown[], Data>(
   observe: (database: Database, ...args: Args) => Observable<Data>,
@@ -48,7 +49,12 @@ export function useQuery<Args extends unknown[], Data>(
     if (!isActive) return;
     const retry = (): void => setRequest({ ...request });
     const subscription = observe(database, ...request.args).subscribe({
-      next: (data) => setResponse({ request, result: { status: 'ready', data } }),
+      next(data) {
+        const next = { request, result: { status: 'ready', data } } as const;
+        setResponse((previous) =>
+          previous?.request === request && isEqual(previous.result, next.result) ? previous : next,
+        );
+      },
       error: () => setResponse({ request, result: { status: 'error', retry } }),
     });
     return () => subscription.unsubscribe();

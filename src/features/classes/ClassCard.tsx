@@ -1,6 +1,6 @@
 import { sum } from 'd3-array';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ClassAvatar } from '@/components/ClassAvatar';
@@ -60,7 +60,7 @@ export function ClassCard({ schoolClass }: { schoolClass: SchoolClass }): ReactE
 function ClassFigures({ records }: { records: ClassRecords }): ReactElement {
   const { formatPercent } = useFormatters();
   const average = computeClassAverage(useClassGrades(records));
-  const progress = computeClassProgress(records);
+  const progress = useMemo(() => computeClassProgress(records), [records]);
   const unmarkedCount = sum(progress, (item) => item.unmarkedCount);
   const hasMarkedWork = progress.some((item) => item.doneCount > 0);
   return (
