@@ -60,7 +60,7 @@ function ClassForm({ classes, editedClass }: ClassFormProps): ReactElement {
   const navigation = useAppNavigation();
   const { runTask, isRunning } = useFormTask();
   const [sourceClassId, setSourceClassId] = useState<string | null>(null);
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, setFocus } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: editedClass ? formSchema.parse(editedClass) : getNewClassDetails(classes),
   });
@@ -110,20 +110,26 @@ function ClassForm({ classes, editedClass }: ClassFormProps): ReactElement {
         placeholder="10B Biology"
         autoCapitalize="words"
         autoFocus={!editedClass}
-        returnKeyType="done"
-        onSubmitEditing={submitForm}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('term')}
       />
       <FormTextField
         control={control}
         name="term"
         label="Term"
         placeholder="Optional, such as Autumn"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('section')}
       />
       <FormTextField
         control={control}
         name="section"
         label="Section"
         placeholder="Optional, such as Set 2"
+        returnKeyType="done"
+        onSubmitEditing={submitForm}
       />
       <Controller
         control={control}

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildClass, buildClassRecords, buildMark } from '@test/recordBuilders';
 import { renderApp, restartApp, setWindowSize } from '@test/renderApp';
@@ -15,6 +15,16 @@ describe('the class form', () => {
     await restartApp();
 
     expect(await screen.findByText('9A Science')).toBeOnTheScreen();
+  });
+
+  test('the return key of the last field creates the class', async () => {
+    await renderApp();
+    await press('Add a class');
+    await fillField('Class name', '9A Science');
+
+    fireEvent(screen.getByLabelText('Section'), 'submitEditing');
+
+    expect(await screen.findByLabelText('Class actions')).toBeOnTheScreen();
   });
 
   test('requires a name', async () => {
