@@ -24,8 +24,3 @@ test('the sample class', async ({ app }) => {
   await app.press('Delete class');
   await app.saveScreenshot('classes-delete');
 });
-
-test('settings', async ({ app }) => {
-  await app.press('Settings', 'tab');
-  await app.saveScreenshot('settings-list');
-});

@@ -12,11 +12,11 @@ import { getRecords } from './readRecords';
 
 const STUDENTS = buildStudents(range(30).map((index) => `Student ${index}`));
 const FEEDBACK = 'Explain each step. '.repeat(40);
-const SPARE_PAGE_COUNT = 3;
+const FREE_PAGE_COUNT = 3;
 
 async function limitFileGrowth(connection) {
   const [{ page_count: pageCount }] = await connection.getRows('PRAGMA page_count');
-  await connection.getRows(`PRAGMA max_page_count = ${pageCount + SPARE_PAGE_COUNT}`);
+  await connection.getRows(`PRAGMA max_page_count = ${pageCount + FREE_PAGE_COUNT}`);
 }
 
 /** Writes feedback for every student on a nearly full disk, and returns whose was reported saved. */

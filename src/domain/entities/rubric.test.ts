@@ -1,17 +1,13 @@
+import { range } from 'd3-array';
+
 import { AI_ENDPOINTS } from '@/ai/contract';
 import { LIMITS } from '@/domain/limits';
 import { buildCriterion, buildRubric } from '@test/rubricBuilders';
 
 import { rubricSchema } from './rubric';
 
-function createRange(length: number) {
-  return Array.from({ length }, (_, index) => index);
-}
-
 function buildCriteria(criterionCount: number, levelCount: number) {
-  return createRange(criterionCount).map((index) =>
-    buildCriterion(`c${index}`, createRange(levelCount)),
-  );
+  return range(criterionCount).map((index) => buildCriterion(`c${index}`, range(levelCount)));
 }
 
 test.each([

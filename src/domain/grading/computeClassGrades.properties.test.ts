@@ -148,13 +148,13 @@ test('raising a score never lowers the total', () => {
       inputArbitrary,
       fc.nat(),
       fc.integer({ min: 1, max: 200 }),
-      (input, index, gain) => {
+      (input, index, addedHalfPoints) => {
         const scoredMarks = input.marks.filter(({ rawScore }) => rawScore !== null);
         const originalPct = computeOverallPct(input);
         fc.pre(scoredMarks.length > 0 && originalPct !== null);
         const target = scoredMarks[index % scoredMarks.length];
         const { maxPoints } = input.assignments.find(({ id }) => id === target.assignmentId);
-        const rawScore = Math.min(target.rawScore + gain / 2, maxPoints);
+        const rawScore = Math.min(target.rawScore + addedHalfPoints / 2, maxPoints);
 
         const marks = input.marks.map((mark) => (mark === target ? { ...mark, rawScore } : mark));
 

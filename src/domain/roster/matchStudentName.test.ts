@@ -52,10 +52,13 @@ test('does not match when two students reach the threshold', () => {
   expect(matchNames('Daniel Kim', ['Daniel Kim', 'Daniela Kim']).matchedStudentId).toBeNull();
 });
 
-test('ranks the right student first of three for a given name alone', () => {
-  const { matchedStudentId, candidates } = matchNames('Name: Maya', ROSTER);
+test('does not match a given name alone', () => {
+  expect(matchNames('Name: Maya', ROSTER).matchedStudentId).toBeNull();
+});
 
-  expect(matchedStudentId).toBeNull();
+test('ranks the right student first of three for a given name alone', () => {
+  const { candidates } = matchNames('Name: Maya', ROSTER);
+
   expect(candidates).toHaveLength(3);
   expect(candidates[0].studentId).toBe('Maya Patel');
 });

@@ -9,7 +9,7 @@ const classes = [
   buildClass({ id: 'newer', archived: true, createdAt: '2027-01-01T00:00:00.000Z' }),
 ];
 
-function enrollPerson(classId, displayName = 'Sam Lee') {
+function buildLinkedStudent(classId, displayName = 'Sam Lee') {
   return buildStudent({ id: classId, classId, personId: 'person1', displayName });
 }
 
@@ -19,19 +19,19 @@ function findMatchedClassIds(students, query) {
 }
 
 test('returns a linked student once, in the current class', () => {
-  const students = [enrollPerson('newer'), enrollPerson('current')];
+  const students = [buildLinkedStudent('newer'), buildLinkedStudent('current')];
 
   expect(findMatchedClassIds(students, 'sam')).toEqual(['current']);
 });
 
 test('returns a past student in the newest class', () => {
-  const students = [enrollPerson('older'), enrollPerson('newer')];
+  const students = [buildLinkedStudent('older'), buildLinkedStudent('newer')];
 
   expect(findMatchedClassIds(students, 'sam')).toEqual(['newer']);
 });
 
 test('finds a person by the name in an earlier class', () => {
-  const students = [enrollPerson('current'), enrollPerson('older', 'Sam Park')];
+  const students = [buildLinkedStudent('current'), buildLinkedStudent('older', 'Sam Park')];
 
   expect(findMatchedClassIds(students, 'park')).toEqual(['older']);
 });

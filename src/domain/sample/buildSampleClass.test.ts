@@ -39,10 +39,13 @@ test('each student has their own person', () => {
   );
 });
 
-test('assignments are dated from now, oldest first', () => {
-  const dueDates = sample.assignments.map(({ dueDate }) => dueDate);
+const dueDates = sample.assignments.map(({ dueDate }) => dueDate);
 
+test('assignments are ordered oldest first', () => {
   expect(dueDates).toEqual([...dueDates].sort());
+});
+
+test('assignments are dated from now', () => {
   expect([dueDates[0], dueDates.at(-1)]).toEqual(['2027-01-07', '2027-03-18']);
 });
 
