@@ -33,9 +33,6 @@ export function createPageImageStore(): PageImageStore {
     },
     async deleteAllImages() {
       for (const entry of directory.list()) entry.delete();
-      // A process that is killed during a conversion leaves its output here.
-      const conversionDirectory = new Directory(Paths.cache, 'ImageManipulator');
-      if (conversionDirectory.exists) conversionDirectory.delete();
     },
   };
 }
