@@ -13,7 +13,11 @@ type RecordFilter<Name extends CollectionName> = {
 const recordsByDocument = new WeakMap<object, unknown>();
 
 function convertDocument<Name extends CollectionName>(document: RxDocument): RecordTypes[Name] {
-  if (!recordsByDocument.has(document)) recordsByDocument.set(document, document.toJSON());
+  if (!recordsByDocument.has(document)) {
+    // `toJSON()` would `delete` these fields, which makes every later read of the record slower.
+    const { _attachments, _deleted, _meta, _rev, ...record } = document.toJSON(true);
+    recordsByDocument.set(document, record);
+  }
   return recordsByDocument.get(document) as RecordTypes[Name];
 }
 

@@ -1,5 +1,6 @@
 import type { MarkStatus } from '@/domain/entities/mark';
 import type { GradingRules } from '@/domain/entities/schoolClass';
+import { getLatestAttempt } from '@/domain/marks/attempts';
 
 import {
   type AssignmentOutcome,
@@ -35,7 +36,7 @@ function getDisplayedStatus(
   if (outcome === 'excused') return 'excused';
 
   // Edits target the latest attempt, so its status takes precedence.
-  const [latestAttempt] = [...attempts].sort((left, right) => right.attempt - left.attempt);
+  const latestAttempt = getLatestAttempt(attempts);
   if (latestAttempt && latestAttempt.status !== 'none') return latestAttempt.status;
 
   if (outcome === 'overdue' || outcome === 'notYetDue') return 'missing';

@@ -1,4 +1,4 @@
-import { group } from 'd3-array';
+import { groupByKey } from '@/domain/groupByKey';
 
 import { dropLowest } from './dropLowest';
 import { evaluateAttempts } from './evaluateAttempts';
@@ -43,7 +43,7 @@ function listCountedMarks(
 
 /** Evaluates each of `input.students`, in order. A mark without its parent records is ignored. */
 export function evaluateStudents(input: GradingInput): StudentEvaluation[] {
-  const marksByStudentId = group(input.marks, (mark) => mark.studentId);
+  const marksByStudentId = groupByKey(input.marks, (mark) => mark.studentId);
   const categories = input.categories.map((category) => ({
     ...category,
     weight: BigInt(toBasisPoints(category.weightPct)),
@@ -52,7 +52,7 @@ export function evaluateStudents(input: GradingInput): StudentEvaluation[] {
 
   return input.students.map((student) => {
     const marks = marksByStudentId.get(student.id) ?? [];
-    const attemptsByAssignmentId = group(marks, (mark) => mark.assignmentId);
+    const attemptsByAssignmentId = groupByKey(marks, (mark) => mark.assignmentId);
 
     const countedCategories = categories.flatMap((category): CategoryEvaluation[] => {
       const countedMarks = listCountedMarks(category.assignments, attemptsByAssignmentId, input);

@@ -1,6 +1,5 @@
-import { group } from 'd3-array';
-
 import { createMarkId, type Mark } from '@/domain/entities/mark';
+import { groupByKey } from '@/domain/groupByKey';
 
 import { getLatestAttempt } from './attempts';
 import { createCellKey, type MarkChange, type MarkEdit } from './markAction';
@@ -12,7 +11,7 @@ interface EditContext {
 
 /** Returns `marks` after `edits`, in no particular order. Unedited marks keep their identity. */
 export function applyMarkEdits(marks: Mark[], edits: MarkEdit[], context: EditContext): Mark[] {
-  const attemptsByCell = group(marks, createCellKey);
+  const attemptsByCell = groupByKey(marks, createCellKey);
   for (const edit of edits) {
     const cellKey = createCellKey(edit);
     attemptsByCell.set(cellKey, editAttempts(attemptsByCell.get(cellKey) ?? [], edit, context));
@@ -22,7 +21,7 @@ export function applyMarkEdits(marks: Mark[], edits: MarkEdit[], context: EditCo
 
 /** Returns `edits`, each with the number of the attempt that it changes among `marks`. */
 export function resolveAttempts(edits: MarkEdit[], marks: Mark[]): MarkEdit[] {
-  const attemptsByCell = group(marks, createCellKey);
+  const attemptsByCell = groupByKey(marks, createCellKey);
   return edits.map((edit) => ({
     ...edit,
     attempt: getTargetAttempt(edit, attemptsByCell.get(createCellKey(edit)) ?? []),

@@ -1,10 +1,13 @@
-import { greatest, group } from 'd3-array';
+import { greatest } from 'd3-array';
 
 import type { Mark, MarkStatus } from '@/domain/entities/mark';
+import { groupByKey } from '@/domain/groupByKey';
 
 // `attempts` are the marks of one student for one assignment, in any order.
 
-export function getLatestAttempt(attempts: Mark[]): Mark | undefined {
+export function getLatestAttempt<Attempt extends Pick<Mark, 'attempt'>>(
+  attempts: readonly Attempt[],
+): Attempt | undefined {
   return greatest(attempts, (mark) => mark.attempt);
 }
 
@@ -23,5 +26,5 @@ export function isUnmarked(attempts: Mark[]): boolean {
 
 /** Groups the marks of one assignment by student id. */
 export function groupAttemptsByStudent(marks: Mark[]): Map<string, Mark[]> {
-  return group(marks, (mark) => mark.studentId);
+  return groupByKey(marks, (mark) => mark.studentId);
 }

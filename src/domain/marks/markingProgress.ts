@@ -1,9 +1,8 @@
-import { group } from 'd3-array';
-
 import type { Assignment } from '@/domain/entities/assignment';
 import type { ClassRecords } from '@/domain/entities/classRecords';
 import type { Mark } from '@/domain/entities/mark';
 import type { Student } from '@/domain/entities/student';
+import { groupByKey } from '@/domain/groupByKey';
 
 import { groupAttemptsByStudent, isUnmarked } from './attempts';
 
@@ -32,7 +31,7 @@ export function computeMarkingProgress(students: Student[], marks: Mark[]): Mark
 export function computeClassProgress(
   records: ClassRecords,
 ): (MarkingProgress & { assignment: Assignment })[] {
-  const marksByAssignment = group(records.marks, (mark) => mark.assignmentId);
+  const marksByAssignment = groupByKey(records.marks, (mark) => mark.assignmentId);
   return records.assignments.map((assignment) => ({
     assignment,
     ...computeMarkingProgress(records.students, marksByAssignment.get(assignment.id) ?? []),

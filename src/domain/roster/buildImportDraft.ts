@@ -1,11 +1,12 @@
 import { optionalNameSchema } from '@/domain/entities/fields';
 import type { Student } from '@/domain/entities/student';
+import { groupByKey } from '@/domain/groupByKey';
 
 import { planRosterImport } from './planRosterImport';
 import { proposePersonLinks } from './proposePersonLinks';
 import { assertClassSize } from './rosterLimits';
 import type { RosterStudent } from './rosterTypes';
-import { getExternalIdKey, getNameKey, groupByKey } from './studentIdentity';
+import { getExternalIdKey, getNameKey } from './studentIdentity';
 import { DUPLICATE_NAME_MESSAGE, getDefaultLabel, getLabelledNameKey } from './studentLabels';
 
 /** What the teacher changed on one row of the preview. */

@@ -1,11 +1,11 @@
 import type { Student } from '@/domain/entities/student';
+import { groupByKey } from '@/domain/groupByKey';
 
 import { assertClassSize } from './rosterLimits';
 import type { RosterStudent } from './rosterTypes';
 import {
   getExternalIdKey,
   getNameKey,
-  groupByKey,
   hasConflictingId,
   isIdMatchPlausible,
 } from './studentIdentity';
@@ -73,7 +73,7 @@ export function planRosterImport<Row extends RosterStudent>(
   assertClassSize(classStudents.length + newRows.length);
 
   const activeStudents = classStudents.filter((student) => !student.archived);
-  const recordsByName = groupByKey<RosterStudent>([...activeStudents, ...newRows], getNameKey);
+  const recordsByName = groupByKey([...activeStudents, ...newRows], getNameKey);
   return {
     newRows: newRows.map((row) => ({
       ...row,

@@ -1,10 +1,10 @@
 import type { Student } from '@/domain/entities/student';
+import { groupByKey } from '@/domain/groupByKey';
 
 import type { RosterStudent } from './rosterTypes';
 import {
   getExternalIdKey,
   getNameKey,
-  groupByKey,
   hasConflictingId,
   isIdMatchPlausible,
 } from './studentIdentity';

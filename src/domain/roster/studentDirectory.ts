@@ -1,9 +1,10 @@
-import { group, sort } from 'd3-array';
+import { sort } from 'd3-array';
 
 import type { SchoolClass } from '@/domain/entities/schoolClass';
 import type { Student } from '@/domain/entities/student';
 import { joinDetails } from '@/domain/format/descriptions';
 import { formatCount } from '@/domain/format/numbers';
+import { groupByKey } from '@/domain/groupByKey';
 
 /** All classes and students, archived ones included. */
 export interface StudentDirectory {
@@ -25,7 +26,7 @@ export function groupEnrollments({
   classes,
   students,
 }: StudentDirectory): Map<string, Enrollment[]> {
-  const studentsByClassId = group(students, ({ classId }) => classId);
+  const studentsByClassId = groupByKey(students, ({ classId }) => classId);
   const enrollments = sort(classes, ({ createdAt }) => createdAt)
     .reverse()
     .flatMap((schoolClass) =>
@@ -35,7 +36,7 @@ export function groupEnrollments({
     ...enrollments.filter(isCurrentEnrollment),
     ...enrollments.filter((enrollment) => !isCurrentEnrollment(enrollment)),
   ];
-  return group(orderedEnrollments, ({ student }) => student.personId);
+  return groupByKey(orderedEnrollments, ({ student }) => student.personId);
 }
 
 /** Formats "10B Biology · Autumn · 2 more classes". */

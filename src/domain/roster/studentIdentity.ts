@@ -30,19 +30,3 @@ export function isIdMatchPlausible(left: RosterStudent, right: RosterStudent): b
     .split(' ')
     .some((word) => leftWords.includes(word));
 }
-
-/** Groups `items` by key, in order, and omits those whose key is `null`. */
-export function groupByKey<Item>(
-  items: readonly Item[],
-  getKey: (item: Item) => string | null,
-): Map<string | null, Item[]> {
-  const groups = new Map<string | null, Item[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    if (key === null) continue;
-    const group = groups.get(key) ?? [];
-    group.push(item);
-    groups.set(key, group);
-  }
-  return groups;
-}

@@ -1,10 +1,11 @@
-import { group, sort, sum } from 'd3-array';
+import { sort, sum } from 'd3-array';
 
 import type { Assignment } from '@/domain/entities/assignment';
 import type { Mark } from '@/domain/entities/mark';
 import type { Student } from '@/domain/entities/student';
 import { createFraction, roundToPercent } from '@/domain/grading/fraction';
 import type { ClassGrades } from '@/domain/grading/gradeClassRecords';
+import { groupByKey } from '@/domain/groupByKey';
 import { groupAttemptsByStudent } from '@/domain/marks/attempts';
 import { getCriterionMaximum } from '@/domain/rubrics/rubricScore';
 
@@ -101,7 +102,7 @@ export function computeCriterionMissRates(
   grades: ClassGrades,
   assignmentId: string | null,
 ): CriterionMissRate[] {
-  const marksByAssignmentId = group(grades.records.marks, (mark) => mark.assignmentId);
+  const marksByAssignmentId = groupByKey(grades.records.marks, (mark) => mark.assignmentId);
   const accumulatorsByKey = new Map<string, CriterionAccumulator>();
 
   for (const assignment of grades.records.assignments) {

@@ -1,8 +1,8 @@
-import { group } from 'd3-array';
-
 import type { ClassRecords } from '@/domain/entities/classRecords';
 import { countDaysBetween } from '@/domain/format/localDates';
+import { groupByKey } from '@/domain/groupByKey';
 import { getCurrentStatus } from '@/domain/marks/attempts';
+import { createCellKey } from '@/domain/marks/markAction';
 import type { MarkCell } from '@/domain/marks/markCell';
 
 /** One assignment that one student has yet to hand in or finish. */
@@ -21,17 +21,14 @@ export function listOutstandingWork(
   currentDate: string,
 ): OutstandingWorkItem[] {
   const { schoolClass } = records;
-  const marksByStudentAndAssignment = group(
-    records.marks,
-    (mark) => mark.studentId,
-    (mark) => mark.assignmentId,
-  );
+  const attemptsByCell = groupByKey(records.marks, createCellKey);
 
   return records.students
     .filter((student) => !student.archived)
     .flatMap((student) =>
       records.assignments.flatMap((assignment) => {
-        const attempts = marksByStudentAndAssignment.get(student.id)?.get(assignment.id) ?? [];
+        const cellKey = createCellKey({ assignmentId: assignment.id, studentId: student.id });
+        const attempts = attemptsByCell.get(cellKey) ?? [];
         const status = getCurrentStatus(attempts);
         if (status !== 'missing' && status !== 'incomplete') return [];
 
