@@ -1,6 +1,6 @@
 import { CommonActions, type NavigationAction, type RouteProp } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType, ReactElement, ReactNode } from 'react';
+import { useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,7 +10,7 @@ import { Screen } from '@/ui/Screen';
 import { createStylesHook } from '@/ui/theme';
 import { useIsTwoPane } from '@/ui/useIsTwoPane';
 
-import { DetailPaneContext, type PaneRoute, type TabParams } from './routes';
+import { DetailPaneContext, type ListFilter, type PaneRoute, type TabParams } from './routes';
 import { PANE_SCREENS } from './screens';
 import { hasTabBar } from './TabBar';
 import { TABS, type TabDefinition } from './tabs';
@@ -76,6 +76,7 @@ interface PaneLayoutProps {
 function PaneLayout({ tab, routes, dispatch, children }: PaneLayoutProps): ReactElement {
   const styles = useStyles();
   const isTwoPane = useIsTwoPane();
+  const [listFilter, setListFilter] = useState<ListFilter>({});
   const selectedRoute = isTwoPane ? (routes[1] as PaneRoute | undefined) : undefined;
 
   function openDetail(route: PaneRoute): void {
@@ -83,7 +84,7 @@ function PaneLayout({ tab, routes, dispatch, children }: PaneLayoutProps): React
   }
 
   return (
-    <DetailPaneContext value={{ selectedRoute, openDetail }}>
+    <DetailPaneContext value={{ selectedRoute, openDetail, listFilter, setListFilter }}>
       <View style={styles.panes}>
         {isTwoPane && (
           <View style={styles.listPane}>

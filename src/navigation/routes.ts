@@ -98,11 +98,20 @@ export type PaneRoute = {
     : { name: Name; params: PaneScreenParams[Name] };
 }[keyof PaneScreenParams];
 
+/** What a tab's list is narrowed to. */
+export interface ListFilter {
+  classId?: string;
+  assignmentId?: string;
+}
+
 export interface DetailPane {
   /** The first screen of the right pane; always `undefined` on a phone. */
   selectedRoute: PaneRoute | undefined;
   /** Pushes `route` on a phone, and replaces the right pane's screens with it on a tablet. */
   openDetail: (route: PaneRoute) => void;
+  /** Held outside the list, which remounts when a rotation changes the number of panes. */
+  listFilter: ListFilter;
+  setListFilter: (filter: ListFilter) => void;
 }
 
 export const DetailPaneContext = createContext<DetailPane | null>(null);

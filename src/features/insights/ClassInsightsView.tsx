@@ -1,6 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
 import { useSettings } from '@/components/SettingsProvider';
 import { useClassGrades } from '@/components/useClassGrades';
@@ -28,13 +28,13 @@ const INITIAL_FLAGGED_COUNT = 5;
 export function ClassInsightsView({ records }: { records: ClassRecords }): ReactElement {
   const { schoolClass, assignments } = records;
   const { thresholdPct } = schoolClass;
-  const { selectedRoute, openDetail } = useDetailPane();
+  const { selectedRoute, openDetail, listFilter, setListFilter } = useDetailPane();
   const { areMarksHidden } = useSettings();
   const { formatNumber, formatDate } = useFormatters();
   const grades = useClassGrades(records);
 
   // A deleted assignment falls back to the overall grade.
-  const [chosenAssignmentId, setChosenAssignmentId] = useState<string | null>(null);
+  const { assignmentId: chosenAssignmentId = null } = listFilter;
   const assignment = assignments.find(({ id }) => id === chosenAssignmentId);
   const assignmentId = assignment === undefined ? null : chosenAssignmentId;
   const insights = useMemo(
@@ -68,7 +68,7 @@ export function ClassInsightsView({ records }: { records: ClassRecords }): React
             label="Results for"
             options={scopeOptions}
             value={assignmentId}
-            onChange={setChosenAssignmentId}
+            onChange={(value) => setListFilter({ ...listFilter, assignmentId: value ?? undefined })}
           />
         </RowGroup>
       )}

@@ -1,7 +1,7 @@
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import ListTodo from 'lucide-react-native/icons/list-todo';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { HideMarksButton } from '@/components/HideMarksButton';
 import { QueryBoundary } from '@/components/QueryBoundary';
@@ -40,14 +40,18 @@ export function InsightsListScreen(): ReactElement {
 }
 
 function InsightsBody({ classes }: { classes: SchoolClass[] }): ReactElement {
-  const [chosenClassId, setChosenClassId] = useState<string | null>(null);
+  const { listFilter, setListFilter } = useDetailPane();
   const options = createClassOptions(classes);
-  const classId = (options.find(({ value }) => value === chosenClassId) ?? options[0])?.value;
+  const classId = (options.find(({ value }) => value === listFilter.classId) ?? options[0])?.value;
   if (classId === undefined) return <NoClassesState />;
 
   return (
     <>
-      <ClassPicker options={options} value={classId} onChange={setChosenClassId} />
+      <ClassPicker
+        options={options}
+        value={classId}
+        onChange={(value) => setListFilter({ classId: value })}
+      />
       <ClassInsightsLoader key={classId} classId={classId} />
     </>
   );

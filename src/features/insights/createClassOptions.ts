@@ -7,7 +7,7 @@ import { joinDetails } from '@/domain/format/descriptions';
 export function createClassOptions(classes: SchoolClass[]): { value: string; label: string }[] {
   const currentCountByName = rollup(
     classes.filter(({ archived }) => !archived),
-    (namesakes) => namesakes.length,
+    (sameNameClasses) => sameNameClasses.length,
     ({ name }) => name,
   );
   return sort(classes, ({ archived }) => archived).map(({ id, name, section, term, archived }) => {
