@@ -23,7 +23,7 @@ export interface PersonRecords {
 }
 
 /** The person's membership of one class. */
-export interface Enrollment {
+export interface GradedEnrollment {
   records: StudentRecords;
   overallPct: number | null;
 }
@@ -39,9 +39,9 @@ export interface StudentHistory {
   breakdown: GradeBreakdown;
   termCount: number;
   /** The three lists omit the selected class, and are newest first. */
-  earlierEnrollments: Enrollment[];
-  concurrentEnrollments: Enrollment[];
-  laterEnrollments: Enrollment[];
+  earlierEnrollments: GradedEnrollment[];
+  concurrentEnrollments: GradedEnrollment[];
+  laterEnrollments: GradedEnrollment[];
   /** One class for each graded term up to the selected one, oldest first. */
   trend: TermTrend[];
   /** In percentage points, since the last earlier term that has a grade. */
@@ -58,8 +58,8 @@ function isSameTerm(earlierClass: SchoolClass, laterClass: SchoolClass): boolean
 }
 
 /** Returns the terms, oldest first by the creation of their first class. */
-function groupByTerm(enrollments: Enrollment[]): Enrollment[][] {
-  const terms: [Enrollment, ...Enrollment[]][] = [];
+function groupByTerm(enrollments: GradedEnrollment[]): GradedEnrollment[][] {
+  const terms: [GradedEnrollment, ...GradedEnrollment[]][] = [];
   for (const enrollment of sort(enrollments, ({ records }) => records.schoolClass.createdAt)) {
     const term = terms.find(([first]) =>
       isSameTerm(first.records.schoolClass, enrollment.records.schoolClass),
@@ -71,21 +71,24 @@ function groupByTerm(enrollments: Enrollment[]): Enrollment[][] {
 }
 
 /** Returns the graded class of `term` that is named `className`, or else its newest graded class. */
-function findComparableEnrollment(term: Enrollment[], className: string): Enrollment | undefined {
+function findComparableEnrollment(
+  term: GradedEnrollment[],
+  className: string,
+): GradedEnrollment | undefined {
   const graded = term.filter(({ overallPct }) => overallPct !== null);
   return graded.find(({ records }) => records.schoolClass.name === className) ?? graded.at(-1);
 }
 
 function computeChange(
   overallPct: number | null,
-  previous: Enrollment | undefined,
+  previous: GradedEnrollment | undefined,
 ): StudentHistory['change'] {
   if (overallPct === null || previous === undefined || previous.overallPct === null) return null;
   const points = Math.round((overallPct - previous.overallPct) * 10) / 10;
   return { points, previousClass: previous.records.schoolClass };
 }
 
-function gradeEnrollment(records: StudentRecords, currentDate: string): Enrollment {
+function gradeEnrollment(records: StudentRecords, currentDate: string): GradedEnrollment {
   const grades = gradeClassRecords(records, currentDate);
   return { records, overallPct: grades.getStudentGrade(records.students[0].id).overallPct };
 }

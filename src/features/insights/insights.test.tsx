@@ -8,7 +8,7 @@ import {
   buildMark,
   buildStudent,
 } from '@test/recordBuilders';
-import { renderApp, waitForTabTransition } from '@test/renderApp';
+import { renderApp, setWindowSize, waitForTabTransition } from '@test/renderApp';
 import { enterScore, press, pressKeys } from '@test/userActions';
 
 const levels = [{ label: 'Secure', points: 20 }];
@@ -126,7 +126,7 @@ describe('Insights', () => {
     expect(await screen.findByLabelText(/^Safety, Marked on 1 of 2 papers/)).toBeOnTheScreen();
   });
 
-  test('"Show a parent" on a tablet covers the names of other students', async () => {
+  test('"Show a parent" on a tablet reveals nothing about other students', async () => {
     await openInsights({ device: 'tablet' });
     await pressKeys('70 to 79.9%: 1 student', 'Ben Carter, 70%, Grade C');
     await screen.findAllByText('Chloé Lefèvre');
@@ -134,7 +134,7 @@ describe('Insights', () => {
     await press('Show a parent');
 
     expect(await screen.findByText('Ben Carter')).toBeOnTheScreen();
-    expect(screen.queryByText(/Chloé|Amara/)).toBeNull();
+    expect(screen.queryByText(/Chloé|Amara|Standing/)).toBeNull();
   });
 
   test('opens the history of a flagged student', async () => {
@@ -168,6 +168,16 @@ describe('Insights', () => {
 
     expect(screen.queryByLabelText(/%/)).toBeNull();
     expect(screen.queryByText(/%|Needs help/)).toBeNull();
+  });
+
+  test('keeps the chosen class when a rotation changes the number of panes', async () => {
+    await openInsights({ device: 'tablet' });
+    await press('9A Physics', 'radio');
+    await screen.findByText('No marks yet');
+
+    setWindowSize('phone');
+
+    expect(await screen.findByText('No marks yet')).toBeOnTheScreen();
   });
 
   test('stays beside the chase list on a tablet', async () => {

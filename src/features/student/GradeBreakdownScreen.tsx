@@ -59,7 +59,7 @@ function Breakdown({ records, initialCategoryId }: BreakdownProps): ReactElement
     <Column gap="md">
       <ParentViewRow />
       <Card>
-        <OverallGrade overallPct={overallPct} schoolClass={schoolClass} />
+        <OverallGrade overallPct={overallPct} records={records} />
         {categories.map((breakdown) => (
           <CategoryShare key={breakdown.category.id} breakdown={breakdown} />
         ))}

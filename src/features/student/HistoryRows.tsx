@@ -5,7 +5,7 @@ import { useFormatters } from '@/components/useFormatters';
 import { joinDetails } from '@/domain/format/descriptions';
 import { formatCount } from '@/domain/format/numbers';
 import type { CategoryBreakdown } from '@/domain/history/buildGradeBreakdown';
-import type { Enrollment } from '@/domain/history/buildStudentHistory';
+import type { GradedEnrollment } from '@/domain/history/buildStudentHistory';
 import type { OutstandingWorkItem } from '@/domain/statistics/outstandingWork';
 import { useAppNavigation } from '@/navigation/routes';
 import { ListRow } from '@/ui/ListRow';
@@ -40,7 +40,7 @@ export function CategoryRow({ breakdown, studentId }: CategoryRowProps): ReactEl
   );
 }
 
-export function EnrollmentRow({ enrollment }: { enrollment: Enrollment }): ReactElement {
+export function EnrollmentRow({ enrollment }: { enrollment: GradedEnrollment }): ReactElement {
   const { schoolClass, students } = enrollment.records;
   const navigation = useAppNavigation();
   return (

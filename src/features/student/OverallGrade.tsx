@@ -1,18 +1,27 @@
 import type { ReactElement } from 'react';
 
+import { useSettings } from '@/components/SettingsProvider';
 import { useFormatters } from '@/components/useFormatters';
-import type { SchoolClass } from '@/domain/entities/schoolClass';
 import { joinDetails } from '@/domain/format/descriptions';
+import type { StudentRecords } from '@/domain/history/buildGradeBreakdown';
 import { Column, Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
+import { StudentRank } from './StudentRank';
+import { useParentView } from './useParentView';
+
 interface OverallGradeProps {
   overallPct: number | null;
-  schoolClass: SchoolClass;
+  records: StudentRecords;
 }
 
-export function OverallGrade({ overallPct, schoolClass }: OverallGradeProps): ReactElement {
+export function OverallGrade({ overallPct, records }: OverallGradeProps): ReactElement {
+  const { schoolClass } = records;
+  const [student] = records.students;
   const { formatPercent, formatGrade } = useFormatters();
+  const { areMarksHidden } = useSettings();
+  const { isParentView } = useParentView();
+  const isRanked = overallPct !== null && !student.archived;
   return (
     <Column accessible style={{ flexShrink: 1 }}>
       {overallPct === null ? (
@@ -30,6 +39,7 @@ export function OverallGrade({ overallPct, schoolClass }: OverallGradeProps): Re
       <Text variant="caption" color="textSecondary">
         {joinDetails(schoolClass.name, schoolClass.term)}
       </Text>
+      {isRanked && !areMarksHidden && !isParentView && <StudentRank student={student} />}
     </Column>
   );
 }

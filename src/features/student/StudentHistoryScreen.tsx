@@ -8,7 +8,7 @@ import { joinDetails } from '@/domain/format/descriptions';
 import { formatCount } from '@/domain/format/numbers';
 import {
   buildStudentHistory,
-  type Enrollment,
+  type GradedEnrollment,
   type PersonRecords,
 } from '@/domain/history/buildStudentHistory';
 import type { ScreenProps } from '@/navigation/routes';
@@ -31,7 +31,7 @@ export function StudentHistoryScreen({ route }: ScreenProps<'StudentHistory'>): 
   );
 }
 
-function createEnrollmentGroup(title: string, enrollments: Enrollment[]): ListGroup {
+function createEnrollmentGroup(title: string, enrollments: GradedEnrollment[]): ListGroup {
   const rows = enrollments.map((enrollment) => ({
     key: enrollment.records.students[0].id,
     content: <EnrollmentRow enrollment={enrollment} />,
@@ -41,7 +41,6 @@ function createEnrollmentGroup(title: string, enrollments: Enrollment[]): ListGr
 
 function History({ personRecords }: { personRecords: PersonRecords }): ReactElement {
   const { selectedRecords, linkedRecords } = personRecords;
-  const { schoolClass } = selectedRecords;
   const [student] = selectedRecords.students;
   const currentDate = useCurrentDate();
   const history = useMemo(
@@ -96,7 +95,7 @@ function History({ personRecords }: { personRecords: PersonRecords }): ReactElem
         header={
           <Column gap="md">
             <ParentViewRow />
-            <TrendCard history={history} schoolClass={schoolClass} />
+            <TrendCard history={history} records={selectedRecords} />
           </Column>
         }
         groups={groups}

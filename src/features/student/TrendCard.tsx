@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useSettings } from '@/components/SettingsProvider';
 import { useFormatters, type Formatters } from '@/components/useFormatters';
 import type { SchoolClass } from '@/domain/entities/schoolClass';
+import type { StudentRecords } from '@/domain/history/buildGradeBreakdown';
 import type { StudentHistory, TermTrend } from '@/domain/history/buildStudentHistory';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
@@ -17,9 +18,9 @@ import { OverallGrade } from './OverallGrade';
 import { AXIS_WIDTH, TrendChart } from './TrendChart';
 
 const CHANGE_APPEARANCES = {
-  rise: { icon: TrendingUp, tone: 'success', word: 'Up' },
-  fall: { icon: TrendingDown, tone: 'warning', word: 'Down' },
-  none: { icon: Equal, tone: 'accent', word: 'No change' },
+  rise: { icon: TrendingUp, tone: 'success', label: 'Up' },
+  fall: { icon: TrendingDown, tone: 'warning', label: 'Down' },
+  none: { icon: Equal, tone: 'accent', label: 'No change' },
 } as const;
 
 function getTermName({ term, name }: SchoolClass): string {
@@ -28,15 +29,15 @@ function getTermName({ term, name }: SchoolClass): string {
 
 interface TrendCardProps {
   history: StudentHistory;
-  schoolClass: SchoolClass;
+  records: StudentRecords;
 }
 
-export function TrendCard({ history, schoolClass }: TrendCardProps): ReactElement {
+export function TrendCard({ history, records }: TrendCardProps): ReactElement {
   const { areMarksHidden } = useSettings();
   return (
     <Card>
       <Row gap="sm" justify="space-between" isWrapping>
-        <OverallGrade overallPct={history.breakdown.overallPct} schoolClass={schoolClass} />
+        <OverallGrade overallPct={history.breakdown.overallPct} records={records} />
         {history.change && !areMarksHidden && <ChangeBadge {...history.change} />}
       </Row>
       {areMarksHidden ? (
@@ -55,8 +56,8 @@ function ChangeBadge(change: NonNullable<StudentHistory['change']>): ReactElemen
   const colors = useColors();
   const { formatNumber } = useFormatters();
   const direction = points > 0 ? 'rise' : 'fall';
-  const { icon, tone, word } = CHANGE_APPEARANCES[points === 0 ? 'none' : direction];
-  const amountText = points === 0 ? word : `${word} ${formatNumber(Math.abs(points))}`;
+  const { icon, tone, label } = CHANGE_APPEARANCES[points === 0 ? 'none' : direction];
+  const amountText = points === 0 ? label : `${label} ${formatNumber(Math.abs(points))}`;
   return (
     <Row
       gap="xs"

@@ -106,6 +106,12 @@ describe('student history', () => {
     expect(screen.getByText(/70% in Autumn, then 77.5% in Spring/)).toBeOnTheScreen();
   });
 
+  it('gives the rank in the class', async () => {
+    await openHistory();
+
+    expect(await screen.findByText('1st of 2')).toBeOnTheScreen();
+  });
+
   it('shows feedback and the work owed', async () => {
     await openHistory();
 
@@ -143,7 +149,9 @@ describe('student history', () => {
     await openHistory({ settings: { areMarksHidden: true } });
     await screen.findByText('Cells test');
 
-    expect(screen.queryByText(/77\.5|90%|18\/20|since Autumn|Dropped|Clear diagrams/)).toBeNull();
+    expect(
+      screen.queryByText(/77\.5|90%|18\/20|since Autumn|Dropped|Clear diagrams|Standing/),
+    ).toBeNull();
     expect(screen.queryByTestId('trend-chart', { includeHiddenElements: true })).toBeNull();
   });
 
@@ -164,6 +172,6 @@ describe('student history', () => {
     await waitFor(() => expect(printing.printDocument).toHaveBeenCalled());
     const [{ html }] = jest.mocked(printing.printDocument).mock.calls[0];
     expect(html).toContain('77.5%');
-    expect(html).not.toContain('Ben Carter');
+    expect(html).not.toMatch(/Ben Carter|Standing|1st of/);
   });
 });
