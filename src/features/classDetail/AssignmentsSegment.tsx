@@ -5,21 +5,36 @@ import { useMemo, type ReactElement } from 'react';
 
 import { useClassGrades } from '@/components/useClassGrades';
 import type { ClassRecords } from '@/domain/entities/classRecords';
+import { computeClassProgress, isFullyMarked } from '@/domain/marks/markingProgress';
 import { useAppNavigation } from '@/navigation/routes';
 import { Button } from '@/ui/Button';
 import { RowSurface, SectionTitle } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { FloatingAction, LIST_PADDING_WITH_ACTION, ScrollContent } from '@/ui/Screen';
+import { createSectionItems, type SectionItem } from '@/ui/sectionItems';
 import { Column } from '@/ui/Stack';
 import { SPACING } from '@/ui/theme';
 
 import { AssignmentRow } from './AssignmentRow';
-import { groupAssignmentsByProgress } from './groupAssignmentsByProgress';
+
+type AssignmentProgress = ReturnType<typeof computeClassProgress>[number];
+
+/** Lists the unfinished assignments, oldest first, then the marked ones, newest first. */
+function createAssignmentItems(records: ClassRecords): SectionItem<AssignmentProgress>[] {
+  const entries = computeClassProgress(records);
+  return createSectionItems(
+    [
+      { title: 'To mark', rows: entries.filter((entry) => !isFullyMarked(entry)) },
+      { title: 'Marked', rows: entries.filter(isFullyMarked).reverse() },
+    ],
+    ({ assignment }) => assignment.id,
+  );
+}
 
 export function AssignmentsSegment({ records }: { records: ClassRecords }): ReactElement {
   const navigation = useAppNavigation();
   const grades = useClassGrades(records);
-  const items = useMemo(() => groupAssignmentsByProgress(records), [records]);
+  const items = useMemo(() => createAssignmentItems(records), [records]);
 
   function openForm(): void {
     navigation.navigate('AssignmentForm', { classId: records.schoolClass.id });
@@ -54,8 +69,8 @@ export function AssignmentsSegment({ records }: { records: ClassRecords }): Reac
               <RowSurface isFirst={item.isFirst} isLast={item.isLast}>
                 <AssignmentRow
                   grades={grades}
-                  assignment={item.assignment}
-                  progress={item.progress}
+                  assignment={item.row.assignment}
+                  progress={item.row}
                 />
               </RowSurface>
             </Column>

@@ -21,6 +21,7 @@ import { useAppNavigation } from '@/navigation/routes';
 import { IconButton } from '@/ui/Button';
 import { useConfirmation } from '@/ui/ConfirmationProvider';
 import { MenuButton, type MenuItem } from '@/ui/MenuSheet';
+import { useToast } from '@/ui/ToastProvider';
 
 export function ClassActions({ records }: { records: ClassRecords }): ReactElement {
   const { schoolClass, students, assignments } = records;
@@ -28,9 +29,10 @@ export function ClassActions({ records }: { records: ClassRecords }): ReactEleme
   const database = useDatabase();
   const navigation = useAppNavigation();
   const requestConfirmation = useConfirmation();
+  const showToast = useToast();
   const { runTask } = useTask();
   const deletionTask = useTask();
-  const failureMessage = `${schoolClass.name} was not deleted.`;
+  const deletionFailureMessage = `${schoolClass.name} was not deleted.`;
 
   async function confirmDeletion(): Promise<void> {
     const subjects = [
@@ -46,12 +48,22 @@ export function ClassActions({ records }: { records: ClassRecords }): ReactEleme
     });
     if (!isConfirmed) return;
     navigation.goBack();
-    deletionTask.runTask(() => deleteClass(database, classId), failureMessage);
+    deletionTask.runTask(() => deleteClass(database, classId), deletionFailureMessage);
   }
 
-  function toggleArchived(): void {
-    const archived = !schoolClass.archived;
-    runTask(() => updateClass(database, classId, { archived }), 'The class was not changed.');
+  function restoreClass(): void {
+    runTask(
+      () => updateClass(database, classId, { archived: false }),
+      `${schoolClass.name} was not restored.`,
+    );
+  }
+
+  async function archiveClass(): Promise<void> {
+    await updateClass(database, classId, { archived: true });
+    showToast({
+      message: `Archived ${schoolClass.name}.`,
+      action: { label: 'Undo', onPress: restoreClass },
+    });
   }
 
   const nextTermItem: MenuItem = {
@@ -82,13 +94,17 @@ export function ClassActions({ records }: { records: ClassRecords }): ReactEleme
       onPress: () => navigation.navigate('ClassForm', { classId }),
     },
     schoolClass.archived
-      ? { label: 'Restore class', icon: ArchiveRestore, onPress: toggleArchived }
-      : { label: 'Archive class', icon: Archive, onPress: toggleArchived },
+      ? { label: 'Restore class', icon: ArchiveRestore, onPress: restoreClass }
+      : {
+          label: 'Archive class',
+          icon: Archive,
+          onPress: () => runTask(archiveClass, `${schoolClass.name} was not archived.`),
+        },
     {
       label: 'Delete class',
       icon: Trash2,
       isDestructive: true,
-      onPress: () => runTask(confirmDeletion, failureMessage),
+      onPress: () => runTask(confirmDeletion, deletionFailureMessage),
     },
   ];
 

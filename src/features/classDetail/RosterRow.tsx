@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { useSettings } from '@/components/SettingsProvider';
 import { useFormatters } from '@/components/useFormatters';
+import type { SchoolClass } from '@/domain/entities/schoolClass';
 import { formatStudentName, type Student } from '@/domain/entities/student';
 import type { StudentGrade } from '@/domain/grading/computeClassGrades';
-import type { GradeScale } from '@/domain/grading/gradingSystems';
 import { useAppNavigation } from '@/navigation/routes';
 import { Avatar } from '@/ui/Avatar';
 import { Column, Row } from '@/ui/Stack';
@@ -16,21 +16,22 @@ import { Touchable } from '@/ui/Touchable';
 interface RosterRowProps {
   student: Student;
   grade: StudentGrade;
-  scale: GradeScale;
+  schoolClass: SchoolClass;
   onPress: () => void;
 }
 
 /** Two controls: the name, which calls `onPress`, and the grade, which opens its breakdown. */
-export function RosterRow({ student, grade, scale, onPress }: RosterRowProps): ReactElement {
+export function RosterRow({ student, grade, schoolClass, onPress }: RosterRowProps): ReactElement {
   const navigation = useAppNavigation();
-  const { formatPercent, formatGrade } = useFormatters();
+  const { formatNumber, formatPercent, formatGrade } = useFormatters();
   const { areMarksHidden } = useSettings();
   const name = formatStudentName(student);
   const percentText = formatPercent(grade.overallPct);
-  const gradeText = formatGrade(grade.overallPct, scale);
+  const gradeText = formatGrade(grade.overallPct, schoolClass);
   const isFlagged = grade.isFlagged && !areMarksHidden;
   const textColor = student.archived ? 'textSecondary' : 'textPrimary';
-  const spokenGrade = grade.overallPct === null ? 'none yet' : `${percentText} ${gradeText}`.trim();
+  const accessibleGradeText =
+    grade.overallPct === null ? 'none yet' : `${percentText} ${gradeText}`.trim();
 
   return (
     <Row align="stretch">
@@ -42,13 +43,13 @@ export function RosterRow({ student, grade, scale, onPress }: RosterRowProps): R
           </Text>
           {isFlagged && (
             <Text variant="caption" color="danger">
-              Below threshold
+              Below {formatNumber(schoolClass.thresholdPct)}%
             </Text>
           )}
         </Column>
       </Touchable>
       <Touchable
-        aria-label={`Grade for ${name}: ${areMarksHidden ? 'hidden' : spokenGrade}`}
+        aria-label={`Grade for ${name}: ${areMarksHidden ? 'hidden' : accessibleGradeText}`}
         onPress={() => navigation.navigate('GradeBreakdown', { studentId: student.id })}
         style={[styles.control, styles.grade]}
       >

@@ -78,7 +78,7 @@ function RosterList({ records }: { records: ClassRecords }): ReactElement {
               <RosterRow
                 student={item.row}
                 grade={grades.getStudentGrade(item.row.id)}
-                scale={schoolClass}
+                schoolClass={schoolClass}
                 onPress={() => setSelectedStudent(item.row)}
               />
             </RowSurface>
