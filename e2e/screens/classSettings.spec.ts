@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { test } from '../previewDriver';
 
 test('categories and the next term', async ({ app }) => {
@@ -40,11 +42,13 @@ test('class settings and marking settings', async ({ app }) => {
   await app.press(/^GCSE/, 'radio');
   await app.fillField('Penalty a day', '110');
   await app.press('Save');
+  await expect(app.page.getByText(/^Penalty a day: Enter/)).toBeInViewport({ ratio: 1 });
   await app.saveScreenshot('classSettings-form-error');
   await app.fillField('Penalty a day', '7.5');
   await app.press(/^GCSE 9–1 boundaries/);
   await app.fillField('Grade 8 from', '80.5');
   await app.press('Save boundaries');
+  await expect(app.page.getByText(/^Grade 8: Must/)).toBeInViewport({ ratio: 1 });
   await app.saveScreenshot('classSettings-boundaries-error');
   await app.press('Use the defaults');
   await app.saveScreenshot('classSettings-boundaries');

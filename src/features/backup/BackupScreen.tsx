@@ -17,6 +17,7 @@ import { IconAvatar } from '@/ui/Avatar';
 import { Button } from '@/ui/Button';
 import { RowGroup } from '@/ui/Card';
 import { useConfirmation } from '@/ui/ConfirmationProvider';
+import { FormErrorSummary } from '@/ui/FormErrorSummary';
 import { LargeHeader } from '@/ui/Header';
 import { ListRow } from '@/ui/ListRow';
 import { Notice } from '@/ui/Notice';
@@ -26,11 +27,19 @@ import { FormTextField } from '@/ui/TextField';
 import { PASSPHRASE_INPUT_PROPS } from './passphraseInput';
 
 const formSchema = z
-  .object({ passphrase: z.string().min(8, 'Use at least 8 characters.'), repeated: z.string() })
-  .refine((values) => values.repeated === values.passphrase, {
-    path: ['repeated'],
+  .object({
+    passphrase: z.string().min(8, 'Use at least 8 characters.'),
+    repeatedPassphrase: z.string(),
+  })
+  .refine((values) => values.repeatedPassphrase === values.passphrase, {
+    path: ['repeatedPassphrase'],
     message: 'The two passphrases are different.',
   });
+
+const FIELD_LABELS = {
+  passphrase: 'Passphrase',
+  repeatedPassphrase: 'Repeat the passphrase',
+};
 
 export function BackupScreen(): ReactElement {
   const database = useDatabase();
@@ -44,7 +53,7 @@ export function BackupScreen(): ReactElement {
   const [progress, setProgress] = useState(0);
   const { control, handleSubmit, reset, setFocus } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { passphrase: '', repeated: '' },
+    defaultValues: { passphrase: '', repeatedPassphrase: '' },
   });
 
   async function shareBackup(passphrase: string): Promise<void> {
@@ -74,11 +83,14 @@ export function BackupScreen(): ReactElement {
     <Screen
       header={<LargeHeader title="Back up" />}
       footer={
-        <Button
-          label={isRunning ? `Preparing, ${Math.round(progress * 100)}%` : 'Create backup'}
-          isBusy={isRunning}
-          onPress={submitForm}
-        />
+        <>
+          <FormErrorSummary control={control} fieldLabels={FIELD_LABELS} />
+          <Button
+            label={isRunning ? `Preparing, ${Math.round(progress * 100)}%` : 'Create backup'}
+            isBusy={isRunning}
+            onPress={submitForm}
+          />
+        </>
       }
     >
       <RowGroup>
@@ -98,16 +110,18 @@ export function BackupScreen(): ReactElement {
         {...PASSPHRASE_INPUT_PROPS}
         control={control}
         name="passphrase"
-        label="Passphrase"
+        label={FIELD_LABELS.passphrase}
         hint="At least 8 characters. A few unrelated words work well."
         returnKeyType="next"
-        onSubmitEditing={() => setFocus('repeated')}
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('repeatedPassphrase')}
       />
       <FormTextField
         {...PASSPHRASE_INPUT_PROPS}
         control={control}
-        name="repeated"
-        label="Repeat the passphrase"
+        name="repeatedPassphrase"
+        label={FIELD_LABELS.repeatedPassphrase}
+        returnKeyType="done"
         onSubmitEditing={() => submitForm()}
       />
       <Notice

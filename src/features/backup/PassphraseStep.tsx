@@ -84,6 +84,7 @@ export function PassphraseStep({
         label="Passphrase"
         hint="The one you chose when you made this backup."
         autoFocus
+        returnKeyType="go"
         value={passphrase}
         errorMessage={errorMessage}
         onChangeText={setPassphrase}

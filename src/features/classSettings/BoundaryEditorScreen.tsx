@@ -27,6 +27,7 @@ import {
 import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
 import { Button } from '@/ui/Button';
 import { RowGroup } from '@/ui/Card';
+import { FormErrorSummary } from '@/ui/FormErrorSummary';
 import { CompactHeader } from '@/ui/Header';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
@@ -57,7 +58,7 @@ function BoundaryForm({ schoolClass, system }: BoundaryFormProps): ReactElement 
   const navigation = useAppNavigation();
   const { formatNumber } = useFormatters();
   const { runTask, isRunning } = useFormTask();
-  const { control, handleSubmit, reset, formState } = useForm({
+  const { control, handleSubmit, reset, setFocus, formState } = useForm({
     resolver: zodResolver(
       z.object({ minimums: minimumsSchema.pipe(gradeBoundariesSchema.shape[system]) }),
     ),
@@ -85,7 +86,11 @@ function BoundaryForm({ schoolClass, system }: BoundaryFormProps): ReactElement 
     );
   }
 
-  const labels = BOUNDARY_GRADE_LABELS[system];
+  const grades = BOUNDARY_GRADE_LABELS[system];
+  const editableGrades = grades.slice(0, -1);
+  const fieldLabels = Object.fromEntries(
+    editableGrades.map((grade, index) => [`minimums.${index}`, `Grade ${grade}`]),
+  );
 
   return (
     <Screen
@@ -95,15 +100,30 @@ function BoundaryForm({ schoolClass, system }: BoundaryFormProps): ReactElement 
           subtitle={schoolClass.name}
         />
       }
-      footer={<Button label="Save boundaries" isBusy={isRunning} onPress={submitForm} />}
+      footer={
+        <>
+          <FormErrorSummary control={control} fieldLabels={fieldLabels} />
+          <Button label="Save boundaries" isBusy={isRunning} onPress={submitForm} />
+        </>
+      }
     >
       <Notice message="The defaults are only a starting point. Boundaries change by subject and year, so enter the lowest percentage for each grade from your exam board or school." />
       <RowGroup>
-        {labels.slice(0, -1).map((grade, index) => (
-          <BoundaryRow key={grade} control={control} grade={grade} index={index} />
+        {editableGrades.map((grade, index) => (
+          <BoundaryRow
+            key={grade}
+            control={control}
+            grade={grade}
+            index={index}
+            onNext={
+              index + 1 < editableGrades.length
+                ? () => setFocus(`minimums.${index + 1}`)
+                : undefined
+            }
+          />
         ))}
         <Row gap="md" justify="space-between" style={styles.row}>
-          <Text variant="headline">Grade {labels.at(-1)}</Text>
+          <Text variant="headline">Grade {grades.at(-1)}</Text>
           <Text color="textSecondary">Anything lower</Text>
         </Row>
       </RowGroup>
@@ -121,9 +141,11 @@ interface BoundaryRowProps {
   control: Control<{ minimums: string[] }, unknown, { minimums: number[] }>;
   grade: string;
   index: number;
+  /** Focuses the next row; `undefined` for the last. */
+  onNext: (() => void) | undefined;
 }
 
-function BoundaryRow({ control, grade, index }: BoundaryRowProps): ReactElement {
+function BoundaryRow({ control, grade, index, onNext }: BoundaryRowProps): ReactElement {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
@@ -145,6 +167,9 @@ function BoundaryRow({ control, grade, index }: BoundaryRowProps): ReactElement 
             isLabelHidden
             suffix="%"
             keyboardType="decimal-pad"
+            returnKeyType={onNext ? 'next' : 'done'}
+            submitBehavior={onNext ? 'submit' : 'blurAndSubmit'}
+            onSubmitEditing={onNext}
             selectTextOnFocus
             maxFontSizeMultiplier={1.3}
             isInvalid={error !== undefined}

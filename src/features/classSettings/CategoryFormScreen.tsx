@@ -18,9 +18,7 @@ import {
   computeTotalWeightPct,
   suggestWeightPct,
 } from '@/domain/categories/categoryWeights';
-import { categorySchema, type Category } from '@/domain/entities/category';
 import type { ClassStructure } from '@/domain/entities/classRecords';
-import { createDecimalTextSchema } from '@/domain/entities/decimalText';
 import { LIMITS } from '@/domain/limits';
 import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
 import { Button } from '@/ui/Button';
@@ -32,15 +30,8 @@ import { Stepper } from '@/ui/Stepper';
 import { FormTextField } from '@/ui/TextField';
 import { useDiscardGuard } from '@/ui/useDiscardGuard';
 
+import { createCategoryFormSchema, weightTextSchema } from './categoryFormSchema';
 import { DeleteCategoryButton } from './DeleteCategoryButton';
-
-const formSchema = categorySchema
-  .pick({ name: true, dropLowest: true })
-  .extend({ weightPct: createDecimalTextSchema(categorySchema.shape.weightPct) });
-
-function isNameUsed(name: string, categories: Category[]): boolean {
-  return categories.some((category) => category.name.toLowerCase() === name.toLowerCase());
-}
 
 export function CategoryFormScreen({ route }: ScreenProps<'CategoryForm'>): ReactElement {
   const { classId, categoryId } = route.params;
@@ -64,13 +55,8 @@ function CategoryForm({ structure, categoryId }: CategoryFormProps): ReactElemen
   const navigation = useAppNavigation();
   const { formatNumber } = useFormatters();
   const { runTask, isRunning } = useFormTask();
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(
-      formSchema.refine(({ name }) => !isNameUsed(name, otherCategories), {
-        path: ['name'],
-        message: 'Another category has this name.',
-      }),
-    ),
+  const { control, handleSubmit, setFocus, formState } = useForm({
+    resolver: zodResolver(createCategoryFormSchema(otherCategories)),
     defaultValues: {
       name: editedCategory?.name ?? '',
       weightPct: formatNumber(editedCategory?.weightPct ?? suggestWeightPct(categories)),
@@ -92,7 +78,7 @@ function CategoryForm({ structure, categoryId }: CategoryFormProps): ReactElemen
   }
 
   function describeWeight(): string | undefined {
-    const weightPct = formSchema.shape.weightPct.safeParse(weightText).data;
+    const weightPct = weightTextSchema.safeParse(weightText).data;
     if (weightPct === undefined) return undefined;
     if (weightPct === 0) return 'Its marks will not count towards the overall grade.';
     const weights = [...otherCategories, { weightPct }];
@@ -126,6 +112,9 @@ function CategoryForm({ structure, categoryId }: CategoryFormProps): ReactElemen
         label="Category name"
         placeholder="Such as Tests or Homework"
         autoFocus={isNew}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('weightPct')}
       />
       <FormTextField
         control={control}
@@ -133,6 +122,7 @@ function CategoryForm({ structure, categoryId }: CategoryFormProps): ReactElemen
         label="Weight"
         suffix="%"
         keyboardType="decimal-pad"
+        returnKeyType="done"
         selectTextOnFocus
         hint={describeWeight()}
       />

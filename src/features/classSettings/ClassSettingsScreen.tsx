@@ -28,6 +28,7 @@ import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
 import { Button } from '@/ui/Button';
 import { Card, RowGroup, Section } from '@/ui/Card';
 import type { ChoiceProps } from '@/ui/choice';
+import { FormErrorSummary } from '@/ui/FormErrorSummary';
 import { CompactHeader } from '@/ui/Header';
 import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
@@ -53,6 +54,12 @@ const RETAKE_OPTIONS: ChoiceProps<GradingRules['retakeRule']>['options'] = [
   { value: 'latest', label: 'Latest attempt', description: 'A retake replaces the earlier score.' },
   { value: 'average', label: 'Average of attempts', description: 'Every scored attempt counts.' },
 ];
+
+const FIELD_LABELS = {
+  thresholdPct: 'Flag students below',
+  latePenaltyPctPerDay: 'Penalty a day',
+  latePenaltyCapPct: 'Penalty cap',
+};
 
 const PERCENT_FIELD_PROPS = {
   suffix: '%',
@@ -84,7 +91,7 @@ function ClassSettingsForm({ structure }: { structure: ClassStructure }): ReactE
   const navigation = useAppNavigation();
   const { formatNumber } = useFormatters();
   const { runTask, isRunning } = useFormTask();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: zodResolver(formSchema),
     mode: 'onTouched',
     defaultValues: {
@@ -115,7 +122,12 @@ function ClassSettingsForm({ structure }: { structure: ClassStructure }): ReactE
   return (
     <Screen
       header={<CompactHeader title="Class settings" subtitle={schoolClass.name} />}
-      footer={<Button label="Save" isBusy={isRunning} onPress={submitForm} />}
+      footer={
+        <>
+          <FormErrorSummary control={control} fieldLabels={FIELD_LABELS} />
+          <Button label="Save" isBusy={isRunning} onPress={submitForm} />
+        </>
+      }
     >
       <RowGroup>
         <Controller
@@ -142,7 +154,10 @@ function ClassSettingsForm({ structure }: { structure: ClassStructure }): ReactE
       <FormTextField
         control={control}
         name="thresholdPct"
-        label="Flag students below"
+        label={FIELD_LABELS.thresholdPct}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('latePenaltyPctPerDay')}
         hint="Insights lists anyone whose overall grade is lower."
         {...PERCENT_FIELD_PROPS}
       />
@@ -153,7 +168,10 @@ function ClassSettingsForm({ structure }: { structure: ClassStructure }): ReactE
               <FormTextField
                 control={control}
                 name="latePenaltyPctPerDay"
-                label="Penalty a day"
+                label={FIELD_LABELS.latePenaltyPctPerDay}
+                returnKeyType="next"
+                submitBehavior="submit"
+                onSubmitEditing={() => setFocus('latePenaltyCapPct')}
                 {...PERCENT_FIELD_PROPS}
               />
             </Column>
@@ -161,7 +179,8 @@ function ClassSettingsForm({ structure }: { structure: ClassStructure }): ReactE
               <FormTextField
                 control={control}
                 name="latePenaltyCapPct"
-                label="Penalty cap"
+                label={FIELD_LABELS.latePenaltyCapPct}
+                returnKeyType="done"
                 {...PERCENT_FIELD_PROPS}
               />
             </Column>

@@ -58,7 +58,7 @@ function NextTermForm({ structure, classes }: NextTermFormProps): ReactElement {
   const navigation = useAppNavigation();
   const currentDate = useCurrentDate();
   const { runTask, isRunning } = useFormTask();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { name, term: suggestNextTerm(term, classes, currentDate) },
   });
@@ -79,8 +79,22 @@ function NextTermForm({ structure, classes }: NextTermFormProps): ReactElement {
       header={<CompactHeader title="Start next term" subtitle={joinDetails(name, term)} />}
       footer={<Button label="Start term" isBusy={isRunning} onPress={submitForm} />}
     >
-      <FormTextField control={control} name="term" label="New term" selectTextOnFocus />
-      <FormTextField control={control} name="name" label="Class name" autoCapitalize="words" />
+      <FormTextField
+        control={control}
+        name="term"
+        label="New term"
+        selectTextOnFocus
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('name')}
+      />
+      <FormTextField
+        control={control}
+        name="name"
+        label="Class name"
+        autoCapitalize="words"
+        returnKeyType="done"
+      />
       <CopySummary structure={structure} />
     </Screen>
   );

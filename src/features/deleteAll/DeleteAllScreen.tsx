@@ -63,6 +63,7 @@ export function DeleteAllScreen(): ReactElement {
         label={`Type ${CONFIRMATION_WORD} to confirm`}
         autoCapitalize="characters"
         autoCorrect={false}
+        returnKeyType="done"
         value={typedWord}
         onChangeText={setTypedWord}
       />

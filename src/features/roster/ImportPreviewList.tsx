@@ -1,5 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
+import type { ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { formatStudentName } from '@/domain/entities/student';
 import { joinDetails } from '@/domain/format/descriptions';
@@ -19,6 +21,7 @@ import { RowSurface, SectionTitle } from '@/ui/Card';
 import { LIST_PADDING } from '@/ui/Screen';
 import { createSectionItems, type SectionItem } from '@/ui/sectionItems';
 import { ChoiceSheet } from '@/ui/SelectRow';
+import { SIZES, SPACING } from '@/ui/theme';
 
 import { AddedImportRow, MatchedImportRow } from './ImportRow';
 
@@ -46,6 +49,11 @@ function createPreviewItems(draft: ImportDraft | undefined): SectionItem<Preview
     ],
     ({ kind, key }) => `${kind}\n${key}`,
   );
+}
+
+/** Scrolls the focused field and its error clear of the keyboard and the footer. */
+function renderScrollView(props: ScrollViewProps): ReactElement {
+  return <KeyboardAwareScrollView {...props} bottomOffset={SIZES.button + SPACING.xxl * 2} />;
 }
 
 interface ImportPreviewListProps {
@@ -88,6 +96,8 @@ export function ImportPreviewList(props: ImportPreviewListProps): ReactElement {
         getItemType={(item) => (item.type === 'row' ? item.row.kind : item.type)}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        renderScrollComponent={renderScrollView}
         contentContainerStyle={LIST_PADDING}
         ListHeaderComponent={header}
         renderItem={({ item }) =>

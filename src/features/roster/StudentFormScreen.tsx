@@ -10,6 +10,7 @@ import { updateStudent, type StudentDetails } from '@/database/commands/studentC
 import { observeStudentProfile, type StudentProfile } from '@/database/queries/studentQueries';
 import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
 import { Button } from '@/ui/Button';
+import { FormErrorSummary } from '@/ui/FormErrorSummary';
 import { CompactHeader } from '@/ui/Header';
 import { Screen } from '@/ui/Screen';
 import { FormTextField } from '@/ui/TextField';
@@ -17,6 +18,12 @@ import { useDiscardGuard } from '@/ui/useDiscardGuard';
 
 import { LinkedRecords } from './LinkedRecords';
 import { createStudentFormSchema } from './studentFormSchema';
+
+const FIELD_LABELS = {
+  displayName: 'Name',
+  label: 'Label',
+  externalId: 'Student ID or email',
+};
 
 export function StudentFormScreen({ route }: ScreenProps<'StudentForm'>): ReactElement {
   return (
@@ -30,7 +37,7 @@ function StudentForm({ student, classmates, linkedEnrollments }: StudentProfile)
   const database = useDatabase();
   const navigation = useAppNavigation();
   const { runTask, isRunning } = useFormTask();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: zodResolver(createStudentFormSchema(student, classmates)),
     defaultValues: {
       displayName: student.displayName,
@@ -53,30 +60,44 @@ function StudentForm({ student, classmates, linkedEnrollments }: StudentProfile)
   return (
     <Screen
       header={<CompactHeader title="Edit student" />}
-      footer={<Button label="Save" isBusy={isRunning} onPress={submitForm} />}
+      footer={
+        <>
+          <FormErrorSummary control={control} fieldLabels={FIELD_LABELS} />
+          <Button label="Save" isBusy={isRunning} onPress={submitForm} />
+        </>
+      }
     >
       <FormTextField
         control={control}
         name="displayName"
-        label="Name"
+        label={FIELD_LABELS.displayName}
         autoCapitalize="words"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('label')}
         autoCorrect={false}
       />
       <FormTextField
         control={control}
         name="label"
-        label="Label"
+        label={FIELD_LABELS.label}
         placeholder="Optional"
         hint="Tells apart students with the same name. It appears on printouts too."
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('externalId')}
         autoCorrect={false}
       />
       <FormTextField
         control={control}
         name="externalId"
-        label="Student ID or email"
+        label={FIELD_LABELS.externalId}
         placeholder="Optional"
         hint="Matches this student when you export to your school system."
+        keyboardType="email-address"
         autoCapitalize="none"
+        returnKeyType="done"
+        onSubmitEditing={submitForm}
         autoCorrect={false}
       />
       <LinkedRecords student={student} linkedEnrollments={linkedEnrollments} />

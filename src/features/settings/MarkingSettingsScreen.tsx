@@ -8,7 +8,7 @@ import { useDatabase } from '@/components/DatabaseContext';
 import { GradingSystemRow } from '@/components/GradingSystemRow';
 import { useSettings, useUpdateSettings } from '@/components/SettingsProvider';
 import { useFormatters } from '@/components/useFormatters';
-import { useTask } from '@/components/useTask';
+import { useFormTask } from '@/components/useTask';
 import { updateSettings } from '@/database/commands/settingsCommands';
 import { createDecimalTextSchema } from '@/domain/entities/decimalText';
 import { settingsSchema, type Settings } from '@/domain/entities/settings';
@@ -37,7 +37,7 @@ export function MarkingSettingsScreen(): ReactElement {
   const settings = useSettings();
   const saveSettings = useUpdateSettings();
   const { formatNumber } = useFormatters();
-  const { runTask, isRunning } = useTask();
+  const { runTask, isRunning } = useFormTask();
   const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { thresholdPct: formatNumber(settings.defaultThresholdPct) },
@@ -77,6 +77,8 @@ export function MarkingSettingsScreen(): ReactElement {
         hint="The classes you already have keep their own settings."
         suffix="%"
         keyboardType="decimal-pad"
+        returnKeyType="done"
+        onSubmitEditing={submitForm}
         selectTextOnFocus
       />
       <Section title="Keypad">

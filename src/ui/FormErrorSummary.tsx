@@ -1,0 +1,42 @@
+import { useEffect, type ReactElement } from 'react';
+import {
+  get,
+  useFormState,
+  type Control,
+  type FieldError,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
+
+import { Text } from './Text';
+
+interface FormErrorSummaryProps<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  /** The label of each field by its name, in screen order. */
+  fieldLabels: Partial<Record<FieldPath<Values>, string>>;
+}
+
+/** Repeats a submitted form's first error in the footer, because its field can be out of view. */
+export function FormErrorSummary<Values extends FieldValues, Output>({
+  control,
+  fieldLabels,
+}: FormErrorSummaryProps<Values, Output>): ReactElement | null {
+  const { errors, submitCount } = useFormState({ control });
+  const [firstErrorText] = Object.entries(fieldLabels).flatMap(([name, label]) => {
+    const error: FieldError | undefined = get(errors, name);
+    return error ? [`${label}: ${error.message}`] : [];
+  });
+  const summary = submitCount > 0 ? firstErrorText : undefined;
+
+  useEffect(() => {
+    if (summary !== undefined) AccessibilityInfo.announceForAccessibility(summary);
+  }, [summary, submitCount]);
+
+  if (summary === undefined) return null;
+  return (
+    <Text variant="caption" color="danger" align="center" maxFontSizeMultiplier={1.4}>
+      {summary}
+    </Text>
+  );
+}
