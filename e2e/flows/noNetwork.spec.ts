@@ -79,7 +79,6 @@ test('a full flow without AI makes no network request', async ({ app, page }) =>
     await page.getByLabel('Passphrase').fill(PASSPHRASE);
     await app.press('Open backup');
     await app.press('Restore this backup');
-    await app.press('Replace and restore');
     await app.expectText(/to mark/);
   });
 

@@ -237,7 +237,6 @@ test('a term of work keeps its grades through backup, deletion and restore', asy
     await page.getByLabel('Passphrase').fill(PASSPHRASE);
     await app.press('Open backup');
     await app.press('Restore this backup');
-    await app.press('Replace and restore');
     await expect(app.getControl(/^Science club/)).toBeVisible();
   });
 

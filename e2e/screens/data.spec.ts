@@ -72,10 +72,18 @@ test('backup, delete all and restore', async ({ app, page }) => {
   await app.expectText(/Backup from/);
   await app.saveScreenshot('data-restore-summary');
   await app.press('Restore this backup');
-  await app.saveScreenshot('data-restore-confirm');
-  await app.press('Replace and restore');
   await app.expectText(/to mark/);
   await app.saveScreenshot('data-restored');
+
+  await app.press('Dismiss message');
+  await app.press('Settings', 'tab');
+  await app.press(/^Restore a backup/);
+  await chooseFile(backupFile);
+  await page.getByLabel('Passphrase').fill(PASSPHRASE);
+  await app.press('Open backup');
+  await app.press('Restore this backup');
+  await app.expectText('Replace what is on this device?');
+  await app.saveScreenshot('data-restore-confirm');
 });
 
 test('app lock', async ({ app, page }) => {

@@ -6,7 +6,7 @@ import { useFormatters } from '@/components/useFormatters';
 import { useQuery } from '@/components/useQuery';
 import type { BackupContents } from '@/database/backup/backupContents';
 import { restoreBackup } from '@/database/backup/restoreBackup';
-import { observeClasses } from '@/database/queries/classQueries';
+import { observeReplaceableData, type ReplaceableData } from '@/database/queries/backupQueries';
 import { describeClass, joinDetails } from '@/domain/format/descriptions';
 import { formatCount } from '@/domain/format/numbers';
 import { useServices } from '@/services/ServicesContext';
@@ -23,7 +23,7 @@ interface BackupSummaryStepProps {
 }
 
 function describeCurrentData(classCount: number): string {
-  if (classCount === 0) return 'any rubrics and settings here';
+  if (classCount === 0) return 'the rubrics and settings here';
   return `the ${formatCount(classCount, 'class', 'classes')} here, with all marks, rubrics and settings`;
 }
 
@@ -32,17 +32,20 @@ export function BackupSummaryStep({ header, backup }: BackupSummaryStepProps): R
   const runMaintenance = useMaintenance();
   const requestConfirmation = useConfirmation();
   const { formatTimestamp } = useFormatters();
-  const currentClasses = useQuery(observeClasses).data;
+  const currentData = useQuery(observeReplaceableData).data;
   const { classes, students, marks } = backup.records;
 
-  async function confirmRestore(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmReplacement(classCount: number): Promise<boolean> {
+    return requestConfirmation({
       title: 'Replace what is on this device?',
-      message: `The backup replaces ${describeCurrentData(currentClasses?.length ?? 0)}. It cannot be undone.`,
+      message: `The backup replaces ${describeCurrentData(classCount)}. It cannot be undone.`,
       confirmLabel: 'Replace and restore',
       isDestructive: true,
     });
-    if (!isConfirmed) return;
+  }
+
+  async function startRestore({ classCount, hasUserContent }: ReplaceableData): Promise<void> {
+    if (hasUserContent && !(await confirmReplacement(classCount))) return;
     runMaintenance({
       title: 'Restoring your backup',
       successMessage: 'Your backup has been restored.',
@@ -61,7 +64,11 @@ export function BackupSummaryStep({ header, backup }: BackupSummaryStepProps): R
     <Screen
       header={header}
       footer={
-        <Button label="Restore this backup" isDisabled={!currentClasses} onPress={confirmRestore} />
+        <Button
+          label="Restore this backup"
+          isDisabled={!currentData}
+          onPress={() => currentData && startRestore(currentData)}
+        />
       }
     >
       <Section

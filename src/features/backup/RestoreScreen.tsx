@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
@@ -8,6 +9,7 @@ import { createBackupError } from '@/database/backup/backupErrors';
 import { checkBackupFile } from '@/database/backup/readBackup';
 import { LIMITS } from '@/domain/limits';
 import { UserFacingError } from '@/domain/UserFacingError';
+import { useAppNavigation } from '@/navigation/routes';
 import { useServices } from '@/services/ServicesContext';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -22,11 +24,20 @@ type RestoreStep =
   | { name: 'enterPassphrase'; file: PickedBackup }
   | { name: 'confirm'; backup: BackupContents };
 
+/** The header's and Android's back buttons, and the iOS swipe; not a tablet's change of selection. */
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
 export function RestoreScreen(): ReactElement {
+  const navigation = useAppNavigation();
   const { documentPicker } = useServices();
   const { runTask, isRunning } = useTask();
   const [step, setStep] = useState<RestoreStep>({ name: 'pickFile' });
   const header = <LargeHeader title="Restore" />;
+
+  usePreventRemove(step.name !== 'pickFile', ({ data: { action } }) => {
+    if (BACK_ACTION_TYPES.includes(action.type)) setStep({ name: 'pickFile' });
+    else navigation.dispatch(action);
+  });
 
   async function pickFile(): Promise<void> {
     const result = await documentPicker.pickDocument(LIMITS.backupBytes);

@@ -125,6 +125,28 @@ describe('Restore', () => {
     expect(await screen.findByText('10B Biology')).toBeOnTheScreen();
   });
 
+  test('does not ask before restoring into an empty app', async () => {
+    mockPickedFile(await renderApp(), BACKUP_FILE);
+    await press('Restore a backup');
+    await press('Choose a backup file');
+    await fillField('Passphrase', FIXTURE_PASSPHRASE);
+    await press('Open backup');
+
+    await press('Restore this backup');
+
+    expect(await screen.findByText('Your backup has been restored.')).toBeOnTheScreen();
+    await waitUntilLaunched();
+  });
+
+  test('Back returns to the choice of file', async () => {
+    await pickBackupFile();
+    await screen.findByLabelText('Passphrase');
+
+    await press('Back');
+
+    expect(await screen.findByText('Choose a backup file')).toBeOnTheScreen();
+  });
+
   test('reopens the current data if the disk is full', async () => {
     const { sqlDriver } = await openBackup();
     sqlDriver.failWrites('marks');
