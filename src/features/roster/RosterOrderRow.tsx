@@ -2,8 +2,8 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { useReorderableDrag } from 'react-native-reorderable-list';
+import { Pressable } from 'react-native';
+import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 
 import { formatStudentName, type Student } from '@/domain/entities/student';
 import { useServices } from '@/services/ServicesContext';
@@ -12,8 +12,7 @@ import { RowSurface } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
-import { SIZES, SPACING } from '@/ui/theme';
-import { Touchable } from '@/ui/Touchable';
+import { createStylesHook, RADII, SHADOWS, SIZES, SPACING } from '@/ui/theme';
 
 export const DRAG_DELAY_MS = 200;
 
@@ -30,8 +29,10 @@ export const RosterOrderRow = memo(function RosterOrderRow({
   isLast,
   onMove,
 }: RosterOrderRowProps): ReactElement {
+  const styles = useStyles();
   const { haptics } = useServices();
   const startDrag = useReorderableDrag();
+  const isDragged = useIsActive();
   const name = formatStudentName(student);
 
   function handleLongPress(): void {
@@ -41,12 +42,14 @@ export const RosterOrderRow = memo(function RosterOrderRow({
 
   return (
     <RowSurface isFirst={index === 0} isLast={isLast}>
-      <Row style={styles.row}>
-        <Touchable
+      <Row style={[styles.row, isDragged && styles.draggedRow]}>
+        {/* A Touchable would stay dimmed for the whole drag. */}
+        <Pressable
+          role="button"
           aria-label={`${name}, position ${index + 1}`}
           delayLongPress={DRAG_DELAY_MS}
           onLongPress={handleLongPress}
-          style={styles.dragArea}
+          style={({ pressed }) => [styles.dragArea, pressed && !isDragged && styles.pressed]}
         >
           <Icon icon={GripVertical} color="textSecondary" size={20} />
           <Text variant="label" color="textSecondary" isTabular style={styles.position}>
@@ -55,7 +58,7 @@ export const RosterOrderRow = memo(function RosterOrderRow({
           <Text variant="bodyMedium" numberOfLines={3} style={styles.name}>
             {name}
           </Text>
-        </Touchable>
+        </Pressable>
         <IconButton
           icon={ChevronUp}
           label={`Move ${name} up`}
@@ -73,8 +76,16 @@ export const RosterOrderRow = memo(function RosterOrderRow({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
   row: { paddingRight: SPACING.sm },
+  draggedRow: {
+    borderRadius: RADII.card,
+    outlineWidth: 2,
+    outlineStyle: 'solid',
+    outlineColor: colors.accent,
+    boxShadow: SHADOWS.card,
+  },
+  pressed: { opacity: 0.6 },
   dragArea: {
     flex: 1,
     flexDirection: 'row',
@@ -86,4 +97,4 @@ const styles = StyleSheet.create({
   },
   position: { minWidth: 20 },
   name: { flex: 1, minWidth: 0 },
-});
+}));

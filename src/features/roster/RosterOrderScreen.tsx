@@ -22,6 +22,9 @@ import { useDropHandlers } from './useDropHandlers';
 /** The pan activates just after a row's long press, so that a swipe still scrolls or goes back. */
 const PAN_DELAY_MS = DRAG_DELAY_MS + 20;
 
+/** Replaces the list's default, which fades the dragged row. */
+const CELL_ANIMATIONS = { opacity: 1 };
+
 export function RosterOrderScreen({ route }: ScreenProps<'RosterOrder'>): ReactElement {
   const { classId } = route.params;
   return (
@@ -78,6 +81,8 @@ function RosterOrder({
         data={orderedStudents}
         keyExtractor={({ id }) => `${id}:${rowKeyVersion}`}
         panGesture={panGesture}
+        cellAnimations={CELL_ANIMATIONS}
+        shouldUpdateActiveItem
         initialNumToRender={15}
         windowSize={7}
         contentContainerStyle={LIST_PADDING}
