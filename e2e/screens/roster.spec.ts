@@ -127,6 +127,34 @@ test('links and search', async ({ app }) => {
   await app.saveScreenshot('roster-form-linked-error');
 });
 
+test('joining two histories', async ({ app }) => {
+  await app.openSampleClass();
+  await app.press('Class actions');
+  await app.press('Start next term');
+  await app.press('Start term');
+  await app.expectText('No assignments yet');
+  await app.leaveDetail();
+  await createClass(app, 'Science club');
+  await app.press('Add students');
+  await app.fillField('Names', 'Ben Carter');
+  await app.press('Add 1 student');
+  await app.press('Add without linking');
+  await app.expectText(/1 student$/);
+  await app.leaveDetail();
+
+  await app.press(/^10B Biology/);
+  await app.press('Roster', 'tab');
+  await app.press('Ben Carter');
+  await app.press('Edit or link');
+  await app.press('Link to another record');
+  await app.press(/^Ben Carter.*Science club/);
+  await app.saveScreenshot('roster-join-confirm');
+  await app.press('Join histories');
+  await app.expectText('Unlink');
+  await app.getControl('Unlink').scrollIntoViewIfNeeded();
+  await app.saveScreenshot('roster-joined');
+});
+
 test('a roster at the limit', async ({ app }) => {
   const names = Array.from({ length: 1001 }, (_, index) => `Ada Lovelace\t${10_000 + index}`);
   await createClass(app, 'Lecture');

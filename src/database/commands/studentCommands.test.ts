@@ -2,12 +2,14 @@ import { firstValueFrom } from 'rxjs';
 
 import { observeStudents } from '@/database/queries/classQueries';
 import { getRecord, getRecords } from '@/database/readRecords';
+import { buildTermRecords } from '@test/buildTermRecords';
 import { openTestDatabase } from '@test/openTestDatabase';
 import { buildClassRecords, buildOtherClassRecords, buildStudents } from '@test/recordBuilders';
 
 import {
   addStudents,
   linkStudent,
+  mergePersons,
   setRosterOrder,
   unlinkStudent,
   updateStudent,
@@ -134,6 +136,47 @@ describe('linkStudent', () => {
     const database = await openDatabase();
 
     await expect(linkStudent(database, 'student1', 'deletedPerson')).rejects.toThrow('no record');
+  });
+});
+
+describe('mergePersons', () => {
+  /** person-student1 is in the classes class1 and autumn; OTHER_PERSON_ID is in class2. */
+  async function openLinkedDatabase() {
+    const autumnRecords = buildTermRecords({ id: 'autumn' }, []);
+    const { database } = await openTestDatabase(
+      buildClassRecords(),
+      autumnRecords,
+      buildOtherClassRecords(),
+    );
+    return database;
+  }
+
+  test('moves every student of the source person', async () => {
+    const database = await openLinkedDatabase();
+
+    await mergePersons(database, 'person-student1', OTHER_PERSON_ID);
+
+    const students = await getRecords(database, 'students', { personId: OTHER_PERSON_ID });
+    expect(students.map(({ classId }) => classId).sort()).toEqual(['autumn', 'class1', 'class2']);
+  });
+
+  test('deletes the source person', async () => {
+    const database = await openLinkedDatabase();
+
+    await mergePersons(database, 'person-student1', OTHER_PERSON_ID);
+
+    expect(await getRecord(database, 'persons', 'person-student1')).toBeNull();
+  });
+
+  test.each([
+    ['a classmate', 'person-student2'],
+    ['the source itself', 'person-student1'],
+  ])('rejects %s as the target', async (_description, targetPersonId) => {
+    const database = await openLinkedDatabase();
+
+    const result = mergePersons(database, 'person-student1', targetPersonId);
+
+    await expect(result).rejects.toThrow('already linked');
   });
 });
 

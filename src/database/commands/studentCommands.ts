@@ -112,6 +112,26 @@ export function linkStudent(
   });
 }
 
+/** Moves every student of `sourcePersonId` to `targetPersonId`, and deletes the source person. */
+export function mergePersons(
+  database: Database,
+  sourcePersonId: string,
+  targetPersonId: string,
+): Promise<void> {
+  return database.commands.run(async (commitChanges) => {
+    await requireRecord(database, 'persons', sourcePersonId);
+    const students = await getRecords(database, 'students', { personId: sourcePersonId });
+    for (const { classId } of students) {
+      const classStudents = await getRecords(database, 'students', { classId });
+      await validateLinks(database, [targetPersonId], classStudents);
+    }
+    await commitChanges({
+      persons: { deletedIds: [sourcePersonId] },
+      students: { upserts: students.map((student) => ({ ...student, personId: targetPersonId })) },
+    });
+  });
+}
+
 /** Moves a student to a new person. The marks of every class stay with their own student. */
 export function unlinkStudent(database: Database, studentId: string): Promise<void> {
   return database.commands.run(async (commitChanges) => {

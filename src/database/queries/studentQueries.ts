@@ -37,21 +37,30 @@ export function observeEnrollmentLists(database: Database): Observable<Enrollmen
   );
 }
 
-/** Emits a student with the enrollments of each person who is not in the student's class. */
+export interface LinkCandidates {
+  student: Student;
+  /** The number of classes in the student's own history, theirs included. */
+  classCount: number;
+  /** The enrollments of each person who is in none of those classes. */
+  enrollmentLists: Enrollment[][];
+}
+
 export function observeLinkCandidates(
   database: Database,
   studentId: string,
-): Observable<{ student: Student; enrollmentLists: Enrollment[][] } | null> {
+): Observable<LinkCandidates | null> {
   return combineLatest([
     observeRecord(database, 'students', studentId),
-    observeEnrollmentLists(database),
+    observeStudentDirectory(database).pipe(map(groupEnrollments)),
   ]).pipe(
-    map(([student, allLists]) => {
+    map(([student, enrollmentsByPersonId]) => {
       if (student === null) return null;
-      const enrollmentLists = allLists.filter((enrollments) =>
-        enrollments.every(({ schoolClass }) => schoolClass.id !== student.classId),
+      const ownEnrollments = enrollmentsByPersonId.get(student.personId) ?? [];
+      const classIds = new Set(ownEnrollments.map(({ schoolClass }) => schoolClass.id));
+      const enrollmentLists = [...enrollmentsByPersonId.values()].filter((enrollments) =>
+        enrollments.every(({ schoolClass }) => !classIds.has(schoolClass.id)),
       );
-      return { student, enrollmentLists };
+      return { student, classCount: classIds.size, enrollmentLists };
     }),
   );
 }

@@ -26,6 +26,7 @@ export function LinkedRecords({ student, linkedEnrollments }: LinkedRecordsProps
   const navigation = useAppNavigation();
   const showToast = useToast();
   const { runTask } = useTask();
+  const isLinked = linkedEnrollments.length > 0;
 
   function restoreLink(): void {
     runTask(
@@ -56,14 +57,13 @@ export function LinkedRecords({ student, linkedEnrollments }: LinkedRecordsProps
             leading={<ClassAvatar schoolClass={schoolClass} size={40} />}
           />
         ))}
-        {linkedEnrollments.length === 0 ? (
-          <ListRow
-            title="Link to an existing record"
-            leading={<IconAvatar icon={Link} />}
-            hasChevron
-            onPress={() => navigation.navigate('StudentLink', { studentId: student.id })}
-          />
-        ) : (
+        <ListRow
+          title={isLinked ? 'Link to another record' : 'Link to an existing record'}
+          leading={<IconAvatar icon={Link} />}
+          hasChevron
+          onPress={() => navigation.navigate('StudentLink', { studentId: student.id })}
+        />
+        {isLinked && (
           <ListRow
             title="Unlink"
             titleColor="accent"
