@@ -54,7 +54,7 @@ function SchoolSystemExport(props: ExportRecords & { system: SchoolSystem }): Re
   const { shareCsv, isSharing } = useCsvSharing();
   const { formatDate, formatNumber } = useFormatters();
   const assignments = useMemo(() => listMarkedAssignments(records), [records]);
-  const newestFirst = useMemo(() => [...assignments].reverse(), [assignments]);
+  const reversedAssignments = useMemo(() => [...assignments].reverse(), [assignments]);
   const [selectedIds, setSelectedIds] = useState(() =>
     assignment ? [assignment.id] : assignments.map(({ id }) => id),
   );
@@ -124,7 +124,7 @@ function SchoolSystemExport(props: ExportRecords & { system: SchoolSystem }): Re
       footer={footer}
     >
       <FlashList
-        data={newestFirst}
+        data={reversedAssignments}
         extraData={selectedIds}
         keyExtractor={({ id }) => id}
         contentContainerStyle={LIST_PADDING}

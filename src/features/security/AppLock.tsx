@@ -16,7 +16,7 @@ export function AppLock({ children }: { children: ReactNode }): ReactElement {
   const { deviceSecurity } = useServices();
   const { isAppLockEnabled } = useSettings();
   const showToast = useToast();
-  const { isLocked, unlock } = useAppLock();
+  const { isLocked, unlockApp } = useAppLock();
 
   useEffect(() => {
     if (!isAppLockEnabled) return;
@@ -54,7 +54,7 @@ export function AppLock({ children }: { children: ReactNode }): ReactElement {
       </View>
       {isLocked && (
         <View style={StyleSheet.absoluteFill}>
-          <Screen footer={<Button label="Unlock" onPress={unlock} />}>
+          <Screen footer={<Button label="Unlock" onPress={unlockApp} />}>
             <EmptyState
               icon={Lock}
               title="Gradebook is locked"

@@ -5,14 +5,14 @@ import { useSettings } from '@/components/SettingsProvider';
 import { useServices } from '@/services/ServicesContext';
 
 /** While the setting is on, locks at launch and whenever the app goes to the background. */
-export function useAppLock(): { isLocked: boolean; unlock: () => Promise<void> } {
+export function useAppLock(): { isLocked: boolean; unlockApp: () => Promise<void> } {
   const { deviceSecurity } = useServices();
   const { isAppLockEnabled } = useSettings();
   const [isLocked, setIsLocked] = useState(isAppLockEnabled);
   const isLockedAtLaunchRef = useRef(isAppLockEnabled);
   const isAuthenticatingRef = useRef(false);
 
-  const unlock = useCallback(async () => {
+  const unlockApp = useCallback(async () => {
     if (isAuthenticatingRef.current) return;
     isAuthenticatingRef.current = true;
     const result = await deviceSecurity.authenticate().catch(() => 'failure');
@@ -22,8 +22,8 @@ export function useAppLock(): { isLocked: boolean; unlock: () => Promise<void> }
   }, [deviceSecurity]);
 
   useEffect(() => {
-    if (isLockedAtLaunchRef.current) void unlock();
-  }, [unlock]);
+    if (isLockedAtLaunchRef.current) void unlockApp();
+  }, [unlockApp]);
 
   useEffect(() => {
     if (!isAppLockEnabled) return;
@@ -35,11 +35,11 @@ export function useAppLock(): { isLocked: boolean; unlock: () => Promise<void> }
         setIsLocked(true);
       } else if (appState === 'active' && wasInBackground) {
         wasInBackground = false;
-        void unlock();
+        void unlockApp();
       }
     });
     return () => subscription.remove();
-  }, [isAppLockEnabled, unlock]);
+  }, [isAppLockEnabled, unlockApp]);
 
-  return { isLocked, unlock };
+  return { isLocked, unlockApp };
 }
