@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import {
   get,
   useFormState,
@@ -7,7 +7,6 @@ import {
   type FieldPath,
   type FieldValues,
 } from 'react-hook-form';
-import { AccessibilityInfo } from 'react-native';
 
 import { Text } from './Text';
 
@@ -17,7 +16,10 @@ interface FormErrorSummaryProps<Values extends FieldValues, Output> {
   fieldLabels: Partial<Record<FieldPath<Values>, string>>;
 }
 
-/** Repeats a submitted form's first error in the footer, because its field can be out of view. */
+/**
+ * Repeats a submitted form's first error in the footer, because its field can be out of view. It
+ * takes one line, so that the footer does not cover the focused field.
+ */
 export function FormErrorSummary<Values extends FieldValues, Output>({
   control,
   fieldLabels,
@@ -27,16 +29,17 @@ export function FormErrorSummary<Values extends FieldValues, Output>({
     const error: FieldError | undefined = get(errors, name);
     return error ? [`${label}: ${error.message}`] : [];
   });
-  const summary = submitCount > 0 ? firstErrorText : undefined;
+  if (submitCount === 0 || firstErrorText === undefined) return null;
 
-  useEffect(() => {
-    if (summary !== undefined) AccessibilityInfo.announceForAccessibility(summary);
-  }, [summary, submitCount]);
-
-  if (summary === undefined) return null;
   return (
-    <Text variant="caption" color="danger" align="center" maxFontSizeMultiplier={1.4}>
-      {summary}
+    <Text
+      variant="caption"
+      color="danger"
+      align="center"
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.4}
+    >
+      {firstErrorText}
     </Text>
   );
 }

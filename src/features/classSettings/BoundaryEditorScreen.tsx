@@ -27,6 +27,7 @@ import {
 import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
 import { Button } from '@/ui/Button';
 import { RowGroup } from '@/ui/Card';
+import { ErrorText } from '@/ui/ErrorText';
 import { FormErrorSummary } from '@/ui/FormErrorSummary';
 import { CompactHeader } from '@/ui/Header';
 import { Notice } from '@/ui/Notice';
@@ -179,11 +180,7 @@ function BoundaryRow({ control, grade, index, onNext }: BoundaryRowProps): React
           />
         </View>
       </Row>
-      {error && (
-        <Text role="alert" variant="caption" color="danger" align="right">
-          {error.message}
-        </Text>
-      )}
+      {error?.message !== undefined && <ErrorText message={error.message} style={styles.error} />}
     </Column>
   );
 }
@@ -191,4 +188,5 @@ function BoundaryRow({ control, grade, index, onNext }: BoundaryRowProps): React
 const styles = StyleSheet.create({
   row: { minHeight: SIZES.row, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   field: { width: 112 },
+  error: { textAlign: 'right' },
 });
