@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -57,22 +57,20 @@ export function Button({
     >
       {isBusy && <ActivityIndicator color={colors[foreground]} />}
       {!isBusy && icon && <Icon icon={icon} color={foreground} size={20} />}
-      <Text
-        variant={shape === 'compact' ? 'label' : 'headline'}
-        color={foreground}
-        align="center"
-        style={styles.label}
-      >
-        {label}
+      <View style={styles.labels}>
+        <Text
+          variant={shape === 'compact' ? 'label' : 'headline'}
+          color={foreground}
+          align="center"
+        >
+          {label}
+        </Text>
         {caption !== undefined && (
-          <>
-            {'\n'}
-            <Text variant="caption" color={foreground}>
-              {caption}
-            </Text>
-          </>
+          <Text variant="caption" color={foreground} align="center">
+            {caption}
+          </Text>
         )}
-      </Text>
+      </View>
     </Touchable>
   );
 }
@@ -114,7 +112,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
     boxShadow: SHADOWS.card,
   },
-  label: { flexShrink: 1 },
+  labels: { flexShrink: 1 },
   iconButton: {
     width: SIZES.touchTarget,
     height: SIZES.touchTarget,

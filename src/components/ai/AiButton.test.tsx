@@ -12,8 +12,8 @@ test('the caption and accessible name follow the connection', async () => {
       <AiButton label="Draft" onPress={jest.fn()} />
     </ServicesContext>,
   );
-  const button = await screen.findByLabelText('Draft, Needs a connection');
-  expect(button).toHaveTextContent('Draft Needs a connection');
+  await screen.findByLabelText('Draft, Needs a connection');
+  expect(screen.getByText('Needs a connection')).toBeOnTheScreen();
 
   await act(() => connectivity.setIsConnected(true));
 

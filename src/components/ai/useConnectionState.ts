@@ -4,15 +4,15 @@ import { AppState } from 'react-native';
 import { useServices } from '@/services/ServicesContext';
 
 interface ConnectionState {
-  /** `undefined` until the first check resolves. */
+  /** `initialValue` until the first check resolves. */
   isConnected: boolean | undefined;
   checkAgain: () => void;
 }
 
 /** Follows the network state. A suspended app misses events, so it checks again on return. */
-export function useConnectionState(): ConnectionState {
+export function useConnectionState(initialValue?: boolean): ConnectionState {
   const { connectivity } = useServices();
-  const [isConnected, setIsConnected] = useState<boolean>();
+  const [isConnected, setIsConnected] = useState(initialValue);
   const [checkCount, setCheckCount] = useState(0);
   const checkAgain = (): void => setCheckCount((count) => count + 1);
 

@@ -10,7 +10,8 @@ interface OfflineCaption {
 
 /** For a control that starts an AI task. It stays enabled: its screen offers the manual alternative. */
 export function useOfflineCaption(label: string): OfflineCaption {
-  const { isConnected } = useConnectionState();
+  // Assuming a connection avoids a second render in the usual case.
+  const { isConnected } = useConnectionState(true);
   return isConnected === false
     ? { caption: OFFLINE_TITLE, accessibleName: `${label}, ${OFFLINE_TITLE}` }
     : { caption: undefined, accessibleName: label };
