@@ -1,15 +1,6 @@
 import { setTimeout as waitForDelay } from 'node:timers/promises';
 
-import type {
-  BuildRubricReply,
-  BuildRubricRequest,
-  DraftFeedbackReply,
-  DraftFeedbackRequest,
-  ReadPageReply,
-  ReadPageRequest,
-  WriteCommentsReply,
-  WriteCommentsRequest,
-} from '@/ai/contract';
+import type * as Contract from '@/ai/contract';
 
 import type { AiModel, ModelMethod } from '../../server/AiModel';
 
@@ -27,7 +18,10 @@ function sumValues(values: number[]): number {
 }
 
 /** Awards the best level and the second best in turn. */
-function createPageReading({ maxPoints, criteria = [] }: ReadPageRequest): ReadPageReply {
+function createPageReading({
+  maxPoints,
+  criteria = [],
+}: Contract.ReadPageRequest): Contract.ReadPageReply {
   const criterionScores = criteria.map(({ id, levels }, index) => {
     const [bestPoints = 0, secondPoints = bestPoints] = levels
       .map((level) => level.points)
@@ -45,7 +39,7 @@ function createPageReading({ maxPoints, criteria = [] }: ReadPageRequest): ReadP
   };
 }
 
-function createFeedback(request: DraftFeedbackRequest): DraftFeedbackReply {
+function createFeedback(request: Contract.DraftFeedbackRequest): Contract.DraftFeedbackReply {
   const { studentToken, assignmentTitle, score, maxPoints } = request;
   const scoreSentence = score === null ? '' : ` You scored ${score} out of ${maxPoints}.`;
   return {
@@ -54,7 +48,9 @@ function createFeedback(request: DraftFeedbackRequest): DraftFeedbackReply {
 }
 
 /** Divides `maxPoints` among the criteria in half points, so that the total is exact. */
-function createRubric({ maxPoints = DEFAULT_RUBRIC_POINTS }: BuildRubricRequest): BuildRubricReply {
+function createRubric({
+  maxPoints = DEFAULT_RUBRIC_POINTS,
+}: Contract.BuildRubricRequest): Contract.BuildRubricReply {
   const halfPointCount = Math.ceil(maxPoints * 2);
   const names = SAMPLE_CRITERION_NAMES.slice(0, halfPointCount);
   const criteria = names.map((name, index) => {
@@ -69,7 +65,7 @@ function createRubric({ maxPoints = DEFAULT_RUBRIC_POINTS }: BuildRubricRequest)
   return { title: `${SAMPLE_LABEL} Written answer`, criteria };
 }
 
-function createComment(request: WriteCommentsRequest): WriteCommentsReply {
+function createComment(request: Contract.WriteCommentsRequest): Contract.WriteCommentsReply {
   const { studentToken, className, overallPct } = request;
   const summary = overallPct === null ? 'has no marks yet' : `has reached ${overallPct}%`;
   return {
