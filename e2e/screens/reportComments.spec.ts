@@ -77,8 +77,9 @@ test('AI drafts', async ({ app }) => {
   await app.press('Close');
 
   await app.page.context().setOffline(true);
-  await app.press('Draft with AI');
-  await app.expectText('Needs a connection');
+  await app.saveScreenshot('comments-list-offline');
+  await app.press('Draft with AI, Needs a connection');
+  await app.expectText('AI uses the internet');
   await app.saveScreenshot('comments-ai-offline');
 });
 

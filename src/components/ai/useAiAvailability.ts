@@ -3,9 +3,15 @@ import { useServices } from '@/services/ServicesContext';
 
 import { useConnectionState } from './useConnectionState';
 
-interface AiAvailability {
-  status: 'checking' | 'available' | 'disabled' | 'notConfigured' | 'offline';
+type UnavailableStatus = 'disabled' | 'notConfigured' | 'offline';
+
+export interface AiAvailability {
+  status: 'checking' | 'available' | UnavailableStatus;
   checkAgain: () => void;
+}
+
+export function isAiUnavailable(status: AiAvailability['status']): status is UnavailableStatus {
+  return status !== 'checking' && status !== 'available';
 }
 
 /** Says whether a request could be sent now. */

@@ -1,22 +1,23 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import type { AiFailure } from '@/ai/AiClient';
 import { requestFeedbackDraft } from '@/ai/requestFeedbackDraft';
+import { AiButton } from '@/components/ai/AiButton';
 import { AiFailureNotice } from '@/components/ai/AiFailureViews';
-import { useAiAvailability } from '@/components/ai/useAiAvailability';
+import { isAiUnavailable, useAiAvailability } from '@/components/ai/useAiAvailability';
 import { useAiRequest } from '@/components/ai/useAiRequest';
 import { useSettings, useUpdateSettings } from '@/components/SettingsProvider';
 import type { FeedbackSource } from '@/database/queries/feedbackQueries';
 import { optionalNameSchema, textSchema } from '@/domain/entities/fields';
 import { getLatestAttempt } from '@/domain/marks/attempts';
 import { useAppNavigation } from '@/navigation/routes';
-import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 import { FormTextField } from '@/ui/TextField';
+import { useDiscardGuard } from '@/ui/useDiscardGuard';
 
 import { FeedbackSourceCard } from './FeedbackSourceCard';
 
@@ -43,13 +44,15 @@ export function FeedbackRequestForm({
   const { status, checkAgain } = useAiAvailability();
   const sendAiRequest = useAiRequest(assignment.classId);
   const [requestFailure, setRequestFailure] = useState<AiFailure>();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { aiLanguage, toneSample },
   });
+  useDiscardGuard(useWatch({ control, name: 'toneSample' }) !== toneSample);
   const mark = getLatestAttempt(source.attempts) ?? null;
 
   const requestDraft = handleSubmit(async (values) => {
+    Keyboard.dismiss();
     setRequestFailure(undefined);
     saveSettings(values);
     const style = { language: values.aiLanguage, toneSample: values.toneSample };
@@ -60,15 +63,14 @@ export function FeedbackRequestForm({
     else setRequestFailure(outcome.failure);
   });
 
-  const unavailability = status === 'checking' || status === 'available' ? undefined : status;
+  const unavailability = isAiUnavailable(status) ? status : undefined;
   const failure = unavailability ?? requestFailure;
   return (
     <Screen
       header={header}
       footer={
-        <Button
+        <AiButton
           label={formState.isSubmitting ? 'Writing a draft' : 'Write a draft'}
-          icon={Sparkles}
           isBusy={formState.isSubmitting}
           isDisabled={unavailability !== undefined}
           onPress={requestDraft}
@@ -84,7 +86,15 @@ export function FeedbackRequestForm({
         />
       )}
       <FeedbackSourceCard source={source} />
-      <FormTextField control={control} name="aiLanguage" label="Language" autoCapitalize="words" />
+      <FormTextField
+        control={control}
+        name="aiLanguage"
+        label="Language"
+        autoCapitalize="words"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('toneSample')}
+      />
       <FormTextField
         control={control}
         name="toneSample"

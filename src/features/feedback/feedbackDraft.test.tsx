@@ -63,9 +63,18 @@ test('the language and tone sample are remembered', async () => {
 test('offline, it offers to write the feedback by hand', async () => {
   await openFeedbackDraft({ connectivity: createTestConnectivity(false) });
 
-  await screen.findByText('Needs a connection');
+  await screen.findByLabelText('Write a draft, Needs a connection');
 
   expect(screen.getByRole('button', { name: 'Write it myself' })).toBeEnabled();
+});
+
+test('leaving a typed tone sample asks first', async () => {
+  await openFeedbackDraft();
+  await fillField('Tone sample', 'Da iawn!');
+
+  await press('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 test('leaving the screen cancels the request', async () => {

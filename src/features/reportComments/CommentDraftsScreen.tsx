@@ -4,7 +4,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 
 import type { CommentStyle } from '@/ai/requestReportComment';
 import { AiFailureScreen } from '@/components/ai/AiFailureViews';
-import { useAiAvailability } from '@/components/ai/useAiAvailability';
+import { useAiEntryStatus } from '@/components/ai/useAiEntryStatus';
 import { useDatabase } from '@/components/DatabaseContext';
 import { ScreenQueryBoundary } from '@/components/QueryBoundary';
 import { useClassGrades } from '@/components/useClassGrades';
@@ -41,7 +41,7 @@ function CommentDrafts({ records, comments }: CommentedClass): ReactElement {
   const database = useDatabase();
   const navigation = useAppNavigation();
   const { runTask } = useTask();
-  const { status: availability, checkAgain } = useAiAvailability();
+  const { status: availability, checkAgain } = useAiEntryStatus();
   const grades = useClassGrades(records);
   const [style, setStyle] = useState<CommentStyle>();
   const { drafts, requestDrafts, stopDrafting, closeDraft } = useCommentDrafts(grades);

@@ -1,15 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement, ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { WORD_COUNTS, type CommentStyle } from '@/ai/requestReportComment';
+import { AiButton } from '@/components/ai/AiButton';
 import { useSettings, useUpdateSettings } from '@/components/SettingsProvider';
 import { optionalNameSchema } from '@/domain/entities/fields';
 import { formatCount } from '@/domain/format/numbers';
-import { Button } from '@/ui/Button';
 import { Section } from '@/ui/Card';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
@@ -59,9 +58,8 @@ export function CommentStyleForm({
   });
 
   const footer = (
-    <Button
+    <AiButton
       label={`Draft ${formatCount(studentCount, 'comment')}`}
-      icon={Sparkles}
       isDisabled={studentCount === 0}
       onPress={submitForm}
     />
@@ -72,7 +70,13 @@ export function CommentStyleForm({
         For each student who has a grade and no comment. You approve or edit the drafts one at a
         time.
       </Text>
-      <FormTextField control={control} name="language" label="Language" autoCapitalize="words" />
+      <FormTextField
+        control={control}
+        name="language"
+        label="Language"
+        autoCapitalize="words"
+        returnKeyType="done"
+      />
       <Controller
         control={control}
         name="tone"

@@ -1,9 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, type ReactElement } from 'react';
 
+import { AiButton } from '@/components/ai/AiButton';
 import { ScreenQueryBoundary } from '@/components/QueryBoundary';
 import { useSettings } from '@/components/SettingsProvider';
 import { useClassGrades } from '@/components/useClassGrades';
@@ -86,11 +86,10 @@ function CommentList({ records, comments }: CommentedClass): ReactElement {
 
   const nextEntry = entries.find(({ status }) => status !== 'approved');
   const footer = nextEntry && (
-    <Row gap="sm" isWrapping>
+    <Row gap="sm" align="stretch" isWrapping>
       {isAiEnabled && listDraftableStudents(grades, entries).length > 0 && (
-        <Button
+        <AiButton
           label="Draft with AI"
-          icon={Sparkles}
           variant="tinted"
           style={{ flexGrow: 1 }}
           onPress={() => navigation.navigate('ReportCommentDrafts', { classId })}

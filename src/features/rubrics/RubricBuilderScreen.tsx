@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -7,8 +6,10 @@ import { z } from 'zod';
 
 import type { AiFailure } from '@/ai/AiClient';
 import { requestRubricDraft, type RubricDraft } from '@/ai/requestRubricDraft';
+import { AiButton } from '@/components/ai/AiButton';
 import { AiFailureNotice, AiFailureScreen } from '@/components/ai/AiFailureViews';
-import { useAiAvailability } from '@/components/ai/useAiAvailability';
+import { isAiUnavailable } from '@/components/ai/useAiAvailability';
+import { useAiEntryStatus } from '@/components/ai/useAiEntryStatus';
 import { useAiRequest } from '@/components/ai/useAiRequest';
 import { useDatabase } from '@/components/DatabaseContext';
 import { ScreenQueryBoundary } from '@/components/QueryBoundary';
@@ -18,7 +19,6 @@ import { observeAssignmentRecords } from '@/database/queries/assignmentQueries';
 import type { Assignment } from '@/domain/entities/assignment';
 import { textSchema } from '@/domain/entities/fields';
 import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
-import { Button } from '@/ui/Button';
 import { RowGroup, Section } from '@/ui/Card';
 import { CompactHeader } from '@/ui/Header';
 import { ListRow } from '@/ui/ListRow';
@@ -66,7 +66,7 @@ function RubricBuilder({ assignment }: { assignment?: Assignment }): ReactElemen
   const database = useDatabase();
   const navigation = useAppNavigation();
   const { formatNumber } = useFormatters();
-  const { status, checkAgain } = useAiAvailability();
+  const { status, checkAgain } = useAiEntryStatus();
   const sendAiRequest = useAiRequest(assignment?.classId ?? null);
   const [failure, setFailure] = useState<AiFailure>();
   const { control, handleSubmit, setValue, formState } = useForm({
@@ -102,8 +102,8 @@ function RubricBuilder({ assignment }: { assignment?: Assignment }): ReactElemen
     onPress: () => navigation.replace('RubricEditor', { assignmentId }),
   };
 
-  // A typed description stays visible when the connection is lost; the request then reports it.
-  if (status !== 'available' && status !== 'checking' && !isDirty) {
+  // A typed description stays visible if AI is switched off in another tab.
+  if (isAiUnavailable(status) && !isDirty) {
     return (
       <AiFailureScreen
         header={header}
@@ -122,9 +122,8 @@ function RubricBuilder({ assignment }: { assignment?: Assignment }): ReactElemen
     <Screen
       header={header}
       footer={
-        <Button
+        <AiButton
           label={isSubmitting ? 'Drafting…' : 'Draft rubric'}
-          icon={Sparkles}
           isBusy={isSubmitting}
           onPress={submitForm}
         />
