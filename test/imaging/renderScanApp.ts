@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { openPageScan, pressLabel, takePhotos } from '@test/imaging/scanActions';
-import { createScriptedImaging } from '@test/imaging/scriptedImaging';
+import { createScriptedImaging, encodeScriptedPage } from '@test/imaging/scriptedImaging';
 import { buildClassRecords } from '@test/recordBuilders';
 import { renderApp } from '@test/renderApp';
 
@@ -11,12 +11,19 @@ export async function renderScanApp({
   headers = ['Amara Okafor'],
   reading = {},
   records = {},
+  storedPages = [],
+  settings,
 } = {}) {
   const imaging = createScriptedImaging(headers);
+  for (const { imageFileName } of storedPages) {
+    await imaging.pageImageStore.writeImage(imageFileName, encodeScriptedPage(0));
+  }
   const readPage = jest.fn().mockResolvedValue({ ok: true, value: { ...READING, ...reading } });
   const services = await renderApp({
     classes: [buildClassRecords(records)],
     services: { ...imaging, aiClient: { readPage } },
+    changes: { scanPages: { upserts: storedPages } },
+    settings,
   });
   return { ...services, readPage };
 }

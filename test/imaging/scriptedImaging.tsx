@@ -25,9 +25,10 @@ export function createScriptedCamera(pageImageStore, jpegs) {
   };
 }
 
-function encodeWhitePage(comment) {
+/** Encodes the photo whose header is the entry at `headerIndex` of `createScriptedImaging`. */
+export function encodeScriptedPage(headerIndex) {
   const data = new Uint8Array(PAGE_SIZE.width * PAGE_SIZE.height * 4).fill(255);
-  return encode({ ...PAGE_SIZE, data, comments: [comment] }).data;
+  return encode({ ...PAGE_SIZE, data, comments: [String(headerIndex)] }).data;
 }
 
 /**
@@ -36,7 +37,7 @@ function encodeWhitePage(comment) {
  */
 export function createScriptedImaging(headers) {
   const { pageImageStore, imageProcessor } = createOcrImagingPorts();
-  const jpegs = headers.map((_, index) => encodeWhitePage(String(index)));
+  const jpegs = headers.map((_, index) => encodeScriptedPage(index));
 
   async function recognizeWords(fileName) {
     const [headerIndex] = decode(await pageImageStore.readImage(fileName)).comments;

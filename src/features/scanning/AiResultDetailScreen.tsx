@@ -18,7 +18,7 @@ import { Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
 import { CriterionList } from './CriterionList';
-import { PaperContent } from './PaperContent';
+import { PaperImagesSection, TranscriptSection } from './PaperContent';
 
 export function AiResultDetailScreen({ route }: ScreenProps<'AiResultDetail'>): ReactElement {
   const query = useQuery(observeAiResultRecords, route.params.aiResultId);
@@ -67,7 +67,8 @@ function AiResultDetail({ aiResult, assignment, student, mark }: AiResultRecords
       {!areMarksHidden && scoredCriteria.length > 0 && (
         <CriterionList criteria={scoredCriteria} criterionScores={aiResult.criterionScores} />
       )}
-      <PaperContent transcript={aiResult.transcript} fileNames={aiResult.imageFileNames} />
+      <TranscriptSection transcript={aiResult.transcript} />
+      <PaperImagesSection fileNames={aiResult.imageFileNames} />
     </Screen>
   );
 }

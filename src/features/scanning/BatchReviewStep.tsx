@@ -17,18 +17,25 @@ import { ReadingProgressButton, ReadingProgressSheet } from './ReadingProgress';
 import { usePaperReadings } from './usePaperReadings';
 import type { ScanSession } from './useScanSession';
 
+const NO_PAPERS: Paper[] = [];
+
 interface BatchReviewStepProps {
   session: ScanSession;
-  /** The papers as the teacher saw them when they chose to send. */
+  /** The papers as the teacher saw them when they started the review. */
   papers: Paper[];
+  /** Sends nothing: the teacher scores each paper from its images. */
+  isManual: boolean;
   onShowMatches: () => void;
   onClose: () => void;
 }
 
 /** Reviews one paper at a time while the later ones are being read. */
 export function BatchReviewStep(props: BatchReviewStepProps): ReactElement {
-  const { session, papers, onShowMatches, onClose } = props;
-  const { getState, retryPapers, cancelPaper } = usePaperReadings(session, papers);
+  const { session, papers, isManual, onShowMatches, onClose } = props;
+  const { getState, retryPapers, cancelPaper } = usePaperReadings(
+    session,
+    isManual ? NO_PAPERS : papers,
+  );
   const [startIndex, setStartIndex] = useState(0);
   const [isListOpen, setIsListOpen] = useState(false);
   const remainingPapers = papers.filter((paper) => isPaperStored(paper, session.pages));
@@ -49,15 +56,18 @@ export function BatchReviewStep(props: BatchReviewStepProps): ReactElement {
   );
 
   if (paper === undefined) {
-    const unsentCount = session.pages.length;
+    const otherPageCount = session.pages.length;
     const footer = (
       <>
-        {unsentCount > 0 && (
-          <Button label={`See ${formatCount(unsentCount, 'other page')}`} onPress={onShowMatches} />
+        {otherPageCount > 0 && (
+          <Button
+            label={`See ${formatCount(otherPageCount, 'other page')}`}
+            onPress={onShowMatches}
+          />
         )}
         <Button
           label="Done"
-          variant={unsentCount > 0 ? 'secondary' : 'primary'}
+          variant={otherPageCount > 0 ? 'secondary' : 'primary'}
           onPress={onClose}
         />
       </>
@@ -71,7 +81,7 @@ export function BatchReviewStep(props: BatchReviewStepProps): ReactElement {
           icon={Check}
           tone="success"
           title={`${formatCount(papers.length, 'paper')} reviewed`}
-          message="The scores that you approved are in the gradebook."
+          message="The scores that you saved are in the gradebook."
           action={<Row>{undoButton}</Row>}
         />
       </Screen>
@@ -80,9 +90,13 @@ export function BatchReviewStep(props: BatchReviewStepProps): ReactElement {
 
   const paperIndex = papers.indexOf(paper);
   const progress = { paperCount: papers.length, remainingPapers, getState };
-  const toolbar = (
-    <Row gap="sm" style={{ paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md }}>
-      <ReadingProgressButton {...progress} onPress={() => setIsListOpen(true)} />
+  const toolbar = (!isManual || undoButton) && (
+    <Row
+      gap="sm"
+      justify="flex-end"
+      style={{ paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md }}
+    >
+      {!isManual && <ReadingProgressButton {...progress} onPress={() => setIsListOpen(true)} />}
       {undoButton}
     </Row>
   );
@@ -93,7 +107,7 @@ export function BatchReviewStep(props: BatchReviewStepProps): ReactElement {
         key={paper.id}
         session={session}
         paper={paper}
-        state={getState(paper)}
+        state={isManual ? null : getState(paper)}
         subtitle={`Paper ${paperIndex + 1} of ${papers.length}`}
         toolbar={toolbar}
         alternativeAction={remainingPapers.length > 1 ? skipAction : undefined}

@@ -14,7 +14,7 @@ import {
 import type { ScanPage } from '@/domain/entities/scanPage';
 import { formatPageNumbers, isPaperStored, type Paper } from '@/domain/scanning/groupScanPages';
 import type { ScreenProps } from '@/navigation/routes';
-import { IconButton } from '@/ui/Button';
+import { Button } from '@/ui/Button';
 import { useConfirmation } from '@/ui/ConfirmationProvider';
 
 import { BatchCaptureStep } from './BatchCaptureStep';
@@ -30,7 +30,7 @@ type Step =
   | { name: 'matches' }
   | { name: 'outbound' }
   | { name: 'page'; pageId: string }
-  | { name: 'review'; papers: Paper[] };
+  | { name: 'review'; papers: Paper[]; isManual: boolean };
 
 export function BatchScanScreen({ route }: ScreenProps<'BatchScan'>): ReactElement {
   const recordsQuery = useQuery(observeScanRecords, route.params.assignmentId);
@@ -64,8 +64,8 @@ function BatchScan({ records, pages }: { records: ScanRecords; pages: ScanPage[]
 
   function getBackHandler(): (() => void) | null {
     if (step?.name !== 'review') return steps.length > 1 ? popStep : null;
-    const hasUnreviewedPaper = step.papers.some((paper) => isPaperStored(paper, pages));
-    return hasUnreviewedPaper ? confirmLeavingReview : null;
+    if (!step.papers.some((paper) => isPaperStored(paper, pages))) return null;
+    return step.isManual ? popStep : confirmLeavingReview;
   }
   const closeScreen = useBackInterceptor(getBackHandler());
 
@@ -98,7 +98,7 @@ function BatchScan({ records, pages }: { records: ScanRecords; pages: ScanPage[]
       <OutboundListStep
         session={session}
         onOpenPage={showPage}
-        onSend={(papers) => pushStep({ name: 'review', papers })}
+        onSend={(papers) => pushStep({ name: 'review', papers, isManual: false })}
       />
     );
   }
@@ -107,6 +107,7 @@ function BatchScan({ records, pages }: { records: ScanRecords; pages: ScanPage[]
       <BatchReviewStep
         session={session}
         papers={step.papers}
+        isManual={step.isManual}
         onShowMatches={showMatches}
         onClose={closeScreen}
       />
@@ -124,8 +125,8 @@ function BatchScan({ records, pages }: { records: ScanRecords; pages: ScanPage[]
         session={session}
         page={page}
         subtitle={formatPageNumbers([page], pages)}
-        extraTool={<IconButton icon={Trash} label="Delete this photo" onPress={deletePage} />}
-        primaryAction={{ label: 'Done', onPress: popStep }}
+        extraTool={{ icon: Trash, label: 'Delete this photo', onPress: deletePage }}
+        primaryButton={<Button label="Done" onPress={popStep} />}
         fallbackAction={{ label: 'Delete this photo', onPress: deletePage }}
         onRescan={() => pushStep({ name: 'capture', replacedPageId: page.id })}
       />
@@ -137,6 +138,8 @@ function BatchScan({ records, pages }: { records: ScanRecords; pages: ScanPage[]
       onOpenPage={showPage}
       onScanMore={() => pushStep({ name: 'capture' })}
       onContinue={() => pushStep({ name: 'outbound' })}
+      onMarkManually={(papers) => pushStep({ name: 'review', papers, isManual: true })}
+      onClose={closeScreen}
     />
   );
 }

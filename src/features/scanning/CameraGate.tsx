@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
 import { AiFailureScreen } from '@/components/ai/AiFailureViews';
-import { useAiAvailability } from '@/components/ai/useAiAvailability';
+import { useAiEntryStatus } from '@/components/ai/useAiEntryStatus';
 import { useTask } from '@/components/useTask';
 import { useServices } from '@/services/ServicesContext';
 import { Button } from '@/ui/Button';
@@ -22,7 +22,7 @@ interface CameraGateProps {
 /** Renders `children` once AI is available and, after that, the camera is permitted. */
 export function CameraGate(props: CameraGateProps): ReactElement {
   const { header, manualAction } = props;
-  const { status, checkAgain } = useAiAvailability();
+  const { status, checkAgain } = useAiEntryStatus();
   if (status === 'available') return <PermissionGate {...props} />;
   if (status === 'checking') {
     return (

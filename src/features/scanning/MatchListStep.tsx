@@ -4,6 +4,8 @@ import ScanText from 'lucide-react-native/icons/scan-text';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 
+import { AiFailureNotice } from '@/components/ai/AiFailureViews';
+import { isAiUnavailable, useAiAvailability } from '@/components/ai/useAiAvailability';
 import { useDatabase } from '@/components/DatabaseContext';
 import type { ScanPage } from '@/domain/entities/scanPage';
 import { formatStudentName, type Student } from '@/domain/entities/student';
@@ -32,13 +34,18 @@ interface MatchListStepProps {
   onOpenPage: (page: ScanPage) => void;
   onScanMore: () => void;
   onContinue: () => void;
+  /** Replaces `onContinue` while AI is unavailable. */
+  onMarkManually: (papers: Paper[]) => void;
+  onClose: () => void;
 }
 
 export function MatchListStep(props: MatchListStepProps): ReactElement {
-  const { session, onOpenPage, onScanMore, onContinue } = props;
+  const { session, onOpenPage, onScanMore, onContinue, onMarkManually, onClose } = props;
   const { pages } = session;
   const database = useDatabase();
   const requestConfirmation = useConfirmation();
+  const { status } = useAiAvailability();
+  const isUnavailable = isAiUnavailable(status);
   const [sheet, setSheet] = useState<OpenSheet>();
   const { unanalyzedPages, unmatchedPages, duplicates, papers, studentsWithoutPage } =
     groupScanPages(pages, session.students);
@@ -50,12 +57,22 @@ export function MatchListStep(props: MatchListStepProps): ReactElement {
     return (
       <Screen
         header={<LargeHeader title="Scan stack" subtitle={session.assignment.title} />}
-        footer={<Button label="Scan pages" icon={Camera} onPress={onScanMore} />}
+        footer={
+          isUnavailable ? (
+            <Button label="Done" onPress={onClose} />
+          ) : (
+            <Button label="Scan pages" icon={Camera} onPress={onScanMore} />
+          )
+        }
       >
         <EmptyState
           icon={ScanLine}
           title="No pages"
-          message="Photograph the papers, and their names are matched to your class."
+          message={
+            isUnavailable
+              ? 'No photos are waiting in this stack.'
+              : 'Photograph the papers, and their names are matched to your class.'
+          }
         />
       </Screen>
     );
@@ -84,21 +101,31 @@ export function MatchListStep(props: MatchListStepProps): ReactElement {
       actions={
         <>
           <IconButton icon={Trash} label="Delete all pages" onPress={deleteAllPages} />
-          <IconButton icon={Camera} label="Scan more pages" onPress={onScanMore} />
+          {!isUnavailable && (
+            <IconButton icon={Camera} label="Scan more pages" onPress={onScanMore} />
+          )}
         </>
       }
     />
   );
-  const footer = (
+  const isIncomplete = matchedCount === 0 || pendingCount > 0;
+  const footer = isUnavailable ? (
+    <Button
+      label="Mark them myself"
+      isDisabled={isIncomplete}
+      onPress={() => onMarkManually(papers)}
+    />
+  ) : (
     <Button
       label={matchedCount === 0 ? 'Check pages' : `Check ${formatCount(matchedCount, 'page')}`}
-      isDisabled={matchedCount === 0 || pendingCount > 0}
+      isDisabled={isIncomplete}
       onPress={onContinue}
     />
   );
   const cardProps = { session, onOpenPage };
   return (
     <Screen header={header} footer={footer}>
+      {isUnavailable && <AiFailureNotice failure={status} taskKind="page" />}
       {pendingCount > 0 && (
         <Notice
           icon={ScanText}
@@ -106,7 +133,7 @@ export function MatchListStep(props: MatchListStepProps): ReactElement {
         />
       )}
       {failedPages.length + unmatchedPages.length + duplicates.length > 0 && (
-        <Section title="Needs you" footnote="These pages are not sent until you decide.">
+        <Section title="Needs you" footnote="These pages are left out until you decide.">
           <Column gap="md">
             {failedPages.map((page) => (
               <FailedPageCard key={page.id} {...cardProps} page={page} />

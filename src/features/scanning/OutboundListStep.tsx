@@ -3,11 +3,11 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AiButton } from '@/components/ai/AiButton';
 import type { ScanPage } from '@/domain/entities/scanPage';
 import { formatStudentName } from '@/domain/entities/student';
 import { formatCount } from '@/domain/format/numbers';
 import { formatPageNumbers, groupScanPages, type Paper } from '@/domain/scanning/groupScanPages';
-import { Button } from '@/ui/Button';
 import { CompactHeader } from '@/ui/Header';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
@@ -42,7 +42,7 @@ export function OutboundListStep(props: OutboundListStepProps): ReactElement {
   }, []);
 
   const footer = (
-    <Button
+    <AiButton
       label={`Read ${formatCount(items.length, 'page')}`}
       isDisabled={items.length === 0 || session.isEditing || !hasDelayElapsed}
       onPress={() => onSend(papers)}

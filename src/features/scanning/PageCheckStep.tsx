@@ -7,12 +7,16 @@ import type { ScanPage } from '@/domain/entities/scanPage';
 import { getAnalyzedPage } from '@/domain/scanning/scanPageEdits';
 import { Button, IconButton } from '@/ui/Button';
 import { CompactHeader } from '@/ui/Header';
+import type { MenuItem } from '@/ui/MenuSheet';
 import { Screen } from '@/ui/Screen';
 import { Column, Row } from '@/ui/Stack';
 import { SPACING } from '@/ui/theme';
 
-import { PageEditor } from './PageEditor';
+import { PageTools } from './PageTools';
+import { RedactionCanvas } from './RedactionCanvas';
+import { SplitScreen, useIsSplitLayout } from './SplitScreen';
 import { BusyState, type StepAction } from './stepParts';
+import { usePageEditor } from './usePageEditor';
 import type { ScanSession } from './useScanSession';
 
 interface PageCheckStepProps {
@@ -21,16 +25,18 @@ interface PageCheckStepProps {
   subtitle: string;
   /** Displayed above the page. */
   pageSelector?: ReactNode;
-  extraTool?: ReactNode;
-  primaryAction: StepAction & { isDisabled?: boolean };
-  /** Replaces `primaryAction` when recognition has failed. */
+  extraTool: MenuItem;
+  primaryButton: ReactNode;
+  /** Replaces `primaryButton` when recognition has failed. */
   fallbackAction: StepAction;
   onRescan: () => void;
 }
 
 export function PageCheckStep(props: PageCheckStepProps): ReactElement {
-  const { session, page, subtitle, pageSelector, extraTool, onRescan } = props;
+  const { session, page, subtitle, pageSelector, extraTool, primaryButton, onRescan } = props;
   const analyzedPage = getAnalyzedPage(page);
+  const editor = usePageEditor(session, page);
+  const isSplitLayout = useIsSplitLayout();
 
   const header = (
     <CompactHeader
@@ -68,24 +74,32 @@ export function PageCheckStep(props: PageCheckStepProps): ReactElement {
   const footer = (
     <Row gap="sm" align="stretch">
       <Button label="Rescan" variant="secondary" onPress={onRescan} />
-      <Button {...props.primaryAction} style={{ flex: 1 }} />
+      <Column isFlexible>{primaryButton}</Column>
     </Row>
   );
+  const pageView = analyzedPage ? (
+    <RedactionCanvas key={page.id} page={analyzedPage} editor={editor} />
+  ) : (
+    <BusyState title="Looking for names" message="This happens on your device." />
+  );
+  const tools = analyzedPage && (
+    <PageTools page={analyzedPage} editor={editor} extraTool={extraTool} />
+  );
+
+  if (isSplitLayout) {
+    return (
+      <SplitScreen header={header} pageView={pageView} footer={footer}>
+        {pageSelector}
+        {tools}
+      </SplitScreen>
+    );
+  }
   return (
     <Screen layout="fill" header={header} footer={footer}>
       <Column isFlexible gap="sm" style={{ paddingHorizontal: SPACING.lg }}>
         {pageSelector}
-        {analyzedPage ? (
-          <PageEditor
-            key={page.id}
-            session={session}
-            page={page}
-            analyzedPage={analyzedPage}
-            extraTool={extraTool}
-          />
-        ) : (
-          <BusyState title="Looking for names" message="This happens on your device." />
-        )}
+        {pageView}
+        {tools}
       </Column>
     </Screen>
   );

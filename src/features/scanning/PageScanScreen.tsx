@@ -2,6 +2,7 @@ import FilePlus from 'lucide-react-native/icons/file-plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 
+import { AiButton } from '@/components/ai/AiButton';
 import { ScreenQueryBoundary } from '@/components/QueryBoundary';
 import { useQuery } from '@/components/useQuery';
 import { observeScanRecords, type ScanRecords } from '@/database/queries/scanQueries';
@@ -50,11 +51,16 @@ function PageScan({ records, student }: { records: ScanRecords; student: Student
   const showToast = useToast();
   const [step, setStep] = useState<Step>({ name: 'capture' });
   const closeScreen = useBackInterceptor(pages.length === 0 ? null : goBack);
-  const manualAction = { label: MANUAL_ENTRY_LABEL, onPress: closeScreen };
+  const manualAction = { label: MANUAL_ENTRY_LABEL, onPress: discardScan };
   const studentName = formatStudentName(student);
 
-  async function goBack(): Promise<void> {
-    if (step.name === 'capture') return setStep({ name: 'check', pageId: step.replacedPageId });
+  function goBack(): void {
+    if (step.name === 'capture') setStep({ name: 'check', pageId: step.replacedPageId });
+    else void discardScan();
+  }
+
+  async function discardScan(): Promise<void> {
+    if (pages.length === 0) return closeScreen();
     const isConfirmed = await requestConfirmation({
       title: 'Discard this scan?',
       message: 'The photos are deleted, and the mark stays as it is.',
@@ -88,7 +94,13 @@ function PageScan({ records, student }: { records: ScanRecords; student: Student
     const replacedPageId = step.name === 'capture' ? step.replacedPageId : undefined;
     return (
       <CaptureStep
-        header={<CompactHeader title="Scan this paper" subtitle={studentName} />}
+        header={
+          <CompactHeader
+            title="Scan this paper"
+            subtitle={studentName}
+            exit={pages.length === 0 ? 'close' : 'back'}
+          />
+        }
         hint="Fit the whole page, name at the top"
         manualAction={manualAction}
         onCapture={async (fileName) => {
@@ -121,12 +133,14 @@ function PageScan({ records, student }: { records: ScanRecords; student: Student
       page={page}
       subtitle={studentName}
       pageSelector={pageSelector}
-      extraTool={<IconButton icon={FilePlus} label="Add a page" onPress={startNextPage} />}
-      primaryAction={{
-        label: pages.length === 1 ? 'Read this page' : `Read ${pages.length} pages`,
-        isDisabled: session.isEditing || pages.some(({ analysis }) => analysis === null),
-        onPress: () => setStep({ name: 'review', paper: { id: student.id, student, pages } }),
-      }}
+      extraTool={{ icon: FilePlus, label: 'Add a page', onPress: startNextPage }}
+      primaryButton={
+        <AiButton
+          label={pages.length === 1 ? 'Read this page' : `Read ${pages.length} pages`}
+          isDisabled={session.isEditing || pages.some(({ analysis }) => analysis === null)}
+          onPress={() => setStep({ name: 'review', paper: { id: student.id, student, pages } })}
+        />
+      }
       fallbackAction={manualAction}
       onRescan={() => setStep({ name: 'capture', replacedPageId: page.id })}
     />

@@ -14,22 +14,23 @@ import { PageImage } from './PageImages';
 
 const DEFAULT_ASPECT_RATIO = 3 / 4;
 
-/** The transcript of a paper, then its page images. */
-export function PaperContent(props: { transcript: string; fileNames: string[] }): ReactElement {
-  const { transcript, fileNames } = props;
+export function TranscriptSection({ transcript }: { transcript: string }): ReactElement {
   return (
-    <>
-      <Section title="Transcript">
-        <Card>
-          <Text selectable color={transcript ? 'textPrimary' : 'textSecondary'}>
-            {transcript || 'No writing was found.'}
-          </Text>
-        </Card>
-      </Section>
-      <Section title={fileNames.length > 1 ? 'Pages' : 'Page'}>
-        <PaperImages fileNames={fileNames} />
-      </Section>
-    </>
+    <Section title="Transcript">
+      <Card>
+        <Text selectable color={transcript ? 'textPrimary' : 'textSecondary'}>
+          {transcript || 'No writing was found.'}
+        </Text>
+      </Card>
+    </Section>
+  );
+}
+
+export function PaperImagesSection({ fileNames }: { fileNames: string[] }): ReactElement {
+  return (
+    <Section title={fileNames.length > 1 ? 'Pages' : 'Page'}>
+      <PaperImages fileNames={fileNames} />
+    </Section>
   );
 }
 

@@ -1,3 +1,4 @@
+import ImageIcon from 'lucide-react-native/icons/image';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -11,14 +12,18 @@ import { approveReading } from '@/database/commands/scanCommands';
 import { formatStudentName } from '@/domain/entities/student';
 import type { Paper } from '@/domain/scanning/groupScanPages';
 import { useServices } from '@/services/ServicesContext';
-import { Button } from '@/ui/Button';
+import { Button, IconButton } from '@/ui/Button';
 import { CompactHeader } from '@/ui/Header';
 import { Screen } from '@/ui/Screen';
+import { Sheet } from '@/ui/Sheet';
 
+import { ManualReview } from './ManualReview';
 import { OutboundPreview } from './PageImages';
+import { PaperImages } from './PaperContent';
 import type { ReadingState } from './ReadingScheduler';
 import { ResultReview } from './ResultReview';
 import type { ApprovedScores } from './reviewMachine';
+import { useIsSplitLayout } from './SplitScreen';
 import { BusyState, MANUAL_ENTRY_LABEL, type StepAction } from './stepParts';
 import { usePhotoDeletionGuard } from './usePhotoDeletionGuard';
 import type { ScanSession } from './useScanSession';
@@ -26,7 +31,8 @@ import type { ScanSession } from './useScanSession';
 interface PaperReviewProps {
   session: ScanSession;
   paper: Paper;
-  state: ReadingState;
+  /** `null` for a paper that is not sent, which the teacher scores from its images. */
+  state: ReadingState | null;
   subtitle: string;
   /** Displayed below the header. */
   toolbar?: ReactNode;
@@ -39,7 +45,7 @@ interface PaperReviewProps {
   onFinished: () => void;
 }
 
-/** One sent paper: waiting for its reading, failed, or under review. */
+/** One paper: scored manually, waiting for its reading, failed, or under review. */
 export function PaperReview(props: PaperReviewProps): ReactElement {
   const { session, paper, state, subtitle, toolbar, alternativeAction, onRetry } = props;
   const { assignment, schoolClass } = session;
@@ -47,7 +53,10 @@ export function PaperReview(props: PaperReviewProps): ReactElement {
   const database = useDatabase();
   const { haptics } = useServices();
   const confirmPhotoDeletion = usePhotoDeletionGuard();
+  const isSplitLayout = useIsSplitLayout();
   const [isEnteringScore, setIsEnteringScore] = useState(false);
+  const [isViewingPages, setIsViewingPages] = useState(false);
+  const fileNames = pages.map((page) => page.imageFileName);
   const attempts = session.marks.filter((mark) => mark.studentId === student.id);
   const cell = { schoolClass, assignment, student, attempts };
 
@@ -75,28 +84,43 @@ export function PaperReview(props: PaperReviewProps): ReactElement {
     if (await confirmPhotoDeletion(pages, message)) setIsEnteringScore(true);
   }
 
-  const renderHeader = (action?: ReactNode): ReactElement => (
+  const manualAction = { label: MANUAL_ENTRY_LABEL, onPress: startManualEntry };
+  const areImagesVisible = state === null || (state.status === 'ready' && isSplitLayout);
+  const photoButton = !areImagesVisible && (
+    <IconButton icon={ImageIcon} label="Show the photo" onPress={() => setIsViewingPages(true)} />
+  );
+  const header = (
     <>
-      <CompactHeader title={formatStudentName(student)} subtitle={subtitle} actions={action} />
+      <CompactHeader title={formatStudentName(student)} subtitle={subtitle} actions={photoButton} />
       {toolbar}
     </>
   );
 
   function renderState(): ReactElement {
+    if (state === null) {
+      return (
+        <ManualReview
+          cell={cell}
+          header={header}
+          fileNames={fileNames}
+          alternativeAction={alternativeAction}
+          onEnterScore={startManualEntry}
+        />
+      );
+    }
     if (state.status === 'ready') {
       return (
         <ResultReview
           cell={cell}
           reading={state.reading}
-          fileNames={pages.map((page) => page.imageFileName)}
-          renderHeader={renderHeader}
+          fileNames={fileNames}
+          header={header}
           onApprove={(scores) => approvePaper(state.reading, scores)}
           onDiscard={discardPaper}
         />
       );
     }
 
-    const manualAction = { label: MANUAL_ENTRY_LABEL, onPress: startManualEntry };
     if (state.status !== 'failed') {
       const illustration = pages[0] && (
         <View aria-hidden style={{ width: 160 }}>
@@ -104,7 +128,7 @@ export function PaperReview(props: PaperReviewProps): ReactElement {
         </View>
       );
       return (
-        <Screen header={renderHeader()} footer={<Button {...manualAction} variant="secondary" />}>
+        <Screen header={header} footer={<Button {...manualAction} variant="secondary" />}>
           <BusyState
             illustration={illustration}
             title={state.status === 'queued' ? 'Waiting its turn' : 'Reading the paper'}
@@ -113,7 +137,7 @@ export function PaperReview(props: PaperReviewProps): ReactElement {
         </Screen>
       );
     }
-    const failureProps = { header: renderHeader(), manualAction, alternativeAction, onRetry };
+    const failureProps = { header, manualAction, alternativeAction, onRetry };
     if (state.failure !== 'redactionFailed') {
       return <AiFailureScreen {...failureProps} failure={state.failure} taskKind="page" />;
     }
@@ -131,6 +155,11 @@ export function PaperReview(props: PaperReviewProps): ReactElement {
   return (
     <>
       {renderState()}
+      {isViewingPages && (
+        <Sheet title="The paper" onClose={() => setIsViewingPages(false)}>
+          <PaperImages fileNames={fileNames} />
+        </Sheet>
+      )}
       {isEnteringScore && (
         <MarkEditorSheet
           cell={cell}

@@ -13,6 +13,7 @@ import { Text } from '@/ui/Text';
 import { createStylesHook, RADII, SHADOWS, SIZES, SPACING } from '@/ui/theme';
 
 import { formatCssPercent, PageImage, RedactionBoxes } from './PageImages';
+import type { PageEditor } from './usePageEditor';
 
 /** Of the page's height. A stroke along a word has no height, but should redact the word. */
 const MINIMUM_STROKE_RATIO = 0.055;
@@ -39,15 +40,12 @@ function getStrokeRegion(start: Point, end: Point, size: ImageSize): PageRegion 
 
 interface RedactionCanvasProps {
   page: AnalyzedPage;
-  headerHeightRatio: number;
-  regions: PageRegion[];
-  onMoveHeaderLine: (headerHeightRatio: number) => Promise<unknown>;
-  onAddRegion: (region: PageRegion) => Promise<unknown>;
+  editor: PageEditor;
 }
 
 /** The whole page, fitted to its parent, with a draggable header line and drag to redact. */
-export function RedactionCanvas(props: RedactionCanvasProps): ReactElement {
-  const { page, headerHeightRatio, regions, onMoveHeaderLine, onAddRegion } = props;
+export function RedactionCanvas({ page, editor }: RedactionCanvasProps): ReactElement {
+  const { headerHeightRatio, regions, moveHeaderLine, addRegion } = editor;
   const styles = useStyles();
   const [bounds, setBounds] = useState<ImageSize>({ width: 1, height: 1 });
   // A draft stays on screen until its edit is stored.
@@ -67,7 +65,7 @@ export function RedactionCanvas(props: RedactionCanvasProps): ReactElement {
     .minDistance(1)
     .onUpdate((drag) => setDraftRatio(getDraggedRatio(drag)))
     .onEnd((drag) => {
-      void onMoveHeaderLine(getDraggedRatio(drag)).then(() => setDraftRatio(undefined));
+      void moveHeaderLine(getDraggedRatio(drag)).then(() => setDraftRatio(undefined));
     });
   /* eslint-disable react-hooks/refs -- The builder stores these callbacks and does not call them. */
   const redactionGesture = Gesture.Pan()
@@ -79,7 +77,7 @@ export function RedactionCanvas(props: RedactionCanvasProps): ReactElement {
     })
     .onUpdate((drag) => setDraftRegion(getStrokeRegion(strokeStartRef.current, drag, size)))
     .onEnd((drag) => {
-      void onAddRegion(getStrokeRegion(strokeStartRef.current, drag, size)).then(() =>
+      void addRegion(getStrokeRegion(strokeStartRef.current, drag, size)).then(() =>
         setDraftRegion(undefined),
       );
     });

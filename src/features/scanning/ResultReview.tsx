@@ -1,6 +1,5 @@
 import { useMachine } from '@xstate/react';
 import Check from 'lucide-react-native/icons/check';
-import ImageIcon from 'lucide-react-native/icons/image';
 import Replace from 'lucide-react-native/icons/replace';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { fromPromise } from 'xstate';
@@ -12,16 +11,15 @@ import { getCurrentStatus, getLatestAttempt } from '@/domain/marks/attempts';
 import type { MarkCell } from '@/domain/marks/markCell';
 import { getApprovableScores, getRubricTotal } from '@/domain/scanning/reviewScores';
 import { Badge } from '@/ui/Badge';
-import { Button, IconButton } from '@/ui/Button';
+import { Button } from '@/ui/Button';
 import { Card, Section } from '@/ui/Card';
 import { Notice } from '@/ui/Notice';
-import { Screen } from '@/ui/Screen';
-import { Sheet } from '@/ui/Sheet';
 import { Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
 import { CriterionList } from './CriterionList';
-import { PaperContent, PaperImages } from './PaperContent';
+import { TranscriptSection } from './PaperContent';
+import { PaperScreen } from './PaperScreen';
 import { reviewMachine, type ApprovedScores } from './reviewMachine';
 import { ScoreEditor } from './ScoreEditor';
 
@@ -29,18 +27,17 @@ interface ResultReviewProps {
   cell: MarkCell;
   reading: PageReading;
   fileNames: string[];
-  renderHeader: (action: ReactNode) => ReactNode;
+  header: ReactNode;
   /** Both resolve to whether they succeeded. */
   onApprove: (scores: ApprovedScores & { daysLate?: number }) => Promise<boolean>;
   onDiscard: () => Promise<boolean>;
 }
 
 export function ResultReview(props: ResultReviewProps): ReactElement {
-  const { cell, reading, fileNames, renderHeader, onApprove, onDiscard } = props;
+  const { cell, reading, fileNames, header, onApprove, onDiscard } = props;
   const { assignment } = cell;
   const { formatNumber } = useFormatters();
   const [daysLate, setDaysLate] = useState<number>();
-  const [isViewingPages, setIsViewingPages] = useState(false);
   const { suggestedScore } = reading;
   const [state, send] = useMachine(
     reviewMachine.provide({
@@ -57,9 +54,6 @@ export function ResultReview(props: ResultReviewProps): ReactElement {
   const approvableScores = getApprovableScores(assignment, state.context);
   const omitsCriteria = approvableScores && getRubricTotal(assignment, criterionScores) !== score;
 
-  const header = renderHeader(
-    <IconButton icon={ImageIcon} label="Show the photo" onPress={() => setIsViewingPages(true)} />,
-  );
   const footer = (
     <Row gap="sm" align="stretch">
       <Button
@@ -79,7 +73,7 @@ export function ResultReview(props: ResultReviewProps): ReactElement {
     </Row>
   );
   return (
-    <Screen header={header} footer={footer}>
+    <PaperScreen header={header} footer={footer} fileNames={fileNames}>
       {state.matches({ pending: 'saveFailed' }) && (
         <Notice tone="danger" title="The mark was not saved" message="Tap Approve to try again." />
       )}
@@ -116,13 +110,8 @@ export function ResultReview(props: ResultReviewProps): ReactElement {
           />
         </Section>
       )}
-      <PaperContent transcript={reading.transcript} fileNames={fileNames} />
-      {isViewingPages && (
-        <Sheet title="The paper" onClose={() => setIsViewingPages(false)}>
-          <PaperImages fileNames={fileNames} />
-        </Sheet>
-      )}
-    </Screen>
+      <TranscriptSection transcript={reading.transcript} />
+    </PaperScreen>
   );
 }
 

@@ -1,10 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { expectImageCount, renderScanApp } from '@test/imaging/renderScanApp';
 import { openBatchScan, pressLabel, takePhotos } from '@test/imaging/scanActions';
-import { buildClassRecords, buildMark } from '@test/recordBuilders';
-import { renderApp, restartApp } from '@test/renderApp';
-import { openAssignment, press } from '@test/userActions';
+import { buildScanPage } from '@test/imaging/scanBuilders';
+import { buildMark } from '@test/recordBuilders';
+import { restartApp } from '@test/renderApp';
+import { enterScore, openAssignment, press } from '@test/userActions';
 
 async function captureBatch(pageCount) {
   await openBatchScan();
@@ -14,7 +15,7 @@ async function captureBatch(pageCount) {
 
 describe('stack scan', () => {
   test('is not offered when AI is switched off', async () => {
-    await renderApp({ classes: [buildClassRecords()], settings: { isAiEnabled: false } });
+    await renderScanApp({ settings: { isAiEnabled: false } });
 
     await openAssignment();
 
@@ -31,6 +32,46 @@ describe('stack scan', () => {
     await openBatchScan();
 
     expect(await screen.findByText('1 of 2 matched')).toBeOnTheScreen();
+  });
+
+  test('the 40th page disables the shutter', async () => {
+    const storedPages = Array.from({ length: 39 }, (_, index) =>
+      buildScanPage(index, { studentId: 'student1' }),
+    );
+    await renderScanApp({ storedPages });
+    await openBatchScan();
+    await pressLabel('Scan more pages');
+
+    await takePhotos();
+
+    await screen.findByText('A stack can have 40 pages at most');
+    expect(screen.getByLabelText('Take photo')).toBeDisabled();
+  });
+
+  test('losing the connection does not close the camera', async () => {
+    const { connectivity } = await renderScanApp();
+    await openBatchScan();
+    await screen.findByLabelText('Take photo');
+
+    await act(async () => connectivity.setIsConnected(false));
+
+    expect(screen.getByLabelText('Take photo')).toBeOnTheScreen();
+  });
+
+  test('offline, a captured paper is scored from its photo without a request', async () => {
+    const { connectivity, pageImageStore, readPage, sqlDriver } = await renderScanApp();
+    await captureBatch(1);
+    await act(async () => connectivity.setIsConnected(false));
+
+    await pressLabel('Mark them myself');
+    await screen.findByLabelText('Photo of page 1');
+    await pressLabel('Enter score');
+    await enterScore(11);
+
+    await screen.findByText('1 paper reviewed');
+    expect(sqlDriver.readStoredRecords('marks')).toMatchObject([{ rawScore: 11 }]);
+    await expectImageCount(pageImageStore, 0);
+    expect(readPage).not.toHaveBeenCalled();
   });
 
   test('a rescan replaces the photo and its match', async () => {

@@ -54,6 +54,17 @@ describe('page scan', () => {
     expect(readPage).not.toHaveBeenCalled();
   });
 
+  test('manual entry asks before it discards a captured page', async () => {
+    const { connectivity } = await renderScanApp();
+    await capturePage();
+    await act(async () => connectivity.setIsConnected(false));
+    await pressLabel('Add a page');
+
+    await pressLabel('Enter the score myself');
+
+    expect(await screen.findByText('Discard this scan?')).toBeOnTheScreen();
+  });
+
   test('the header line is remembered for the assignment', async () => {
     const { readPage } = await renderScanApp({ headers: ['Amara Okafor', 'Amara Okafor'] });
     await capturePage();

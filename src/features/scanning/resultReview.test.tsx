@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { renderScanApp, sendPage, sendTwoPages } from '@test/imaging/renderScanApp';
 import { pressLabel, waitUntilScanClosed } from '@test/imaging/scanActions';
 import { buildAssignment } from '@test/recordBuilders';
-import { restartApp } from '@test/renderApp';
+import { restartApp, setWindowSize } from '@test/renderApp';
 import { buildRubric } from '@test/rubricBuilders';
 import { fillField, openAssignment, press } from '@test/userActions';
 
@@ -27,6 +27,17 @@ describe('result review', () => {
     await pressLabel('Keep them');
 
     await waitFor(() => expect(screen.getByLabelText('Approve 14')).toBeEnabled());
+  });
+
+  test('an edited score survives a change to the tablet layout', async () => {
+    await renderScanApp();
+    await sendPage();
+    await fillField('Score', '17');
+
+    setWindowSize('tablet');
+
+    await waitFor(() => expect(screen.getByLabelText('Approve 17')).toBeEnabled());
+    expect(screen.getByLabelText('Score')).toHaveDisplayValue('17');
   });
 
   test('choosing a level updates the score', async () => {

@@ -3,106 +3,105 @@ import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import Highlighter from 'lucide-react-native/icons/highlighter';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import type { ScanPage } from '@/domain/entities/scanPage';
 import { formatCount } from '@/domain/format/numbers';
-import {
-  clampHeaderRatio,
-  getBodyRegions,
-  getHeaderWords,
-  HEADER_RATIO_RANGE,
-} from '@/domain/scanning/pageHeader';
+import { getHeaderWords, HEADER_RATIO_RANGE } from '@/domain/scanning/pageHeader';
 import { padRegion } from '@/domain/scanning/regions';
-import { getHeaderHeightRatio, updatePage } from '@/domain/scanning/scanPageEdits';
 import type { AnalyzedPage, PageRegion } from '@/domain/scanning/types';
+import { IconAvatar } from '@/ui/Avatar';
 import { Button, IconButton } from '@/ui/Button';
-import { Card } from '@/ui/Card';
+import { Card, RowGroup } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
+import { ListRow } from '@/ui/ListRow';
+import type { MenuItem } from '@/ui/MenuSheet';
 import { Sheet } from '@/ui/Sheet';
 import { Column, Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme';
 
-import { useNameRegions } from './PageImages';
-import { RedactionCanvas } from './RedactionCanvas';
-import type { ScanSession } from './useScanSession';
+import { useIsSplitLayout } from './SplitScreen';
+import type { PageEditor } from './usePageEditor';
 
 const NARROW_WINDOW_WIDTH = 360;
 const HEADER_RATIO_STEP = 0.02;
 const WORD_PADDING_RATIO = 0.25;
 
-interface PageEditorProps {
-  session: ScanSession;
-  page: ScanPage;
-  analyzedPage: AnalyzedPage;
-  /** One more icon button at the end of the toolbar. */
-  extraTool?: ReactNode;
+interface PageToolsProps {
+  page: AnalyzedPage;
+  editor: PageEditor;
+  /** Displayed after the editing tools. */
+  extraTool: MenuItem;
 }
 
-/** Sets what is removed from a page before it is sent. Each gesture also has a button. */
-export function PageEditor(props: PageEditorProps): ReactElement {
-  const { session, page, analyzedPage, extraTool } = props;
+/** A button for each gesture of `RedactionCanvas`, and a summary of what is removed. */
+export function PageTools({ page, editor, extraTool }: PageToolsProps): ReactElement {
+  const { headerHeightRatio } = editor;
+  const isSplitLayout = useIsSplitLayout();
   const [isChoosingWord, setIsChoosingWord] = useState(false);
-  const ratio = getHeaderHeightRatio(page, session.assignment);
-  const nameRegions = getBodyRegions(useNameRegions(page, session.nameIndex), ratio);
-  const regions = [...nameRegions, ...page.manualRegions];
-
-  const editRegions = (edit: (current: PageRegion[]) => PageRegion[]): Promise<boolean> =>
-    session.editPages((pages) =>
-      updatePage(pages, page.id, ({ manualRegions }) => ({ manualRegions: edit(manualRegions) })),
-    );
-  const addRegion = (region: PageRegion): Promise<boolean> =>
-    editRegions((current) => [...current, region]);
-  const moveHeaderLine = (newRatio: number): Promise<boolean> =>
-    session.moveHeaderLine(page, clampHeaderRatio(newRatio));
+  const tools: MenuItem[] = [
+    {
+      icon: ArrowUpToLine,
+      label: 'Move the header line up',
+      isDisabled: headerHeightRatio <= HEADER_RATIO_RANGE.minimum,
+      onPress: () => editor.moveHeaderLine(headerHeightRatio - HEADER_RATIO_STEP),
+    },
+    {
+      icon: ArrowDownToLine,
+      label: 'Move the header line down',
+      isDisabled: headerHeightRatio >= HEADER_RATIO_RANGE.maximum,
+      onPress: () => editor.moveHeaderLine(headerHeightRatio + HEADER_RATIO_STEP),
+    },
+    { icon: Highlighter, label: 'Cover a word', onPress: () => setIsChoosingWord(true) },
+    {
+      icon: Undo2,
+      label: 'Remove the last cover',
+      isDisabled: !editor.hasManualRegion,
+      onPress: editor.removeLastRegion,
+    },
+    extraTool,
+  ];
 
   return (
     <>
-      <RedactionCanvas
-        page={analyzedPage}
-        headerHeightRatio={ratio}
-        regions={regions}
-        onMoveHeaderLine={moveHeaderLine}
-        onAddRegion={addRegion}
-      />
-      <Row gap="sm" justify="center">
-        <IconButton
-          icon={ArrowUpToLine}
-          label="Move the header line up"
-          isDisabled={ratio <= HEADER_RATIO_RANGE.minimum}
-          onPress={() => moveHeaderLine(ratio - HEADER_RATIO_STEP)}
-        />
-        <IconButton
-          icon={ArrowDownToLine}
-          label="Move the header line down"
-          isDisabled={ratio >= HEADER_RATIO_RANGE.maximum}
-          onPress={() => moveHeaderLine(ratio + HEADER_RATIO_STEP)}
-        />
-        <IconButton
-          icon={Highlighter}
-          label="Cover a word"
-          onPress={() => setIsChoosingWord(true)}
-        />
-        <IconButton
-          icon={Undo2}
-          label="Remove the last cover"
-          isDisabled={page.manualRegions.length === 0}
-          onPress={() => editRegions((current) => current.slice(0, -1))}
-        />
-        {extraTool}
-      </Row>
-      <RedactionSummary regionCount={regions.length} />
+      {isSplitLayout ? <ToolList tools={tools} /> : <Toolbar tools={tools} />}
+      <RedactionSummary regionCount={editor.regions.length} />
       {isChoosingWord && (
         <WordPickerSheet
-          page={analyzedPage}
-          headerHeightRatio={ratio}
-          onSelect={(region) => addRegion(padRegion(region, analyzedPage, WORD_PADDING_RATIO))}
+          page={page}
+          headerHeightRatio={headerHeightRatio}
+          onSelect={(region) => editor.addRegion(padRegion(region, page, WORD_PADDING_RATIO))}
           onClose={() => setIsChoosingWord(false)}
         />
       )}
     </>
+  );
+}
+
+function Toolbar({ tools }: { tools: MenuItem[] }): ReactElement {
+  return (
+    <Row gap="sm" justify="center">
+      {tools.map((tool) => (
+        <IconButton key={tool.label} {...tool} />
+      ))}
+    </Row>
+  );
+}
+
+function ToolList({ tools }: { tools: MenuItem[] }): ReactElement {
+  return (
+    <RowGroup>
+      {tools.map(({ label, icon, isDisabled, onPress }) => (
+        <ListRow
+          key={label}
+          title={label}
+          leading={<IconAvatar icon={icon} />}
+          isDisabled={isDisabled}
+          onPress={onPress}
+        />
+      ))}
+    </RowGroup>
   );
 }
 
