@@ -1,6 +1,9 @@
-import { execFileSync } from 'node:child_process';
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+
+import pLimit from 'p-limit';
 
 import { createDataUriImageStore } from '../../dev/imaging/createDataUriImageStore';
 import { createJpegImageProcessor } from '../../dev/imaging/createJpegImageProcessor';
@@ -10,17 +13,30 @@ export function readFixturePage() {
   return readFileSync(path.join(__dirname, 'fixturePage.jpg'));
 }
 
-/** Tesseract runs in a child process, where the native presets' module resolution does not apply. */
+const runExclusively = pLimit(1);
+let ocrProcess;
+
+afterAll(() => ocrProcess?.kill());
+
+/**
+ * Tesseract runs in a child process, where the native presets' module resolution does not apply.
+ * The tests of one file share it, because starting it is slower than recognizing a page.
+ */
 function recognizeJpegWords(jpeg) {
-  const scriptPath = path.join(__dirname, 'runTesseract.js');
-  const options = { input: jpeg, encoding: 'utf8', stdio: 'pipe', timeout: 50_000 };
-  return JSON.parse(execFileSync(process.execPath, [scriptPath], options));
+  ocrProcess ??= fork(path.join(__dirname, 'runTesseract.js'), {
+    execArgv: [],
+    serialization: 'advanced',
+  });
+  return runExclusively(async () => {
+    ocrProcess.send(jpeg);
+    const [words] = await once(ocrProcess, 'message');
+    return words;
+  });
 }
 
-export function recognizeJpegText(jpeg) {
-  return recognizeJpegWords(jpeg)
-    .map((word) => word.text)
-    .join(' ');
+export async function recognizeJpegText(jpeg) {
+  const words = await recognizeJpegWords(jpeg);
+  return words.map((word) => word.text).join(' ');
 }
 
 /** Real recognition and a JPEG codec over an in-memory store, for the shipped pipeline to use. */

@@ -26,8 +26,8 @@ async function recognizeOutboundText(options) {
   return recognizeJpegText(Buffer.from(base64, 'base64'));
 }
 
-test('OCR finds both names in the original', () => {
-  expect(recognizeJpegText(readFixturePage())).toMatch(/Maya Patel.*Ben Carter/);
+test('OCR finds both names in the original', async () => {
+  expect(await recognizeJpegText(readFixturePage())).toMatch(/Maya Patel.*Ben Carter/);
 });
 
 test('OCR finds the answer but neither name in the outbound image', async () => {
