@@ -8,6 +8,7 @@ import { parseDecimal } from '@/domain/format/numbers';
 import { isValidScore } from '@/domain/marks/scoreEntry';
 import { getAdjacentScore } from '@/domain/scanning/reviewScores';
 import { IconButton } from '@/ui/Button';
+import { ErrorText } from '@/ui/ErrorText';
 import { Column, Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { createStylesHook, RADII, SPACING } from '@/ui/theme';
@@ -74,9 +75,10 @@ export function ScoreEditor({ score, maxPoints, onChange }: ScoreEditorProps): R
         })}
       </Row>
       {!isValid && (
-        <Text role="alert" variant="label" color="danger">
-          Enter a score from 0 to {formatNumber(maxPoints)}, in whole or half points.
-        </Text>
+        <ErrorText
+          variant="label"
+          message={`Enter a score from 0 to ${formatNumber(maxPoints)}, in whole or half points.`}
+        />
       )}
     </Column>
   );
