@@ -9,6 +9,7 @@ import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { SIZES, SPACING } from './theme';
 import { useIsLargeText } from './useIsLargeText';
+import { WholeWordText } from './WholeWordText';
 
 /** The average character width and the longest title of the `display` text variant. */
 const DISPLAY_CHARACTER_WIDTH = 17;
@@ -31,14 +32,20 @@ interface LargeHeaderProps extends HeaderProps {
   titleTrailing?: ReactNode;
   /** Keeps `actions` above the title even without a back button, so they cannot squeeze it. */
   hasWideActions?: boolean;
+  /** Puts the back button and `actions` beside the title, where there is width for all three. */
+  isSingleRow?: boolean;
 }
 
 /** The header of a list or a detail screen. */
 export function LargeHeader(props: LargeHeaderProps): ReactElement {
-  const { title, subtitle, actions, titleLeading, titleTrailing, hasWideActions = false } = props;
+  const { title, subtitle, actions, titleLeading, titleTrailing } = props;
+  const { hasWideActions = false, isSingleRow = false } = props;
   const navigation = useNavigation();
   const hasBackButton = use(HasBackButtonContext);
-  const hasActionRow = hasBackButton || hasWideActions;
+  const hasActionRow = !isSingleRow && (hasBackButton || hasWideActions);
+  const backButton = hasBackButton && (
+    <IconButton icon={ChevronLeft} label="Back" onPress={navigation.goBack} />
+  );
   const lineLength = (useWindowDimensions().width - SPACING.lg * 2) / DISPLAY_CHARACTER_WIDTH;
   const isLargeText = useIsLargeText();
   const isLongTitle = title.length > Math.min(lineLength, MAXIMUM_DISPLAY_LENGTH);
@@ -46,22 +53,21 @@ export function LargeHeader(props: LargeHeaderProps): ReactElement {
     <Column gap="xs" style={styles.header}>
       {hasActionRow && (
         <Row justify={hasBackButton ? 'space-between' : 'flex-end'}>
-          {hasBackButton && (
-            <IconButton icon={ChevronLeft} label="Back" onPress={navigation.goBack} />
-          )}
+          {backButton}
           <Row gap="sm">{actions}</Row>
         </Row>
       )}
       <Row gap="sm" style={styles.titleRow}>
+        {!hasActionRow && backButton}
         {titleLeading}
         <Column isFlexible gap="xs" style={styles.titles}>
-          <Text
+          <WholeWordText
             role={title ? 'heading' : undefined}
             variant={isLongTitle || isLargeText ? 'title' : 'display'}
             numberOfLines={2}
           >
             {title}
-          </Text>
+          </WholeWordText>
           {subtitle ? (
             <Text color="textSecondary" numberOfLines={2} maxFontSizeMultiplier={1.4}>
               {subtitle}

@@ -9,6 +9,7 @@ import { Text } from './Text';
 import { createStylesHook, RADII, SIZES, SPACING, useColors, type ColorName } from './theme';
 import { Touchable } from './Touchable';
 import { useIsLargeText } from './useIsLargeText';
+import { WholeWordText } from './WholeWordText';
 
 interface RowContentProps {
   title: string;
@@ -30,14 +31,14 @@ function RowContent(props: RowContentProps): ReactElement {
       {leading}
       <Row isFlexible isWrapping={isLargeText} style={styles.content}>
         <Column style={isLargeText ? styles.largeTitles : styles.titles}>
-          <Text
+          <WholeWordText
             variant={subtitle ? 'headline' : 'bodyMedium'}
             color={titleColor}
             align="left"
             numberOfLines={3}
           >
             {title}
-          </Text>
+          </WholeWordText>
           {subtitle ? (
             <Text variant="caption" color="textSecondary" numberOfLines={subtitleLineCount}>
               {subtitle}

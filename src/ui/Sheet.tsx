@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { NavigationContext } from '@react-navigation/native';
-import { use, useEffect, type ReactElement, type ReactNode } from 'react';
+import { use, useEffect, useId, type ReactElement, type ReactNode } from 'react';
 import {
   BackHandler,
   Keyboard,
@@ -19,6 +19,7 @@ import { RegisterSheetContext } from './SheetHost';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { createStylesHook, RADII, SIZES, SPACING } from './theme';
+import { WholeWordText } from './WholeWordText';
 
 const MAXIMUM_WIDTH = 520;
 const ANIMATION_DURATION_MS = 180;
@@ -46,6 +47,7 @@ export function Sheet(props: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const navigation = use(NavigationContext);
   const registerSheet = use(RegisterSheetContext);
+  const sheetId = useId();
   const animatedIndex = useSharedValue(0);
   const spareWidth = Math.max(useWindowDimensions().width - MAXIMUM_WIDTH, 0);
   const marginLeft = { left: 0, center: spareWidth / 2, right: spareWidth }[alignment];
@@ -71,7 +73,8 @@ export function Sheet(props: SheetProps): ReactElement {
 
   return (
     <Portal>
-      <NavigationContext value={navigation}>
+      {/* The portal host sets no keys, so a sheet would inherit the size of the one it replaces. */}
+      <NavigationContext key={sheetId} value={navigation}>
         <Animated.View
           entering={FadeIn.duration(ANIMATION_DURATION_MS / 2)}
           aria-modal
@@ -101,9 +104,9 @@ export function Sheet(props: SheetProps): ReactElement {
               <SheetContent>
                 <Row gap="md" style={styles.titleRow}>
                   <Column isFlexible gap="xs">
-                    <Text role="heading" variant="title" numberOfLines={3}>
+                    <WholeWordText role="heading" variant="title" numberOfLines={3}>
                       {title}
-                    </Text>
+                    </WholeWordText>
                     {subtitle ? <Text color="textSecondary">{subtitle}</Text> : null}
                   </Column>
                   {titleTrailing}

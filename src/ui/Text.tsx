@@ -16,6 +16,10 @@ export interface TextProps extends NativeTextProps {
 // Text that is already large grows less, so that 200% text still fits a phone.
 const LARGE_TEXT_MINIMUM_SIZE = 22;
 
+export function getMaximumFontScale(variant: TextVariant): number {
+  return TEXT_VARIANTS[variant].fontSize >= LARGE_TEXT_MINIMUM_SIZE ? 1.4 : 2;
+}
+
 export function Text({
   variant = 'body',
   color = 'textPrimary',
@@ -25,12 +29,11 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const colors = useColors();
-  const variantStyle = TEXT_VARIANTS[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={variantStyle.fontSize >= LARGE_TEXT_MINIMUM_SIZE ? 1.4 : 2}
+      maxFontSizeMultiplier={getMaximumFontScale(variant)}
       style={[
-        variantStyle,
+        TEXT_VARIANTS[variant],
         { color: colors[color], textAlign: align },
         isTabular && { fontVariant: ['tabular-nums'] },
         style,

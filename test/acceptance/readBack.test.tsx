@@ -35,8 +35,8 @@ function performGesture(testId, event) {
   return act(async () => fireGestureHandler(getByGestureTestId(testId), events));
 }
 
-const swipe = (translationX) => performGesture('read-back-swipe', { translationX });
-const tap = (absoluteX) => performGesture('read-back-tap', { absoluteX });
+const swipePage = (translationX) => performGesture('read-back-swipe', { translationX });
+const tapPage = (absoluteX) => performGesture('read-back-tap', { absoluteX });
 
 function getFontSize(text) {
   return StyleSheet.flatten(screen.getByText(text).props.style).fontSize;
@@ -51,9 +51,9 @@ test('check 10: swipes through the roster in huge type while the screen stays aw
   const { keepAwake } = await openReadBack();
 
   expectPage('Maya Patel', '15');
-  await swipe(-120);
+  await swipePage(-120);
   expectPage('Zofia Nowak', '9.5');
-  await swipe(-120);
+  await swipePage(-120);
   expectPage('Ben Carter', '18');
 
   expect(keepAwake.activate).toHaveBeenCalledTimes(1);
@@ -70,12 +70,12 @@ describe('Read back', () => {
   });
 
   test.each([
-    ['a right swipe', () => swipe(120)],
-    ['a tap at the left edge', () => tap(20)],
+    ['a right swipe', () => swipePage(120)],
+    ['a tap at the left edge', () => tapPage(20)],
     ['the button', () => press('Previous student')],
   ])('goes back on %s', async (_input, goBack) => {
     await openReadBack();
-    await tap(200);
+    await tapPage(200);
     await press('Next student');
 
     await goBack();
@@ -86,7 +86,7 @@ describe('Read back', () => {
   test('stays on the last student after a further swipe', async () => {
     await openReadBack();
 
-    for (const translationX of [-120, -120, -120]) await swipe(translationX);
+    for (const translationX of [-120, -120, -120]) await swipePage(translationX);
 
     expectPage('Ben Carter', '18');
   });

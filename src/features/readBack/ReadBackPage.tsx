@@ -4,11 +4,11 @@ import { StyleSheet, Text as NativeText, useWindowDimensions, View } from 'react
 import { STATUS_TONES, StatusBadge } from '@/components/StatusBadge';
 import { Column, Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
+import { fitFontSize, type Size } from '@/ui/textMetrics';
 import { SPACING, useColors, type ColorName } from '@/ui/theme';
 import { FONT_FAMILIES } from '@/ui/typography';
 
 import type { ReadBackEntry } from './describeEntry';
-import { fitFontSize, type Size } from './fitFontSize';
 
 // The shares of the page's height. The remainder holds the captions.
 const NAME_HEIGHT_RATIO = 0.38;
