@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { HideMarksButton } from '@/components/HideMarksButton';
 import { PrintButton } from '@/components/PrintButton';
@@ -25,6 +26,9 @@ import { useIsTwoPane } from '@/ui/useIsTwoPane';
 
 import { EditableGrid } from './EditableGrid';
 
+/** At the default text size, the header's title and actions fit one row from this window width. */
+const SINGLE_ROW_WINDOW_WIDTH = 1080;
+
 export function ClassGridScreen({ route }: ScreenProps<'ClassGrid'>): ReactElement {
   return (
     <ScreenQueryBoundary query={useQuery(observeClassRecords, route.params.classId)}>
@@ -38,6 +42,7 @@ function ClassGrid({ records }: { records: ClassRecords }): ReactElement {
   const classId = schoolClass.id;
   const navigation = useAppNavigation();
   const isTwoPane = useIsTwoPane();
+  const { width, fontScale } = useWindowDimensions();
   const getSavedGrades = useSavedGrades(classId);
   const titles = { title: schoolClass.name, subtitle: describeClass(schoolClass, students) };
   const openExport = (): void => navigation.navigate('Export', { classId });
@@ -90,7 +95,11 @@ function ClassGrid({ records }: { records: ClassRecords }): ReactElement {
   );
   // A phone keeps its header to one line for more rows, and has the actions beside Undo.
   const header = isTwoPane ? (
-    <LargeHeader {...titles} actions={tabletActions} />
+    <LargeHeader
+      {...titles}
+      actions={tabletActions}
+      isSingleRow={width >= SINGLE_ROW_WINDOW_WIDTH * fontScale}
+    />
   ) : (
     <CompactHeader
       title={schoolClass.name}

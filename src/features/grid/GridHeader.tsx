@@ -2,12 +2,17 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import { createStylesHook, SPACING } from '@/ui/theme';
+import { splitIntoTwoLines } from '@/ui/textMetrics';
+import { createStylesHook, RADII, SPACING } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
+import { TEXT_VARIANTS } from '@/ui/typography';
 
 import type { GridData } from './describeScoreCell';
-import { truncateLongWords, type GridLayout } from './gridLayout';
+import type { GridLayout } from './gridLayout';
 import { GridText } from './GridText';
+
+const TITLE_PADDING = 3;
+const MINIMUM_THUMB_WIDTH = 24;
 
 interface GridHeaderProps {
   data: GridData;
@@ -27,11 +32,13 @@ export function GridHeader(props: GridHeaderProps): ReactElement {
   const translation = useAnimatedStyle(() => ({
     transform: [{ translateX: -scrollOffset.value }],
   }));
-  const namePadding = layout.isCompact ? SPACING.md : SPACING.lg;
+  const contentWidth = assignments.length * columnWidth;
+  const titleLineWidth =
+    (columnWidth - TITLE_PADDING * 2) / (TEXT_VARIANTS.badge.fontSize * layout.textScale);
 
   return (
     <View style={[styles.header, { height: layout.headerHeight }]}>
-      <View style={[styles.name, { width: layout.nameWidth, paddingLeft: namePadding }]}>
+      <View style={[styles.name, { width: layout.nameWidth }]}>
         <GridText variant="label" style={styles.title}>
           Student
         </GridText>
@@ -42,7 +49,7 @@ export function GridHeader(props: GridHeaderProps): ReactElement {
         </GridText>
       </View>
       <View style={styles.viewport}>
-        <Animated.View style={[{ flex: 1, width: assignments.length * columnWidth }, translation]}>
+        <Animated.View style={[{ flex: 1, width: contentWidth }, translation]}>
           {assignments.slice(startColumnIndex, endColumnIndex).map((assignment, index) => {
             const maxPointsText = data.formatters.formatNumber(assignment.maxPoints);
             const left = (startColumnIndex + index) * columnWidth;
@@ -54,17 +61,12 @@ export function GridHeader(props: GridHeaderProps): ReactElement {
                 onPress={() => onOpenAssignment(assignment.id)}
                 style={[styles.assignment, { left, width: columnWidth }]}
               >
-                <GridText
-                  variant="badge"
-                  align="center"
-                  numberOfLines={2}
-                  style={[
-                    styles.assignmentTitle,
-                    !layout.isCompact && [styles.title, styles.insetTitle],
-                  ]}
-                >
-                  {truncateLongWords(assignment.title, layout.titleLineLength)}
-                </GridText>
+                {/* One text for each line, so that a long word is truncated instead of split. */}
+                {splitIntoTwoLines(assignment.title, titleLineWidth).map((line, lineIndex) => (
+                  <GridText key={lineIndex} variant="badge" style={styles.titleLine}>
+                    {line}
+                  </GridText>
+                ))}
                 <GridText variant="caption" color="textSecondary" isTabular>
                   / {maxPointsText}
                 </GridText>
@@ -72,14 +74,41 @@ export function GridHeader(props: GridHeaderProps): ReactElement {
             );
           })}
         </Animated.View>
+        {contentWidth > layout.scrollingWidth && (
+          <ScrollThumb
+            viewportWidth={layout.scrollingWidth}
+            contentWidth={contentWidth}
+            scrollOffset={scrollOffset}
+          />
+        )}
       </View>
     </View>
   );
 }
 
+interface ScrollThumbProps {
+  viewportWidth: number;
+  contentWidth: number;
+  scrollOffset: SharedValue<number>;
+}
+
+/** Shows that there are more columns. The platform's indicator would be below the last row. */
+function ScrollThumb({
+  viewportWidth,
+  contentWidth,
+  scrollOffset,
+}: ScrollThumbProps): ReactElement {
+  const width = Math.max(viewportWidth ** 2 / contentWidth, MINIMUM_THUMB_WIDTH);
+  const travelRatio = (viewportWidth - width) / (contentWidth - viewportWidth);
+  const translation = useAnimatedStyle(() => ({
+    transform: [{ translateX: scrollOffset.value * travelRatio }],
+  }));
+  return <Animated.View style={[useStyles().thumb, { width }, translation]} />;
+}
+
 const useStyles = createStylesHook((colors) => ({
   header: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.border },
-  name: { justifyContent: 'center' },
+  name: { justifyContent: 'center', paddingLeft: SPACING.md },
   overall: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.accentMuted },
   viewport: { flex: 1, overflow: 'hidden' },
   assignment: {
@@ -88,10 +117,17 @@ const useStyles = createStylesHook((colors) => ({
     bottom: 0,
     alignItems: 'center',
     justifyContent: 'flex-end',
-    paddingHorizontal: 2,
+    paddingHorizontal: TITLE_PADDING,
     paddingBottom: SPACING.xs,
   },
-  assignmentTitle: { alignSelf: 'stretch' },
-  insetTitle: { paddingHorizontal: SPACING.xs },
+  titleLine: { maxWidth: '100%' },
+  thumb: {
+    position: 'absolute',
+    bottom: 0,
+    height: 2,
+    borderRadius: RADII.pill,
+    opacity: 0.5,
+    backgroundColor: colors.accent,
+  },
   title: { fontSize: 13, lineHeight: 17 },
 }));

@@ -5,9 +5,10 @@ import { formatStudentName, type Student } from '@/domain/entities/student';
 import { Avatar } from '@/ui/Avatar';
 import { createStylesHook, SPACING } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
+import { WholeWordText } from '@/ui/WholeWordText';
 
 import { describeScoreCell, type GridData } from './describeScoreCell';
-import type { GridLayout } from './gridLayout';
+import { MAXIMUM_FONT_SCALE, type GridLayout } from './gridLayout';
 import { GridText } from './GridText';
 import { ScoreCell, type CellAddress } from './ScoreCell';
 
@@ -50,16 +51,17 @@ export const StudentRow = memo(function StudentRow(props: StudentRowProps): Reac
         aria-label={name}
         accessibilityHint="Opens their history"
         onPress={() => onOpenStudent(student.id)}
-        style={[styles.name, isCompact && styles.compactName, { width: layout.nameWidth }]}
+        style={[styles.name, { width: layout.nameWidth }]}
       >
-        {!isCompact && <Avatar name={student.displayName} size={32} />}
-        <GridText
+        {!isCompact && <Avatar name={student.displayName} size={28} />}
+        <WholeWordText
           variant="bodyMedium"
           numberOfLines={2}
+          maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
           style={[styles.nameText, isCompact && styles.compactNameText]}
         >
           {name}
-        </GridText>
+        </WholeWordText>
       </Touchable>
       <Touchable
         aria-label={`${name}, overall: ${areMarksHidden ? 'hidden' : spokenGrade}`}
@@ -126,12 +128,11 @@ const useStyles = createStylesHook((colors) => ({
   name: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
-    paddingLeft: SPACING.lg,
+    gap: SPACING.sm,
+    paddingLeft: SPACING.md,
     paddingRight: SPACING.xs,
   },
-  compactName: { paddingLeft: SPACING.md },
-  nameText: { flex: 1, minWidth: 0, textAlign: 'left' },
+  nameText: { flex: 1, minWidth: 0, fontSize: 15, lineHeight: 19, textAlign: 'left' },
   compactNameText: { fontSize: 14, lineHeight: 18 },
   overall: {
     flex: 1,
@@ -139,6 +140,6 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: 'center',
     backgroundColor: colors.accentMuted,
   },
-  regularOverall: { flexDirection: 'row', gap: SPACING.sm },
+  regularOverall: { flexDirection: 'row', gap: 6 },
   flaggedOverall: { backgroundColor: colors.dangerMuted },
 }));

@@ -56,7 +56,7 @@ export const ScoreCell = memo(function ScoreCell(props: ScoreCellProps): ReactEl
       )}
       {!hasScore && tone !== null && (
         <View style={[styles.badge, { backgroundColor: colors[`${tone}Muted`] }]}>
-          <GridText variant="badge" color={tone} style={isDropped && styles.dropped}>
+          <GridText variant="badge" color={tone} style={[styles.note, isDropped && styles.dropped]}>
             {status}
           </GridText>
         </View>
@@ -86,7 +86,11 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.accent,
     backgroundColor: colors.accentMuted,
   },
-  badge: { paddingHorizontal: SPACING.xs + 1, paddingVertical: 3, borderRadius: RADII.badge },
+  badge: {
+    paddingHorizontal: SPACING.xs + 1,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.badge,
+  },
   dropped: { textDecorationLine: 'line-through' },
   note: { fontSize: 11, lineHeight: 14 },
 }));

@@ -91,6 +91,7 @@ export function ScoreGrid(props: ScoreGridProps): ReactElement {
             ref={horizontalScrollRef}
             testID="grid-columns"
             horizontal
+            showsHorizontalScrollIndicator={false}
             scrollEventThrottle={1}
             onScroll={(event) => columns.setScrollOffset(event.nativeEvent.contentOffset.x)}
           >
