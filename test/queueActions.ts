@@ -3,12 +3,12 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { buildClassRecords } from './recordBuilders';
 import { renderApp } from './renderApp';
 import type { TestSqlDriver } from './TestSqlDriver';
-import { press } from './userActions';
+import { press, pressKeys } from './userActions';
 
 /** Opens the marking queue from the Mark tab. */
 export async function openQueue(title = 'Photosynthesis quiz') {
   await press('Mark', 'tab');
-  await press(new RegExp(`^(Start|Continue) marking ${title}`));
+  await pressKeys(new RegExp(`^(Start|Continue) marking ${title}`));
   await screen.findByLabelText('Marking options');
 }
 

@@ -21,7 +21,7 @@ async function chooseOption(app: PreviewDriver, name: RegExp) {
 }
 
 /** Presses the mouse on the card's upper half, and drags it by `distance` without releasing it. */
-async function holdCard({ page }: PreviewDriver, distance = 0) {
+async function pressAndDragCard({ page }: PreviewDriver, distance = 0) {
   const box = await page.getByTestId('paper-card').boundingBox();
   const [x, y] = [box.x + box.width / 2, box.y + box.height / 3];
   await page.mouse.move(x, y);
@@ -49,18 +49,18 @@ test('the keypad, gestures and summary', async ({ app, page }) => {
   await app.press('5');
   await app.saveScreenshot('queue-keypad');
 
-  await holdCard(app);
+  await pressAndDragCard(app);
   await app.expectText('Left out of the average');
   await page.mouse.up();
   await app.saveScreenshot('queue-status');
   await app.press(/^Late/);
   await app.expectText('9/28');
 
-  await holdCard(app, -120);
+  await pressAndDragCard(app, -120);
   await app.saveScreenshot('queue-swipe');
   await page.mouse.up();
   await app.expectText('10/28');
-  await holdCard(app, 120);
+  await pressAndDragCard(app, 120);
   await page.mouse.up();
   await app.expectText('9/28');
   for (let count = 0; count < 5; count++) await app.press('Previous paper');

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -19,6 +19,8 @@ import { Badge } from '@/ui/Badge';
 import { Column, Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { useColors } from '@/ui/theme';
+
+import { RejectionBadge } from './RejectionBadge';
 
 const SHAKE_OFFSETS = [-12, 10, -7, 4, 0];
 
@@ -106,16 +108,8 @@ export function ScoreEntryDisplay(props: ScoreEntryDisplayProps): ReactElement {
   const isScoreCounted = isTyping || savedStatus === 'none' || savedStatus === 'late';
   const score = isScoreCounted ? (entry.value ?? latestAttempt?.rawScore ?? null) : null;
 
-  const rejectionText = `More than ${formatNumber(assignment.maxPoints)}. Not saved`;
-
-  useEffect(() => {
-    if (entry.isRejected) AccessibilityInfo.announceForAccessibility(rejectionText);
-  }, [entry.isRejected, rejectionText]);
-
   function renderSummary(): ReactElement {
-    if (entry.isRejected) {
-      return <Badge size="large" tone="danger" label={rejectionText} />;
-    }
+    if (entry.isRejected) return <RejectionBadge maxPoints={assignment.maxPoints} />;
     if (pendingText === undefined && score === null && savedStatus !== 'none') {
       return <StatusBadge size="large" status={savedStatus} />;
     }

@@ -4,6 +4,8 @@ import type { Student } from '@/domain/entities/student';
 import { normalizeName } from '@/domain/roster/normalizeName';
 import { sortStudentsByName } from '@/domain/roster/sortStudentsByName';
 
+import type { QueuePaper } from './queuePapers';
+
 const MAXIMUM_RANGE_COUNT = 4;
 
 export interface LetterRange {
@@ -33,4 +35,15 @@ export function splitIntoLetterRanges(students: Student[]): LetterRange[] {
       students: rangeLetters.flatMap(([, letterStudents]) => letterStudents),
     };
   });
+}
+
+/** Lists the unmarked students of each range. Ranges cover all `papers`, so marking keeps them. */
+export function listUnmarkedRanges(papers: QueuePaper[]): LetterRange[] {
+  const unmarkedIds = new Set(
+    papers.flatMap((paper) => (paper.isUnmarked ? paper.student.id : [])),
+  );
+  return splitIntoLetterRanges(papers.map((paper) => paper.student)).map(({ label, students }) => ({
+    label,
+    students: students.filter((student) => unmarkedIds.has(student.id)),
+  }));
 }

@@ -1,6 +1,11 @@
 import { buildAssignment, buildClass, buildMark, buildStudents } from '@test/recordBuilders';
 
-import { findResumePaper, listAbsentPapers, listQueuePapers } from './queuePapers';
+import {
+  findResumePaper,
+  getDisplayedScore,
+  listAbsentPapers,
+  listQueuePapers,
+} from './queuePapers';
 
 const CLASS_OF_30 = buildStudents(Array.from({ length: 30 }, (_, index) => `Pupil ${index}`));
 
@@ -70,4 +75,13 @@ test('neither a scored paper nor an unscored late one is absent', () => {
   ];
 
   expect(getIds(listAbsentPapers(listPapers({ marks })))).toEqual(['student3']);
+});
+
+test.each([
+  ['late', 12],
+  ['missing', null],
+])('with the %s status, a score of 12 is displayed as %p', (status, expectedScore) => {
+  const [paper] = listPapers({ marks: [buildMark({ rawScore: 12, status })] });
+
+  expect(getDisplayedScore(paper)).toBe(expectedScore);
 });

@@ -2,7 +2,12 @@ import { sort } from 'd3-array';
 
 import type { AssignmentRecords } from '@/domain/entities/classRecords';
 import type { Student } from '@/domain/entities/student';
-import { getCurrentStatus, groupAttemptsByStudent, isUnmarked } from '@/domain/marks/attempts';
+import {
+  getCurrentStatus,
+  getLatestAttempt,
+  groupAttemptsByStudent,
+  isUnmarked,
+} from '@/domain/marks/attempts';
 import type { MarkAction } from '@/domain/marks/markAction';
 import type { MarkCell } from '@/domain/marks/markCell';
 
@@ -38,6 +43,13 @@ export function listQueuePapers(records: Omit<AssignmentRecords, 'categories'>):
     const attempts = attemptsByStudent.get(student.id) ?? [];
     return { schoolClass, assignment, student, attempts, isUnmarked: isUnmarked(attempts) };
   });
+}
+
+/** Returns the score of the latest attempt, or `null` if it has none or a status overrides it. */
+export function getDisplayedScore({ attempts }: QueuePaper): number | null {
+  const status = getCurrentStatus(attempts);
+  const isCounted = status === 'none' || status === 'late';
+  return isCounted ? (getLatestAttempt(attempts)?.rawScore ?? null) : null;
 }
 
 /** Returns -1 if `studentId` has no paper in `papers`. */

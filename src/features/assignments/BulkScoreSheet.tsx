@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useDatabase } from '@/components/DatabaseContext';
+import { RejectionBadge } from '@/components/markEntry/RejectionBadge';
 import { ScoreFigure } from '@/components/markEntry/ScoreEntryDisplay';
 import { ScoreKeypad } from '@/components/markEntry/ScoreKeypad';
 import { useScoreEntry } from '@/components/markEntry/useScoreEntry';
@@ -11,7 +12,6 @@ import type { AssignmentRecords } from '@/domain/entities/classRecords';
 import { formatCount } from '@/domain/format/numbers';
 import { computeMarkingProgress } from '@/domain/marks/markingProgress';
 import { useServices } from '@/services/ServicesContext';
-import { Badge } from '@/ui/Badge';
 import { Sheet } from '@/ui/Sheet';
 import { Column, Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
@@ -57,11 +57,7 @@ export function BulkScoreSheet({ records, onClose }: BulkScoreSheetProps): React
         />
         <Row aria-live="polite" style={{ minHeight: 32 }}>
           {entry.isRejected ? (
-            <Badge
-              size="large"
-              tone="danger"
-              label={`More than ${formatNumber(maxPoints)}. Not saved`}
-            />
+            <RejectionBadge maxPoints={maxPoints} />
           ) : (
             <Text variant="caption" color="textSecondary" align="center">
               {doneCount > 0 ? `Skips ${doneCount} with a score or status` : 'Type a score'}

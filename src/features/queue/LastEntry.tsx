@@ -19,7 +19,7 @@ interface LastEntryProps {
   currentPaper: QueuePaper;
 }
 
-function setsStatus(change: MarkChange): boolean {
+function isStatusChange(change: MarkChange): boolean {
   if (change.type === 'setStatus') return change.status !== 'none';
   return change.type === 'setLate' || (change.type === 'setScore' && change.daysLate !== undefined);
 }
@@ -32,7 +32,7 @@ export function LastEntry({ papers, currentPaper }: LastEntryProps): ReactElemen
   const styles = useStyles();
   const action = useQuery(observeUndoableAction, { assignmentId: currentPaper.assignment.id }).data;
   const edit = action?.edits.length === 1 ? action.edits[0] : undefined;
-  if (edit === undefined || !setsStatus(edit.change)) return null;
+  if (edit === undefined || !isStatusChange(edit.change)) return null;
   const paper = papers[findPaperIndex(papers, edit.studentId)];
   if (paper === undefined || paper === currentPaper) return null;
   return (

@@ -1,10 +1,9 @@
 import { useSelector } from '@xstate/react';
-import { useEffect, useState, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSettings } from '@/components/SettingsProvider';
-import { formatStudentName } from '@/domain/entities/student';
 import type { QueuePaper } from '@/domain/queue/queuePapers';
 import { Column } from '@/ui/Stack';
 import { SPACING } from '@/ui/theme';
@@ -21,6 +20,7 @@ import { QueueToolbar } from './QueueToolbar';
 import { RubricKeypad } from './RubricKeypad';
 import { StatusSheet } from './StatusSheet';
 import { StudentPickerSheet } from './StudentPickerSheet';
+import { useCardAnnouncement } from './useCardAnnouncement';
 import type { InputMode } from './useInputMode';
 
 /** With less height, as below an error message on a small phone, only the card is displayed. */
@@ -48,15 +48,11 @@ export function MarkingPanel({ actor, papers, paper, inputMode }: MarkingPanelPr
   const isPickerOpen = useSelector(actor, (state) => state.matches({ marking: 'studentPicker' }));
   const paperIndex = papers.indexOf(paper);
   const { rubric, maxPoints } = paper.assignment;
-
-  const announcement = `${formatStudentName(paper.student)}, ${paperIndex + 1} of ${papers.length}`;
-  useEffect(() => {
-    if (!isPickerOpen) AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement, isPickerOpen]);
+  useCardAnnouncement(papers, paper, isPickerOpen);
 
   function renderKeypad(): ReactElement {
     if (inputMode === 'rubric' && rubric) {
-      return <RubricKeypad key={paper.student.id} actor={actor} paper={paper} rubric={rubric} />;
+      return <RubricKeypad actor={actor} paper={paper} rubric={rubric} />;
     }
     if (inputMode === 'oneTap') return <OneTapKeypad actor={actor} maxPoints={maxPoints} />;
     return <DigitKeypad actor={actor} />;

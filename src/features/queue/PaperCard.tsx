@@ -1,7 +1,7 @@
 import { useSelector } from '@xstate/react';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { useCurrentDate } from '@/components/CurrentDateProvider';
 import { LateWorkOffer } from '@/components/markEntry/LateWorkOffer';
@@ -13,21 +13,15 @@ import type { QueuePaper } from '@/domain/queue/queuePapers';
 import { Avatar } from '@/ui/Avatar';
 import { IconButton } from '@/ui/Button';
 import { Text } from '@/ui/Text';
+import type { Size } from '@/ui/textMetrics';
 import { SIZES, SPACING } from '@/ui/theme';
 
+import { computeCardLayout } from './cardLayout';
 import type { QueueActor } from './queueMachine';
 import type { InputMode } from './useInputMode';
 import { useRubricDraft } from './useRubricDraft';
 
-/** From the largest down. `minimumHeight` is the card height that each one needs. */
-const CARD_LAYOUTS = [
-  { minimumHeight: 520, avatarSize: 88, nameVariant: 'display', fontSize: 120 },
-  { minimumHeight: 290, avatarSize: 56, nameVariant: 'display', fontSize: 96 },
-  { minimumHeight: 210, avatarSize: 0, nameVariant: 'figure', fontSize: 80 },
-  { minimumHeight: 150, avatarSize: 0, nameVariant: 'title', fontSize: 56 },
-] as const;
-const SMALLEST_LAYOUT = { avatarSize: 0, nameVariant: 'headline', fontSize: 32 } as const;
-const LONG_NAME_LENGTH = 18;
+const CARD_PADDING = SPACING.lg;
 
 interface PaperCardProps {
   actor: QueueActor;
@@ -38,45 +32,55 @@ interface PaperCardProps {
 
 /** The student's name and score, sized to the height that the keypad leaves. */
 export function PaperCard({ actor, paper, inputMode, isFirst }: PaperCardProps): ReactElement {
-  const { height: windowHeight, fontScale } = useWindowDimensions();
-  const [cardHeight, setCardHeight] = useState(windowHeight * 0.35);
+  const { width: windowWidth, height: windowHeight, fontScale } = useWindowDimensions();
+  const [measuredSize, setMeasuredSize] = useState<Size>();
+  const { width, height } = measuredSize ?? { width: windowWidth, height: windowHeight * 0.35 };
   const name = formatStudentName(paper.student);
-  const isLongName = name.length > LONG_NAME_LENGTH;
   const hasLateOffer = countMissingDays(paper, useCurrentDate()) > 0;
-  const reservedHeight =
-    (hasLateOffer ? SIZES.touchTarget : 0) + (isLongName ? 24 : 0) + (fontScale - 1) * 48;
-  const { avatarSize, nameVariant, fontSize } =
-    CARD_LAYOUTS.find(({ minimumHeight }) => cardHeight - reservedHeight >= minimumHeight) ??
-    SMALLEST_LAYOUT;
+  const { avatarSize, scoreFontSize, nameStyle, nameLineCount } = computeCardLayout(
+    { width: width - CARD_PADDING * 2, height },
+    { name, hasLateOffer, fontScale },
+  );
+  const hasAvatar = avatarSize > 0;
+
+  function renderBackButton(style: ViewStyle): ReactElement | null {
+    if (isFirst) return null;
+    return (
+      <View style={[styles.backButton, style]}>
+        <IconButton
+          icon={ChevronLeft}
+          label="Previous paper"
+          variant="muted"
+          onPress={() => actor.send({ type: 'goBack' })}
+        />
+      </View>
+    );
+  }
 
   return (
-    <View style={styles.card} onLayout={(event) => setCardHeight(event.nativeEvent.layout.height)}>
-      {avatarSize > 0 && (
+    <View style={styles.card} onLayout={(event) => setMeasuredSize(event.nativeEvent.layout)}>
+      {hasAvatar && (
         <View style={styles.avatar}>
           <Avatar name={paper.student.displayName} size={avatarSize} />
         </View>
       )}
       <Text
         role="heading"
-        variant={isLongName && fontSize > SMALLEST_LAYOUT.fontSize ? 'title' : nameVariant}
+        variant="title"
         align="center"
-        numberOfLines={avatarSize > 0 ? 3 : 2}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.4}
+        numberOfLines={nameLineCount}
+        allowFontScaling={false}
+        style={[styles.name, nameStyle]}
       >
         {name}
       </Text>
-      <PaperEntry actor={actor} paper={paper} inputMode={inputMode} fontSize={fontSize} />
-      {!isFirst && (
-        <View style={[styles.backButton, avatarSize > 0 && styles.cornerButton]}>
-          <IconButton
-            icon={ChevronLeft}
-            label="Previous paper"
-            variant="muted"
-            onPress={() => actor.send({ type: 'goBack' })}
-          />
-        </View>
-      )}
+      <View>
+        <PaperEntry actor={actor} paper={paper} inputMode={inputMode} fontSize={scoreFontSize} />
+        {/* A short card has no free corner, so the button goes beside the score. */}
+        {!hasAvatar &&
+          renderBackButton({ top: Math.max((scoreFontSize - SIZES.touchTarget) / 2, SPACING.sm) })}
+      </View>
+      {hasAvatar && renderBackButton({ bottom: SPACING.sm })}
     </View>
   );
 }
@@ -118,9 +122,9 @@ function PaperEntry(props: Omit<PaperCardProps, 'isFirst'> & { fontSize: number 
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.lg },
-  avatar: { marginBottom: SPACING.sm },
-  entry: { alignItems: 'center', gap: SPACING.xs },
+  card: { flex: 1, justifyContent: 'center' },
+  avatar: { alignSelf: 'center', marginBottom: SPACING.sm },
+  name: { marginHorizontal: CARD_PADDING },
+  entry: { alignItems: 'center', gap: SPACING.xs, paddingHorizontal: CARD_PADDING },
   backButton: { position: 'absolute', left: SPACING.sm },
-  cornerButton: { bottom: SPACING.sm },
 });

@@ -1,13 +1,14 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { formatStudentName } from '@/domain/entities/student';
 import type { QueuePaper } from '@/domain/queue/queuePapers';
 import { Avatar } from '@/ui/Avatar';
-import { RowSurface } from '@/ui/Card';
-import { ListRow } from '@/ui/ListRow';
-import { SPACING } from '@/ui/theme';
+import { Column } from '@/ui/Stack';
+import { createStylesHook, RADII, SIZES, SPACING } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+import { WholeWordText } from '@/ui/WholeWordText';
 
 import { PaperResult } from './PaperResult';
 import type { QueueActor } from './queueMachine';
@@ -23,6 +24,7 @@ interface QueueRosterProps {
 
 /** Every paper with its result, beside the card on a tablet. It follows the current card. */
 export function QueueRoster({ actor, papers, currentIndex }: QueueRosterProps): ReactElement {
+  const styles = useStyles();
   const listRef = useRef<FlashListRef<QueuePaper>>(null);
   const columnCount = useWindowDimensions().width < TWO_COLUMN_WINDOW_WIDTH ? 1 : 2;
   const [isLoaded, setIsLoaded] = useState(false);
@@ -50,24 +52,59 @@ export function QueueRoster({ actor, papers, currentIndex }: QueueRosterProps): 
         maintainVisibleContentPosition={{ disabled: true }}
         onLoad={() => setIsLoaded(true)}
         renderItem={({ item, index }) => (
-          <View style={styles.tile}>
-            <RowSurface isFirst isLast>
-              <ListRow
-                title={formatStudentName(item.student)}
-                leading={<Avatar name={item.student.displayName} />}
-                trailing={<PaperResult paper={item} />}
-                isSelected={index === currentIndex}
-                onPress={() => actor.send({ type: 'goToStudent', studentId: item.student.id })}
-              />
-            </RowSurface>
-          </View>
+          <RosterTile actor={actor} paper={item} isCurrent={index === currentIndex} />
         )}
       />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+interface RosterTileProps {
+  actor: QueueActor;
+  paper: QueuePaper;
+  isCurrent: boolean;
+}
+
+/** Two lines of a name fit the minimum height, so tiles are even at the default text size. */
+function RosterTile({ actor, paper, isCurrent }: RosterTileProps): ReactElement {
+  const styles = useStyles();
+  const { student } = paper;
+  return (
+    <Touchable
+      aria-selected={isCurrent}
+      onPress={() => actor.send({ type: 'goToStudent', studentId: student.id })}
+      style={[styles.tile, isCurrent && styles.currentTile]}
+    >
+      <Avatar name={student.displayName} />
+      <Column isFlexible>
+        <WholeWordText
+          variant="bodyMedium"
+          align="left"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+        >
+          {formatStudentName(student)}
+        </WholeWordText>
+      </Column>
+      <PaperResult paper={paper} />
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
   roster: { flex: 1, paddingHorizontal: SPACING.md },
-  tile: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.sm },
-});
+  tile: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: SIZES.row,
+    marginHorizontal: SPACING.xs,
+    marginBottom: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.card,
+    backgroundColor: colors.surface,
+  },
+  currentTile: { backgroundColor: colors.accentMuted },
+}));

@@ -60,10 +60,14 @@ export function QueueSummary({ actor, assignment, papers }: QueueSummaryProps): 
   const title = isComplete
     ? 'All marked'
     : `${formatCount(unmarkedPapers.length, 'paper')} unmarked`;
+  const message = describeResults(papers);
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useEffect(
+    () => AccessibilityInfo.announceForAccessibility(`${title}. ${message}`),
+    [title, message],
+  );
 
-  function markRestMissing(): void {
+  function markRemainingMissing(): void {
     void submitMarkAction(database, createMissingAction(assignment.classId, absentPapers));
     haptics.playFeedback('success');
   }
@@ -75,10 +79,14 @@ export function QueueSummary({ actor, assignment, papers }: QueueSummaryProps): 
           icon={isComplete ? Check : PenLine}
           tone={isComplete ? 'success' : 'accent'}
           title={title}
-          message={describeResults(papers)}
+          message={message}
         />
         {absentPapers.length > 0 && (
-          <Button label="Mark the rest missing" variant="destructive" onPress={markRestMissing} />
+          <Button
+            label="Mark the rest missing"
+            variant="destructive"
+            onPress={markRemainingMissing}
+          />
         )}
         {!isComplete && !isRosterVisible && (
           <UnmarkedList

@@ -5,6 +5,7 @@ import Shuffle from 'lucide-react-native/icons/shuffle';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import type { ReactElement } from 'react';
 
+import { AiIconButton } from '@/components/ai/AiIconButton';
 import { useDatabase } from '@/components/DatabaseContext';
 import { useSettings } from '@/components/SettingsProvider';
 import { useTask } from '@/components/useTask';
@@ -72,7 +73,7 @@ export function QueueToolbar({ actor, paper, hasUnmarked }: QueueToolbarProps): 
         isDisabled={!hasUnmarked}
         onPress={() => actor.send({ type: 'openStudentPicker' })}
       />
-      {isAiEnabled && <IconButton icon={Camera} label="Scan this paper" onPress={openPageScan} />}
+      {isAiEnabled && <AiIconButton icon={Camera} label="Scan this paper" onPress={openPageScan} />}
     </Row>
   );
 }

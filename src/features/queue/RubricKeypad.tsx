@@ -37,7 +37,13 @@ export function RubricKeypad({ actor, paper, rubric }: RubricKeypadProps): React
 
   return (
     <>
-      <ScrollView ref={scrollViewRef} style={styles.criteria} contentContainerStyle={styles.rows}>
+      {/* The key scrolls a new card to its first criterion. Enter keeps the screen reader's focus. */}
+      <ScrollView
+        key={paper.student.id}
+        ref={scrollViewRef}
+        style={styles.criteria}
+        contentContainerStyle={styles.rows}
+      >
         {rubric.criteria.map((criterion, index) => (
           <View
             key={criterion.id}

@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo, useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { memo, useEffect, useState, type ReactElement } from 'react';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
 import { useSettings } from '@/components/SettingsProvider';
 import { formatStudentName, type Student } from '@/domain/entities/student';
-import { splitIntoLetterRanges } from '@/domain/queue/letterRanges';
+import { listUnmarkedRanges } from '@/domain/queue/letterRanges';
 import type { QueuePaper } from '@/domain/queue/queuePapers';
 import { Avatar } from '@/ui/Avatar';
 import { Sheet } from '@/ui/Sheet';
@@ -17,6 +17,7 @@ import { Touchable } from '@/ui/Touchable';
 import type { QueueActor } from './queueMachine';
 import { QueueUndoButton } from './QueueUndoButton';
 
+const TITLE = 'Whose paper is next?';
 const COLUMN_COUNT = 2;
 const ROW_HEIGHT = SIZES.row + SPACING.sm;
 
@@ -26,7 +27,7 @@ interface StudentPickerSheetProps {
   papers: QueuePaper[];
 }
 
-/** The unmarked students by name. Ranges cover the whole class, so they stay put as it is marked. */
+/** The unmarked students by name. */
 export function StudentPickerSheet(props: StudentPickerSheetProps): ReactElement {
   const { actor, assignmentId, papers } = props;
   const styles = useStyles();
@@ -34,23 +35,24 @@ export function StudentPickerSheet(props: StudentPickerSheetProps): ReactElement
   const visibleRowCount = useWindowDimensions().height < 700 ? 4 : 5;
   const [rangeIndex, setRangeIndex] = useState(0);
 
-  const unmarkedIds = new Set(
-    papers.flatMap((paper) => (paper.isUnmarked ? paper.student.id : [])),
-  );
-  const letterRanges = splitIntoLetterRanges(papers.map((paper) => paper.student)).map((range) => ({
-    label: range.label,
-    students: range.students.filter((student) => unmarkedIds.has(student.id)),
-  }));
+  const letterRanges = listUnmarkedRanges(papers);
   const allStudents = letterRanges.flatMap((range) => range.students);
   const ranges = [{ label: 'All', students: allStudents }, ...letterRanges];
   const rowCount = Math.ceil(allStudents.length / COLUMN_COUNT);
+  const remainingText = `${allStudents.length} left`;
+
+  // The sheet reopens by itself after a save, which a screen reader would not otherwise mention.
+  useEffect(
+    () => AccessibilityInfo.announceForAccessibility(`${TITLE} ${remainingText}`),
+    [remainingText],
+  );
 
   return (
     <Sheet
-      title="Whose paper is next?"
+      title={TITLE}
       titleTrailing={
         <Text variant="caption" color="textSecondary">
-          {allStudents.length} left
+          {remainingText}
         </Text>
       }
       alignment={keypadHand}

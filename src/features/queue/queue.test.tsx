@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { createTestConnectivity } from '@test/createTestConnectivity';
 import { openPageScan, pressLabel, takePhotos } from '@test/imaging/scanActions';
 import { createScriptedImaging } from '@test/imaging/scriptedImaging';
 import { expectScores, getCard, longPressCard, openQueue, renderQueue } from '@test/queueActions';
@@ -49,6 +50,16 @@ describe('the card', () => {
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
       'Ben Carter, 2 of 3',
+    );
+  });
+
+  test('a marked paper is announced with its result', async () => {
+    await renderQueue(buildClassRecords({ marks: [buildMark({ rawScore: 15, status: 'late' })] }));
+
+    await pressKeys('Previous paper');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Amara Okafor, 1 of 3, scored 15, late',
     );
   });
 
@@ -109,6 +120,15 @@ describe('the card', () => {
     await renderQueue(buildClassRecords(), { isAiEnabled: false });
 
     expect(screen.queryByLabelText('Scan this paper')).toBeNull();
+  });
+
+  test('the camera button says that it needs a connection while offline', async () => {
+    const services = { connectivity: createTestConnectivity(false) };
+    await renderApp({ classes: [buildClassRecords()], services });
+
+    await openQueue();
+
+    expect(screen.getByLabelText(/^Scan this paper/)).toHaveTextContent('Needs a connection');
   });
 });
 

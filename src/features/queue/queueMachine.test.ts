@@ -1,5 +1,7 @@
+import { range } from 'd3-array';
 import { createActor } from 'xstate';
 
+import { listUnmarkedRanges } from '@/domain/queue/letterRanges';
 import { listQueuePapers } from '@/domain/queue/queuePapers';
 import { buildAssignment, buildClass, buildMark, buildStudents } from '@test/recordBuilders';
 
@@ -253,6 +255,36 @@ describe('any order', () => {
     queue.pressKeys(9, 'enter');
 
     expect(queue.getState()).toBe('summary');
+  });
+
+  test('30 papers take at most 90 taps without scrolling the picker', () => {
+    const visibleTileCount = 10;
+    const students = buildStudents(
+      range(30).map((index) => `${'ABCDEFGHIJ'[index % 10]}da ${index}`),
+    );
+    const markingOrder = range(30).map((step) => students[(step * 7 + 9) % 30]);
+    const queue = startQueue(buildPapers({ students }));
+    const isVisible = (student, tiles) => tiles.slice(0, visibleTileCount).includes(student);
+
+    queue.send({ type: 'openStudentPicker' });
+    let tapCount = 1;
+    for (const student of markingOrder) {
+      const papers = buildPapers({
+        students,
+        markedIds: queue.edits.map((edit) => edit.studentId),
+      });
+      queue.send({ type: 'updatePapers', papers });
+      const tilesByRange = listUnmarkedRanges(papers).map((letterRange) => letterRange.students);
+      expect(queue.getState()).toEqual({ marking: 'studentPicker' });
+      expect(tilesByRange.some((tiles) => isVisible(student, tiles))).toBe(true);
+      const rangeTapCount = isVisible(student, tilesByRange.flat()) ? 0 : 1;
+      queue.send({ type: 'goToStudent', studentId: student.id });
+      queue.send({ type: 'pressScoreKey', wholeScore: 15 });
+      tapCount += rangeTapCount + 2;
+    }
+
+    expect(queue.edits.map((edit) => edit.studentId)).toEqual(markingOrder.map(({ id }) => id));
+    expect(tapCount).toBeLessThanOrEqual(90);
   });
 
   test('dismissing the picker returns to marking in order', () => {
