@@ -100,3 +100,21 @@ test('a mark', async ({ app }) => {
   await app.getControl('Draft with AI').scrollIntoViewIfNeeded();
   await app.saveScreenshot('assignments-mark-feedback');
 });
+
+test('AI buttons while offline', async ({ app, context }) => {
+  await app.openSampleClass();
+  await app.press(/^Photosynthesis quiz,/);
+  await context.setOffline(true);
+  await app.expectText('Needs a connection');
+  await app.saveScreenshot('assignments-offline');
+  await app.press('Assignment actions');
+  await app.press('Add rubric');
+  await app.saveScreenshot('assignments-offline-rubric');
+  await app.press('Close');
+  await app.press('Continue marking');
+  await app.enterScore(17);
+  await app.saveScreenshot('assignments-offline-queue');
+  await app.press('Marking options');
+  await app.press(/^Feedback and retakes/);
+  await app.saveScreenshot('assignments-offline-feedback');
+});

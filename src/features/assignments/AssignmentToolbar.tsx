@@ -5,6 +5,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 
+import { useOfflineCaption } from '@/components/ai/useOfflineCaption';
 import { useSettings } from '@/components/SettingsProvider';
 import type { AssignmentRecords } from '@/domain/entities/classRecords';
 import type { MarkingProgress } from '@/domain/marks/markingProgress';
@@ -18,6 +19,13 @@ import { Touchable } from '@/ui/Touchable';
 
 import { AssignmentPrintSheet } from './AssignmentPrintSheet';
 import { BulkScoreSheet } from './BulkScoreSheet';
+
+const SCAN_LABEL = 'Scan stack';
+
+interface ToolbarAction extends MenuItem {
+  caption?: string;
+  accessibleName?: string;
+}
 
 interface AssignmentToolbarProps {
   records: AssignmentRecords;
@@ -34,16 +42,18 @@ export function AssignmentToolbar({
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { isAiEnabled } = useSettings();
+  const offlineCaption = useOfflineCaption(SCAN_LABEL);
   const [isBulkScoreOpen, setIsBulkScoreOpen] = useState(false);
   const [isPrintOpen, setIsPrintOpen] = useState(false);
   const openExport = (): void => navigation.navigate('Export', { classId, assignmentId });
 
   const scanAction = {
-    label: 'Scan stack',
+    label: SCAN_LABEL,
+    ...offlineCaption,
     icon: ScanLine,
     onPress: () => navigation.navigate('BatchScan', { assignmentId }),
   };
-  const actions: MenuItem[] = [
+  const actions: ToolbarAction[] = [
     {
       label: 'Score all',
       icon: CopyCheck,
@@ -62,12 +72,29 @@ export function AssignmentToolbar({
 
   return (
     <Row align="stretch" style={styles.toolbar}>
-      {actions.map(({ label, icon, isDisabled, onPress }) => (
-        <Touchable key={label} disabled={isDisabled} onPress={onPress} style={styles.action}>
+      {actions.map(({ label, caption, accessibleName = label, icon, isDisabled, onPress }) => (
+        <Touchable
+          key={label}
+          aria-label={accessibleName}
+          disabled={isDisabled}
+          onPress={onPress}
+          style={[styles.action, caption !== undefined && styles.captionedAction]}
+        >
           <Icon icon={icon} color="accent" />
           <Text variant="badge" align="center" maxFontSizeMultiplier={1.3} style={styles.label}>
             {label}
           </Text>
+          {caption !== undefined && (
+            <Text
+              variant="caption"
+              color="textSecondary"
+              align="center"
+              maxFontSizeMultiplier={1.1}
+              style={styles.caption}
+            >
+              {caption}
+            </Text>
+          )}
         </Touchable>
       ))}
       {isBulkScoreOpen && (
@@ -90,9 +117,12 @@ const useStyles = createStylesHook((colors) => ({
     flex: 1,
     alignItems: 'center',
     gap: SPACING.xs,
+    paddingHorizontal: 2,
     paddingVertical: SPACING.md,
     borderRadius: RADII.button,
     backgroundColor: colors.surface,
   },
+  captionedAction: { flex: 1.4 },
   label: { letterSpacing: -0.2 },
+  caption: { fontSize: 11, lineHeight: 13 },
 }));

@@ -1,11 +1,10 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 
+import { AiButton } from '@/components/ai/AiButton';
 import { useSettings } from '@/components/SettingsProvider';
 import type { MarkCell } from '@/domain/marks/markCell';
 import { useAppNavigation } from '@/navigation/routes';
-import { Button } from '@/ui/Button';
 import { Section } from '@/ui/Card';
 import { Notice } from '@/ui/Notice';
 import { Column } from '@/ui/Stack';
@@ -45,9 +44,8 @@ export function FeedbackSection({
           onChangeText={editor.changeText}
         />
         {isAiEnabled && (
-          <Button
+          <AiButton
             label="Draft with AI"
-            icon={Sparkles}
             variant="tinted"
             isDisabled={editor.errorMessage !== undefined}
             onPress={openAiDraft}

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useSettings } from '@/components/SettingsProvider';
 import { useFormatters } from '@/components/useFormatters';
+import { formatPoints } from '@/domain/assignments/formatPoints';
 import type { CriterionScores } from '@/domain/entities/fields';
 import type { Criterion, Rubric } from '@/domain/entities/rubric';
 import { ChoiceList } from '@/ui/SelectRow';
@@ -48,7 +49,7 @@ export function RubricLevelSheet(props: RubricLevelSheetProps): ReactElement {
   const options = criterion.levels.map(({ label, points }, index) => ({
     value: index,
     label,
-    description: `${formatNumber(points)} ${points === 1 ? 'point' : 'points'}`,
+    description: formatPoints(points, formatNumber),
   }));
   const checkedIndex = areMarksHidden
     ? -1

@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { useFieldArray, type FieldErrors } from 'react-hook-form';
+import { useFieldArray, type FieldErrors, type UseFormSetFocus } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useFormatters } from '@/components/useFormatters';
@@ -26,6 +26,7 @@ import {
   getTypedMaximum,
   type CriterionFormValues,
   type RubricFormControl,
+  type RubricFormValues,
 } from './rubricFormValues';
 
 /** Below this window width, at the default text size, four level labels do not fit on one row. */
@@ -33,6 +34,7 @@ const SINGLE_ROW_MINIMUM_WIDTH = 375;
 
 interface CriterionCardProps {
   control: RubricFormControl;
+  setFocus: UseFormSetFocus<RubricFormValues>;
   index: number;
   criterion: CriterionFormValues;
   errors: FieldErrors<CriterionFormValues> | undefined;
@@ -97,7 +99,7 @@ function LevelSummary({ levels }: Pick<CriterionFormValues, 'levels'>): ReactEle
 }
 
 function CriterionFields(props: CriterionCardProps): ReactElement {
-  const { control, index, criterion, errors, menuItems } = props;
+  const { control, setFocus, index, criterion, errors, menuItems } = props;
   const { fields, append, remove } = useFieldArray({ control, name: `criteria.${index}.levels` });
   const criterionName = `Criterion ${index + 1}`;
   const levelsError = errors?.levels?.root?.message ?? errors?.levels?.message;
@@ -110,6 +112,7 @@ function CriterionFields(props: CriterionCardProps): ReactElement {
         label="What you are marking"
         aria-label={`${criterionName} name`}
         placeholder="Such as Accuracy"
+        returnKeyType="done"
       />
       <Column gap="sm">
         <LevelColumnTitles />
@@ -120,6 +123,7 @@ function CriterionFields(props: CriterionCardProps): ReactElement {
             criterionIndex={index}
             levelIndex={levelIndex}
             canRemove={fields.length > 1}
+            onSubmitLabel={() => setFocus(`criteria.${index}.levels.${levelIndex}.points`)}
             onRemove={() => remove(levelIndex)}
           />
         ))}

@@ -18,11 +18,12 @@ interface LevelRowProps {
   criterionIndex: number;
   levelIndex: number;
   canRemove: boolean;
+  onSubmitLabel: () => void;
   onRemove: () => void;
 }
 
 export function LevelRow(props: LevelRowProps): ReactElement {
-  const { control, criterionIndex, levelIndex, canRemove, onRemove } = props;
+  const { control, criterionIndex, levelIndex, canRemove, onSubmitLabel, onRemove } = props;
   const path = `criteria.${criterionIndex}.levels.${levelIndex}` as const;
   const {
     field: { ref: labelRef, ...labelField },
@@ -47,6 +48,9 @@ export function LevelRow(props: LevelRowProps): ReactElement {
             isInvalid={labelError !== undefined}
             value={labelField.value}
             onChangeText={labelField.onChange}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={onSubmitLabel}
           />
         </Column>
         <Row>

@@ -24,8 +24,9 @@ import { createBlankRubric } from './rubricFormValues';
 
 export function RubricEditorScreen({ route }: ScreenProps<'RubricEditor'>): ReactElement {
   const { assignmentId, rubricId, draft } = route.params;
-  if (assignmentId !== undefined)
+  if (assignmentId !== undefined) {
     return <AssignmentEditor assignmentId={assignmentId} draft={draft} />;
+  }
   if (rubricId !== undefined) return <StoredRubricEditor rubricId={rubricId} />;
   return <ReusableRubricForm draft={draft} />;
 }
@@ -105,7 +106,7 @@ function AssignmentRubricForm(props: { records: AssignmentRecords; draft?: Rubri
     assignment.title,
   );
 
-  async function confirmAndSave(revision: RubricRevision): Promise<boolean> {
+  async function confirmAndSaveRevision(revision: RubricRevision): Promise<boolean> {
     const plan = planRubricRevision(assignment, revision, marks);
     const changedCount = plan.recalculatedMarks.length + plan.keptScoreMarks.length;
     const isConfirmed =
@@ -117,13 +118,13 @@ function AssignmentRubricForm(props: { records: AssignmentRecords; draft?: Rubri
         cancelLabel: 'Keep editing',
         isDestructive: true,
       }));
-    if (isConfirmed)
-      await reviseAssignmentRubric(database, assignment.id, revision, { isReusable });
-    return isConfirmed;
+    if (!isConfirmed) return false;
+    await reviseAssignmentRubric(database, assignment.id, revision, { isReusable });
+    return true;
   }
 
   return (
-    <RubricForm {...initialProps} assignment={assignment} onSave={confirmAndSave}>
+    <RubricForm {...initialProps} assignment={assignment} onSave={confirmAndSaveRevision}>
       <Section footnote="This rubric belongs to this assignment. Changing it affects no other.">
         <RowGroup>
           <SwitchRow title="Also add to my rubrics" isOn={isReusable} onChange={setIsReusable} />

@@ -8,6 +8,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useFieldArray, useForm, useWatch, type FieldErrors } from 'react-hook-form';
 
+import { AiIconButton } from '@/components/ai/AiIconButton';
 import { useDatabase } from '@/components/DatabaseContext';
 import { useSettings } from '@/components/SettingsProvider';
 import { useFormatters } from '@/components/useFormatters';
@@ -20,7 +21,7 @@ import { LIMITS } from '@/domain/limits';
 import type { RubricRevision } from '@/domain/rubrics/planRubricRevision';
 import { useAppNavigation } from '@/navigation/routes';
 import { useServices } from '@/services/ServicesContext';
-import { Button, IconButton } from '@/ui/Button';
+import { Button } from '@/ui/Button';
 import { CompactHeader } from '@/ui/Header';
 import type { MenuItem } from '@/ui/MenuSheet';
 import { Notice } from '@/ui/Notice';
@@ -67,7 +68,7 @@ export function RubricForm(props: RubricFormProps): ReactElement {
   const { isAiEnabled } = useSettings();
   const { decimalSeparator } = useServices().locale;
   const { runTask, isRunning } = useFormTask();
-  const { control, handleSubmit, getValues, trigger, formState } = useForm({
+  const { control, handleSubmit, getValues, setFocus, trigger, formState } = useForm({
     resolver: zodResolver(rubricFormSchema),
     defaultValues: convertToFormValues(initialRubric, decimalSeparator),
   });
@@ -130,7 +131,7 @@ export function RubricForm(props: RubricFormProps): ReactElement {
   }
 
   const builderButton = isAiEnabled && source === 'blank' && (
-    <IconButton
+    <AiIconButton
       icon={Sparkles}
       label="Draft with AI"
       isDisabled={isRunning}
@@ -149,6 +150,7 @@ export function RubricForm(props: RubricFormProps): ReactElement {
     </>
   );
   const isAtLimit = fields.length >= LIMITS.criteriaPerRubric;
+  const isFirstExpanded = expandedIds.some((id) => id === criteria[0]?.id);
 
   return (
     <Screen
@@ -172,6 +174,9 @@ export function RubricForm(props: RubricFormProps): ReactElement {
         name="title"
         label="Rubric title"
         placeholder="Such as Lab report"
+        returnKeyType={isFirstExpanded ? 'next' : 'done'}
+        submitBehavior={isFirstExpanded ? 'submit' : 'blurAndSubmit'}
+        onSubmitEditing={isFirstExpanded ? () => setFocus('criteria.0.name') : undefined}
       />
       {fields.map((field, index) => {
         const criterion = criteria[index];
@@ -180,6 +185,7 @@ export function RubricForm(props: RubricFormProps): ReactElement {
             <CriterionCard
               key={field.id}
               control={control}
+              setFocus={setFocus}
               index={index}
               criterion={criterion}
               errors={formState.errors.criteria?.[index]}

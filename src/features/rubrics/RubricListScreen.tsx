@@ -2,10 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import Copy from 'lucide-react-native/icons/copy';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 
+import { AiButton } from '@/components/ai/AiButton';
 import { useDatabase } from '@/components/DatabaseContext';
 import { ScreenQueryBoundary } from '@/components/QueryBoundary';
 import { useSettings } from '@/components/SettingsProvider';
@@ -52,9 +52,8 @@ function RubricList({ rubrics }: { rubrics: Rubric[] }): ReactElement {
         onPress={() => navigation.navigate('RubricEditor', {})}
       />
       {isAiEnabled && (
-        <Button
+        <AiButton
           label="Draft with AI"
-          icon={Sparkles}
           variant="secondary"
           onPress={() => navigation.navigate('RubricBuilder', {})}
         />
