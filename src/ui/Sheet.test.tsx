@@ -26,3 +26,12 @@ test('the backdrop ignores a tap while the sheet is opening', () => {
 
   expect(onClose).not.toHaveBeenCalled();
 });
+
+test('a sheet that replaces another is mounted afresh', () => {
+  render(<Sheet key="menu" title="Menu" onClose={jest.fn()} />, { wrapper: SheetHost });
+  const firstInstance = screen.UNSAFE_getByType(BottomSheet).instance;
+
+  screen.rerender(<Sheet key="confirmation" title="Delete?" onClose={jest.fn()} />);
+
+  expect(screen.UNSAFE_getByType(BottomSheet).instance === firstInstance).toBe(false);
+});

@@ -18,7 +18,7 @@ interface WholeWordTextProps extends Omit<TextProps, 'children' | 'onLayout'> {
  */
 export function WholeWordText(props: WholeWordTextProps): ReactElement {
   const { children: text, variant = 'body', style, maxFontSizeMultiplier } = props;
-  const { fontSize = TEXT_VARIANTS[variant].fontSize } = StyleSheet.flatten(style) ?? {};
+  const { fontSize, lineHeight } = { ...TEXT_VARIANTS[variant], ...StyleSheet.flatten(style) };
   const fontScale = Math.min(
     useWindowDimensions().fontScale,
     maxFontSizeMultiplier ?? getMaximumFontScale(variant),
@@ -26,16 +26,16 @@ export function WholeWordText(props: WholeWordTextProps): ReactElement {
   const hasWideWord = estimateLongestWordWidth(text) * fontSize * fontScale > MINIMUM_LINE_WIDTH;
   // The estimates for other scripts are too coarse to truncate by.
   return hasWideWord && !needsFallbackFont(text) ? (
-    <MeasuredText {...props} fontSize={fontSize} fontScale={fontScale} />
+    <MeasuredText {...props} fontSize={fontSize} lineHeight={lineHeight} fontScale={fontScale} />
   ) : (
     <Text {...props} />
   );
 }
 
 function MeasuredText(
-  props: WholeWordTextProps & { fontSize: number; fontScale: number },
+  props: WholeWordTextProps & { fontSize: number; lineHeight: number; fontScale: number },
 ): ReactElement {
-  const { children: text, fontSize, fontScale, style, ...textProps } = props;
+  const { children: text, fontSize, lineHeight, fontScale, style, ...textProps } = props;
   const [lineWidth, setLineWidth] = useState(0);
   const constraints = {
     lineWidth: lineWidth / fontScale,
@@ -49,7 +49,10 @@ function MeasuredText(
       aria-label={fitted.text === text ? undefined : text}
       {...textProps}
       onLayout={({ nativeEvent }) => setLineWidth(nativeEvent.layout.width)}
-      style={[style, { fontSize: fitted.fontSize }]}
+      style={[
+        style,
+        { fontSize: fitted.fontSize, lineHeight: (lineHeight * fitted.fontSize) / fontSize },
+      ]}
     >
       {fitted.text}
     </Text>

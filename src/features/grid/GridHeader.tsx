@@ -5,7 +5,6 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import { splitIntoTwoLines } from '@/ui/textMetrics';
 import { createStylesHook, RADII, SPACING } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
-import { TEXT_VARIANTS } from '@/ui/typography';
 
 import type { GridData } from './describeScoreCell';
 import type { GridLayout } from './gridLayout';
@@ -27,14 +26,13 @@ interface GridHeaderProps {
 export function GridHeader(props: GridHeaderProps): ReactElement {
   const { data, layout, startColumnIndex, endColumnIndex, scrollOffset, onOpenAssignment } = props;
   const { assignments } = data.grades.records;
-  const { columnWidth } = layout;
+  const { columnWidth, titleFontSize } = layout;
   const styles = useStyles();
   const translation = useAnimatedStyle(() => ({
     transform: [{ translateX: -scrollOffset.value }],
   }));
   const contentWidth = assignments.length * columnWidth;
-  const titleLineWidth =
-    (columnWidth - TITLE_PADDING * 2) / (TEXT_VARIANTS.badge.fontSize * layout.textScale);
+  const titleLineWidth = (columnWidth - TITLE_PADDING * 2) / (titleFontSize * layout.textScale);
 
   return (
     <View style={[styles.header, { height: layout.headerHeight }]}>
@@ -63,7 +61,11 @@ export function GridHeader(props: GridHeaderProps): ReactElement {
               >
                 {/* One text for each line, so that a long word is truncated instead of split. */}
                 {splitIntoTwoLines(assignment.title, titleLineWidth).map((line, lineIndex) => (
-                  <GridText key={lineIndex} variant="badge" style={styles.titleLine}>
+                  <GridText
+                    key={lineIndex}
+                    variant="badge"
+                    style={[styles.titleLine, { fontSize: titleFontSize }]}
+                  >
                     {line}
                   </GridText>
                 ))}

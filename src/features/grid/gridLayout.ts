@@ -2,8 +2,8 @@
 export const MAXIMUM_FONT_SCALE = 1.4;
 
 const COMPACT_MAXIMUM_WIDTH = 640;
-const COMPACT_SIZES = { name: 112, overall: 62, minimumColumn: 72 };
-const REGULAR_SIZES = { name: 176, overall: 92, minimumColumn: 78 };
+const COMPACT_SIZES = { name: 112, overall: 62, minimumColumn: 72, titleFont: 11 };
+const REGULAR_SIZES = { name: 176, overall: 92, minimumColumn: 78, titleFont: 12 };
 const NAME_MAXIMUM_WIDTH_RATIO = 0.3;
 const ROW_HEIGHT = 48;
 const HEADER_HEIGHT = 64;
@@ -18,6 +18,8 @@ export interface GridLayout {
   scrollingWidth: number;
   /** The system's text scale, within the limits of a cell. */
   textScale: number;
+  /** Before `textScale` is applied. */
+  titleFontSize: number;
   rowHeight: number;
   headerHeight: number;
 }
@@ -43,6 +45,7 @@ export function computeGridLayout(
     columnWidth,
     scrollingWidth,
     textScale: scale,
+    titleFontSize: sizes.titleFont,
     rowHeight: Math.round(ROW_HEIGHT * scale),
     headerHeight: Math.round(HEADER_HEIGHT * scale),
   };
