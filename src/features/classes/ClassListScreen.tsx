@@ -58,6 +58,8 @@ function ClassList({ classes, lastQueueRecords }: ClassListRecords): ReactElemen
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       maintainVisibleContentPosition={{ disabled: true }}
+      // On a tablet, the list stays beside a form whose keyboard is open.
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={LIST_PADDING}
       ListHeaderComponent={
         <>
