@@ -15,7 +15,11 @@ export class TestSqlDriver implements SqlDriver {
   /** Awaited before each statement that writes documents. Throw to fail the write. */
   beforeWrite: (sql: string) => unknown = () => undefined;
 
-  constructor(readonly directory = mkdtempSync(path.join(tmpdir(), 'gradebook-'))) {}
+  /** Only a power cut could show that fsync is skipped, so only benchmarks set `isSyncEnabled`. */
+  constructor(
+    readonly directory = mkdtempSync(path.join(tmpdir(), 'gradebook-')),
+    private readonly options = { isSyncEnabled: false },
+  ) {}
 
   get databasePath() {
     return path.join(this.directory, DATABASE_FILE_NAME);
@@ -23,9 +27,12 @@ export class TestSqlDriver implements SqlDriver {
 
   async openConnection(fileName: string): Promise<SqlConnection> {
     const database = new SqliteDatabase(path.join(this.directory, fileName));
+    const { isSyncEnabled } = this.options;
+    if (!isSyncEnabled) database.pragma('synchronous = OFF');
     this.openConnectionCount += 1;
     return {
       runStatement: async (sql, parameters = []) => {
+        if (!isSyncEnabled && sql.startsWith('PRAGMA synchronous')) return;
         if (sql.startsWith('INSERT')) await this.beforeWrite(sql);
         database.prepare(sql).run(...parameters);
       },

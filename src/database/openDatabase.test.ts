@@ -1,11 +1,13 @@
 import { range } from 'd3-array';
 
+import { createDatabaseServices } from '@test/databaseServices';
 import { openTestDatabase, reopenTestDatabase } from '@test/openTestDatabase';
 import { buildClassRecords, buildMark } from '@test/recordBuilders';
+import { TestSqlDriver } from '@test/TestSqlDriver';
 
 import { deleteClass } from './commands/deleteCommands';
 import { MIGRATIONS, type Migration } from './migrations';
-import { NewerDatabaseError } from './openDatabase';
+import { NewerDatabaseError, openDatabase } from './openDatabase';
 import { getRecords } from './readRecords';
 
 function appendMarkMigration(migrateRecord: Migration['migrateRecord']): Migration[] {
@@ -24,6 +26,18 @@ test('records survive a restart', async () => {
   const database = await reopenTestDatabase();
 
   expect(await getRecords(database, 'marks', { classId: 'class1' })).toEqual(marks);
+});
+
+test('the connection syncs every commit to disk', async () => {
+  const synchronousFull = 2;
+  const sqlDriver = new TestSqlDriver(undefined, { isSyncEnabled: true });
+  const database = await openDatabase(createDatabaseServices(sqlDriver));
+
+  const rows = await database.runSql((connection) => connection.getRows('PRAGMA synchronous'));
+  await database.close();
+  sqlDriver.deleteDirectory();
+
+  expect(rows).toEqual([{ synchronous: synchronousFull }]);
 });
 
 test('a migration converts every record once, across batches', async () => {
