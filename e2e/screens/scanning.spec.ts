@@ -174,6 +174,9 @@ test('a stack marked without AI', async ({ app, context }) => {
   await app.expectText('Paper 2 of 2');
   await app.saveScreenshot('scanning-manual-next');
   await app.press('Close');
+  await app.press('Back');
+  await app.saveScreenshot('scanning-unfinished');
+  await app.press(/^Unfinished stack/);
   await app.press('Delete all pages');
   await app.press('Delete pages');
   await app.expectText('No pages');

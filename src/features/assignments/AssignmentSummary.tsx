@@ -12,6 +12,7 @@ import { StatRow } from '@/ui/StatRow';
 import { SPACING } from '@/ui/theme';
 
 import { AssignmentToolbar } from './AssignmentToolbar';
+import { UnfinishedScanRow } from './UnfinishedScanRow';
 
 interface AssignmentSummaryProps {
   records: AssignmentRecords;
@@ -44,6 +45,7 @@ export function AssignmentSummary({
         <ProgressBar ratio={doneCount / studentCount} />
       </Card>
       <AssignmentToolbar records={records} progress={progress} hasMarks={hasMarks} />
+      <UnfinishedScanRow assignmentId={records.assignment.id} />
     </Column>
   );
 }

@@ -23,6 +23,21 @@ describe('stack scan', () => {
     expect(screen.queryByText('Scan stack')).toBeNull();
   });
 
+  test('with AI switched off, an unfinished stack can be deleted', async () => {
+    const { pageImageStore } = await renderScanApp({
+      storedPages: [buildScanPage(0)],
+      settings: { isAiEnabled: false },
+    });
+    await openAssignment();
+
+    await press('Unfinished stack');
+    await pressLabel('Delete all pages');
+    await pressLabel('Delete pages');
+
+    await screen.findByText('No pages');
+    await expectImageCount(pageImageStore, 0);
+  });
+
   test('pages and their matches survive a restart', async () => {
     await renderScanApp({ headers: ['Amara Okafor', 'Ben'] });
     await captureBatch(2);
