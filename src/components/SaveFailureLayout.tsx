@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { discardFailedMarkActions, retryFailedWrites } from '@/database/commands/markCommands';
@@ -13,6 +13,7 @@ import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { createStylesHook, RADII, SHADOWS, SIZES, SPACING } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
+import { useAnnouncement } from '@/ui/useAnnouncement';
 
 import { useDatabase } from './DatabaseContext';
 import { useQuery } from './useQuery';
@@ -70,9 +71,9 @@ function FailureBanner({ title, isExpanded, onToggle }: FailureBannerProps): Rea
     paddingRight: insets.right + SPACING.lg,
   };
 
+  useAnnouncement(title);
   useEffect(() => {
     haptics.playFeedback('error');
-    AccessibilityInfo.announceForAccessibility(title);
   }, [haptics, title]);
 
   return (

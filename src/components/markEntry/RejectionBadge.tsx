@@ -1,12 +1,12 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { useFormatters } from '@/components/useFormatters';
 import { Badge } from '@/ui/Badge';
+import { useAnnouncement } from '@/ui/useAnnouncement';
 
-/** Says that an entry is above `maxPoints`, and announces it, since iOS has no live regions. */
+/** Displays and announces that an entry is above `maxPoints`. */
 export function RejectionBadge({ maxPoints }: { maxPoints: number }): ReactElement {
   const message = `More than ${useFormatters().formatNumber(maxPoints)}. Not saved`;
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
   return <Badge size="large" tone="danger" label={message} />;
 }

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useDatabase } from '@/components/DatabaseContext';
 import { submitMarkAction } from '@/database/commands/markCommands';
@@ -21,6 +21,7 @@ import { ListRow } from '@/ui/ListRow';
 import { ScrollContent } from '@/ui/Screen';
 import { Column, Row } from '@/ui/Stack';
 import { SPACING } from '@/ui/theme';
+import { useAnnouncement } from '@/ui/useAnnouncement';
 import { useIsTwoPane } from '@/ui/useIsTwoPane';
 
 import { PaperResult } from './PaperResult';
@@ -62,10 +63,7 @@ export function QueueSummary({ actor, assignment, papers }: QueueSummaryProps): 
     : `${formatCount(unmarkedPapers.length, 'paper')} unmarked`;
   const message = describeResults(papers);
 
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(`${title}. ${message}`),
-    [title, message],
-  );
+  useAnnouncement(`${title}. ${message}`);
 
   function markRemainingMissing(): void {
     void submitMarkAction(database, createMissingAction(assignment.classId, absentPapers));

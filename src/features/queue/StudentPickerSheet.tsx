@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo, useEffect, useState, type ReactElement } from 'react';
-import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
+import { memo, useState, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
 import { useSettings } from '@/components/SettingsProvider';
@@ -13,6 +13,7 @@ import { Column, Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { createStylesHook, RADII, SIZES, SPACING } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
+import { useAnnouncement } from '@/ui/useAnnouncement';
 
 import type { QueueActor } from './queueMachine';
 import { QueueUndoButton } from './QueueUndoButton';
@@ -42,10 +43,7 @@ export function StudentPickerSheet(props: StudentPickerSheetProps): ReactElement
   const remainingText = `${allStudents.length} left`;
 
   // The sheet reopens by itself after a save, which a screen reader would not otherwise mention.
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(`${TITLE} ${remainingText}`),
-    [remainingText],
-  );
+  useAnnouncement(`${TITLE} ${remainingText}`);
 
   return (
     <Sheet

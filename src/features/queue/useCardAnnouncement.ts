@@ -1,11 +1,9 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
-
 import { useSettings } from '@/components/SettingsProvider';
 import { useFormatters } from '@/components/useFormatters';
 import { formatStudentName } from '@/domain/entities/student';
 import { getCurrentStatus } from '@/domain/marks/attempts';
 import { getDisplayedScore, type QueuePaper } from '@/domain/queue/queuePapers';
+import { useAnnouncement } from '@/ui/useAnnouncement';
 
 /** Announces each card with any result that it has, because the focus stays on the keypad. */
 export function useCardAnnouncement(
@@ -26,7 +24,5 @@ export function useCardAnnouncement(
     .filter(Boolean)
     .join(', ');
 
-  useEffect(() => {
-    if (!isCardCovered) AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement, isCardCovered]);
+  useAnnouncement(isCardCovered ? undefined : announcement);
 }

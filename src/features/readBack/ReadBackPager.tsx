@@ -2,8 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Percent from 'lucide-react-native/icons/percent';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useMemo, useState, type ReactElement } from 'react';
 
 import { formatStudentName, type Student } from '@/domain/entities/student';
 import { joinDetails } from '@/domain/format/descriptions';
@@ -16,6 +15,7 @@ import { Screen } from '@/ui/Screen';
 import { ChoiceSheet } from '@/ui/SelectRow';
 import { Column, Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
+import { useAnnouncement } from '@/ui/useAnnouncement';
 
 import { describeEntry, type ReadBackFormat, type ReadBackSource } from './describeEntry';
 import { listFormatOptions } from './listFormatOptions';
@@ -49,7 +49,7 @@ export function ReadBackPager({ source, students }: ReadBackPagerProps): ReactEl
     entry.kind !== 'status' && entry.status !== 'none' && entry.status,
     entry.penaltyNote,
   );
-  useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
+  useAnnouncement(announcement);
 
   function moveIndex(step: 1 | -1): void {
     haptics.playFeedback(students[index + step] === undefined ? 'error' : 'key');

@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/ui/Button';
+import { ErrorText } from '@/ui/ErrorText';
 import { Column, Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
@@ -77,11 +78,7 @@ export function LevelRow(props: LevelRowProps): ReactElement {
           </View>
         </Row>
       </Row>
-      {errorMessage !== '' && (
-        <Text role="alert" variant="caption" color="danger" style={styles.caption}>
-          {errorMessage}
-        </Text>
-      )}
+      {errorMessage !== '' && <ErrorText message={errorMessage} style={styles.caption} />}
     </Column>
   );
 }

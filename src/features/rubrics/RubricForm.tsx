@@ -22,6 +22,7 @@ import type { RubricRevision } from '@/domain/rubrics/planRubricRevision';
 import { useAppNavigation } from '@/navigation/routes';
 import { useServices } from '@/services/ServicesContext';
 import { Button } from '@/ui/Button';
+import { ErrorText } from '@/ui/ErrorText';
 import { CompactHeader } from '@/ui/Header';
 import type { MenuItem } from '@/ui/MenuSheet';
 import { Notice } from '@/ui/Notice';
@@ -218,10 +219,9 @@ interface RubricStatusProps {
 function RubricStatus({ criteria, errors, assignment }: RubricStatusProps): ReactElement {
   const { formatNumber } = useFormatters();
   if (errors.title || errors.criteria) {
+    const message = errors.criteria?.root?.message ?? errors.criteria?.message;
     return (
-      <Text role="alert" variant="label" color="danger" align="center">
-        {errors.criteria?.root?.message ?? errors.criteria?.message ?? 'Some fields need fixing.'}
-      </Text>
+      <ErrorText message={message ?? 'Some fields need fixing.'} variant="label" align="center" />
     );
   }
   const totalPoints = sum(criteria, getTypedMaximum);

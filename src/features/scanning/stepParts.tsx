@@ -4,6 +4,7 @@ import { ActivityIndicator } from 'react-native';
 import { Column } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { useColors } from '@/ui/theme';
+import { useAnnouncement } from '@/ui/useAnnouncement';
 
 export interface StepAction {
   label: string;
@@ -20,11 +21,12 @@ interface BusyStateProps {
 
 /** Fills its parent while the teacher waits. */
 export function BusyState({ title, message, illustration }: BusyStateProps): ReactElement {
+  useAnnouncement(title);
   return (
     <Column gap="lg" align="center" justify="center" style={{ flexGrow: 1 }}>
       {illustration}
       <ActivityIndicator aria-hidden color={useColors().accent} />
-      <Column gap="xs" accessible aria-live="polite">
+      <Column gap="xs" accessible>
         <Text variant="title" align="center">
           {title}
         </Text>
