@@ -12,6 +12,7 @@ import { Column, Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { SIZES, SPACING } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
+import { WholeWordText } from '@/ui/WholeWordText';
 
 interface RosterRowProps {
   student: Student;
@@ -38,9 +39,9 @@ export function RosterRow({ student, grade, schoolClass, onPress }: RosterRowPro
       <Touchable aria-label={name} onPress={onPress} style={[styles.control, styles.name]}>
         <Avatar name={student.displayName} />
         <Column isFlexible>
-          <Text variant="bodyMedium" color={textColor} align="left" numberOfLines={3}>
+          <WholeWordText variant="bodyMedium" color={textColor} align="left" numberOfLines={3}>
             {name}
-          </Text>
+          </WholeWordText>
           {isFlagged && (
             <Text variant="caption" color="danger">
               Below {formatNumber(schoolClass.thresholdPct)}%

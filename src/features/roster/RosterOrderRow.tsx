@@ -13,6 +13,7 @@ import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { createStylesHook, RADII, SHADOWS, SIZES, SPACING } from '@/ui/theme';
+import { WholeWordText } from '@/ui/WholeWordText';
 
 export const DRAG_DELAY_MS = 200;
 
@@ -55,9 +56,9 @@ export const RosterOrderRow = memo(function RosterOrderRow({
           <Text variant="label" color="textSecondary" isTabular style={styles.position}>
             {index + 1}
           </Text>
-          <Text variant="bodyMedium" numberOfLines={3} style={styles.name}>
+          <WholeWordText variant="bodyMedium" align="left" numberOfLines={3} style={styles.name}>
             {name}
-          </Text>
+          </WholeWordText>
         </Pressable>
         <IconButton
           icon={ChevronUp}
