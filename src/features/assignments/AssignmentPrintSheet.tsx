@@ -1,11 +1,12 @@
+import FileDown from 'lucide-react-native/icons/file-down';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import type { ReactElement } from 'react';
 
-import { usePrinting } from '@/components/usePrinting';
+import { usePrinting, type DocumentBuilder } from '@/components/usePrinting';
 import { useSavedGrades } from '@/components/useSavedGrades';
 import type { AssignmentRecords } from '@/domain/entities/classRecords';
+import { buildAnswerSheets } from '@/domain/print/buildAnswerSheets';
 import { buildAssignmentSheet } from '@/domain/print/buildAssignmentSheet';
-import { useAppNavigation } from '@/navigation/routes';
 import { MenuSheet, type MenuItem } from '@/ui/MenuSheet';
 
 interface AssignmentPrintSheetProps {
@@ -17,20 +18,28 @@ interface AssignmentPrintSheetProps {
 export function AssignmentPrintSheet(props: AssignmentPrintSheetProps): ReactElement {
   const { records, hasMarks, onClose } = props;
   const { assignment } = records;
-  const { id: assignmentId, classId } = assignment;
-  const navigation = useAppNavigation();
-  const getSavedGrades = useSavedGrades(classId);
-  const printItems = usePrinting().createMenuItems(async (context) =>
+  const getSavedGrades = useSavedGrades(assignment.classId);
+  const { createMenuItems, printDocument, sharePdf } = usePrinting();
+  const scoreItems = createMenuItems(async (context) =>
     buildAssignmentSheet(await getSavedGrades(), assignment, context),
   );
+  const buildSheets: DocumentBuilder = (context) => buildAnswerSheets(records, context);
+  const hasStudents = records.students.some(({ archived }) => !archived);
   const items: MenuItem[] = [
-    ...printItems.map((item) => ({ ...item, isDisabled: !hasMarks })),
+    ...scoreItems.map((item) => ({ ...item, isDisabled: !hasMarks })),
     // Answer sheets are printed before there are marks, while the Export action is disabled.
     {
-      label: 'Named answer sheets',
-      description: 'A ruled page for each student',
+      label: 'Print named answer sheets',
+      description: 'A ruled page each. Print single-sided',
       icon: FilePen,
-      onPress: () => navigation.navigate('Export', { classId, assignmentId }),
+      isDisabled: !hasStudents,
+      onPress: () => printDocument(buildSheets),
+    },
+    {
+      label: 'Share answer sheets as PDF',
+      icon: FileDown,
+      isDisabled: !hasStudents,
+      onPress: () => sharePdf(buildSheets),
     },
   ];
   return (

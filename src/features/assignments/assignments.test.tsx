@@ -101,6 +101,16 @@ describe('Assignment detail', () => {
     expect(printing.printDocument.mock.lastCall[0].html).toContain('Amara Okafor');
   });
 
+  test('prints the named answer sheets before there are marks', async () => {
+    const { printing } = await renderAssignment();
+    await press('Print');
+
+    await press('Print named answer sheets');
+
+    await waitFor(() => expect(printing.printDocument).toHaveBeenCalled());
+    expect(printing.printDocument.mock.lastCall[0].fileName).toMatch(/^Answer sheets/);
+  });
+
   test('copies the assignment to another class', async () => {
     const { sqlDriver } = await renderAssignment(
       {},

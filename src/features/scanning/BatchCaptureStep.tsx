@@ -1,9 +1,10 @@
 import Printer from 'lucide-react-native/icons/printer';
 import type { ReactElement } from 'react';
 
+import { usePrinting } from '@/components/usePrinting';
 import type { ScanPage } from '@/domain/entities/scanPage';
 import { LIMITS } from '@/domain/limits';
-import { useAppNavigation } from '@/navigation/routes';
+import { buildAnswerSheets } from '@/domain/print/buildAnswerSheets';
 import { Button } from '@/ui/Button';
 import { RowGroup } from '@/ui/Card';
 import { CompactHeader } from '@/ui/Header';
@@ -26,7 +27,7 @@ interface BatchCaptureStepProps {
 export function BatchCaptureStep(props: BatchCaptureStepProps): ReactElement {
   const { session, replacedPageId, onOpenPage, onDone, onEnterManually } = props;
   const { pages, assignment } = session;
-  const navigation = useAppNavigation();
+  const { printDocument, isPrinting } = usePrinting();
   const manualAction = { label: 'Enter the scores myself', onPress: onEnterManually };
 
   if (replacedPageId !== undefined) {
@@ -43,19 +44,14 @@ export function BatchCaptureStep(props: BatchCaptureStepProps): ReactElement {
   }
 
   const isFull = pages.length >= LIMITS.pagesPerBatch;
-  const answerSheetLink = (
+  const answerSheetRow = (
     <RowGroup>
       <ListRow
-        title="Named answer sheets"
+        title="Print named answer sheets"
         subtitle="Printed names match best"
         leading={<Icon icon={Printer} color="accent" />}
-        hasChevron
-        onPress={() =>
-          navigation.navigate('Export', {
-            classId: assignment.classId,
-            assignmentId: assignment.id,
-          })
-        }
+        isDisabled={isPrinting}
+        onPress={() => printDocument((context) => buildAnswerSheets(session, context))}
       />
     </RowGroup>
   );
@@ -72,7 +68,7 @@ export function BatchCaptureStep(props: BatchCaptureStepProps): ReactElement {
       manualAction={manualAction}
       isShutterDisabled={isFull}
       thumbnails={
-        pages.length === 0 ? answerSheetLink : <PageStrip pages={pages} onSelect={onOpenPage} />
+        pages.length === 0 ? answerSheetRow : <PageStrip pages={pages} onSelect={onOpenPage} />
       }
       trailingControl={
         pages.length > 0 && <Button label="Done" variant="tinted" onPress={onDone} />

@@ -38,6 +38,16 @@ describe('stack scan', () => {
     await expectImageCount(pageImageStore, 0);
   });
 
+  test('prints the named answer sheets from the camera', async () => {
+    const { printing } = await renderScanApp();
+    await openBatchScan();
+
+    await press('Print named answer sheets');
+
+    await waitFor(() => expect(printing.printDocument).toHaveBeenCalled());
+    expect(printing.printDocument.mock.lastCall[0].fileName).toMatch(/^Answer sheets/);
+  });
+
   test('pages and their matches survive a restart', async () => {
     await renderScanApp({ headers: ['Amara Okafor', 'Ben'] });
     await captureBatch(2);
