@@ -1,9 +1,9 @@
-import { NavigationContext } from '@react-navigation/native';
 import isEqual from 'fast-deep-equal/es6';
-import { use, useCallback, useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 import type { Observable } from 'rxjs';
 
 import type { Database } from '@/database/Database';
+import { useIsScreenActive } from '@/ui/useIsScreenActive';
 
 import { useDatabase } from './DatabaseContext';
 
@@ -11,23 +11,6 @@ export type QueryResult<Data> =
   | { status: 'loading'; data?: undefined }
   | { status: 'error'; data?: undefined; retry: () => void }
   | { status: 'ready'; data: Data };
-
-/** Unlike `useIsFocused`, this also works outside a screen, where it returns true. */
-function useIsScreenActive(): boolean {
-  const navigation = use(NavigationContext);
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const removeFocusListener = navigation?.addListener('focus', onChange);
-      const removeBlurListener = navigation?.addListener('blur', onChange);
-      return () => {
-        removeFocusListener?.();
-        removeBlurListener?.();
-      };
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
-}
 
 /**
  * Subscribes to `observe(database, ...args)`, where `observe` is a module-level function and

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAvoidingView,
@@ -8,6 +8,8 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook, SIZES, SPACING } from './theme';
+import { useToastClearance } from './ToastProvider';
+import { useIsScreenActive } from './useIsScreenActive';
 
 /** The content padding of a list that fills a `Screen`. */
 export const LIST_PADDING = { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl };
@@ -36,9 +38,7 @@ export function Screen(props: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const safeArea = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
   const footerView = footer ? (
-    <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}>
-      {footer}
-    </View>
+    <Footer>{footer}</Footer>
   ) : (
     <View style={{ height: insets.bottom }} />
   );
@@ -65,6 +65,20 @@ export function Screen(props: ScreenProps): ReactElement {
   );
 }
 
+function Footer({ children }: { children: ReactNode }): ReactElement {
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.md);
+  const [height, setHeight] = useState(0);
+  useToastClearance(useIsScreenActive() ? height - paddingBottom : 0);
+  return (
+    <View
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={[useStyles().footer, { paddingBottom }]}
+    >
+      {children}
+    </View>
+  );
+}
+
 interface ScrollContentProps {
   hasFloatingAction?: boolean;
   children: ReactNode;
@@ -76,6 +90,7 @@ export function ScrollContent({ hasFloatingAction, children }: ScrollContentProp
   return (
     <KeyboardAwareScrollView
       bottomOffset={SIZES.button + SPACING.xxl * 2}
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[useStyles().scrollContent, padding]}
     >

@@ -21,8 +21,8 @@ import { createStylesHook, RADII, SHADOWS, SIZES, SPACING } from './theme';
 import { Touchable } from './Touchable';
 
 const TOAST_DURATION_MS = 6000;
-/** Clears the tab bar and a footer or floating button above it. */
-const BOTTOM_OFFSET = 136;
+/** Clears a floating button, or a footer with one button. */
+const MINIMUM_CLEARANCE = SIZES.button + SPACING.lg;
 
 export interface Toast {
   message: string;
@@ -34,6 +34,21 @@ export interface Toast {
 const ToastContext = createContext<Dispatch<SetStateAction<Toast | null>>>(() => {
   throw new Error('useToast requires a ToastProvider ancestor.');
 });
+
+const ToastClearanceContext = createContext<Dispatch<SetStateAction<number>>>(() => {
+  throw new Error('useToastClearance requires a ToastProvider ancestor.');
+});
+
+/** Keeps toasts above a footer of `height` while the calling component is mounted. */
+export function useToastClearance(height: number): void {
+  const setClearance = use(ToastClearanceContext);
+  useEffect(() => {
+    if (height <= MINIMUM_CLEARANCE) return;
+    setClearance(height);
+    return () =>
+      setClearance((clearance) => (clearance === height ? MINIMUM_CLEARANCE : clearance));
+  }, [height, setClearance]);
+}
 
 /** Returns a function that replaces the current toast; `null` dismisses it. */
 export function useToast(): (toast: Toast | null) => void {
@@ -66,6 +81,7 @@ export function useScopedToast(): (toast: Toast | null) => void {
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
+  const [clearance, setClearance] = useState(MINIMUM_CLEARANCE);
 
   useEffect(() => {
     if (toast === null) return;
@@ -78,17 +94,24 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   return (
     <ToastContext value={setToast}>
       <View collapsable={false} style={{ flex: 1 }}>
-        {children}
+        <ToastClearanceContext value={setClearance}>{children}</ToastClearanceContext>
       </View>
-      {toast && <ToastView toast={toast} onDismiss={() => setToast(null)} />}
+      {toast && <ToastView toast={toast} clearance={clearance} onDismiss={() => setToast(null)} />}
     </ToastContext>
   );
 }
 
-function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }): ReactElement {
+interface ToastViewProps {
+  toast: Toast;
+  /** The height to leave free above the tab bar. */
+  clearance: number;
+  onDismiss: () => void;
+}
+
+function ToastView({ toast, clearance, onDismiss }: ToastViewProps): ReactElement {
   const { message, action, isError } = toast;
   const styles = useStyles();
-  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const bottom = useSafeAreaInsets().bottom + SIZES.row + clearance + SPACING.md;
   return (
     <KeyboardStickyView style={[styles.container, { bottom }]}>
       <Animated.View entering={FadeInDown} style={[styles.toast, isError && styles.errorToast]}>
