@@ -16,7 +16,24 @@ const ES_MODULE_PACKAGES = [
   'fflate',
 ];
 
+// Reading a global in Jest's sandbox is slow. These are passed to each module as arguments instead.
+const INJECTED_GLOBALS = [
+  'Array',
+  'Error',
+  'JSON',
+  'Map',
+  'Math',
+  'Number',
+  'Object',
+  'Reflect',
+  'Set',
+  'String',
+  'Symbol',
+  'WeakMap',
+];
+
 const sharedOptions = {
+  sandboxInjectedGlobals: INJECTED_GLOBALS,
   roots: ['src', 'server', 'dev', 'plugins', 'scripts', 'test'].map((name) => `<rootDir>/${name}`),
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
   transformIgnorePatterns: [

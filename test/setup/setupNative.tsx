@@ -13,6 +13,9 @@ afterEach(cleanupAsync);
 // React's development build captures a stack for each element, and Jest raises the limit to 100.
 Error.stackTraceLimit = 10;
 
+// React reads this clock for every fiber, and the preset's mock function records each call.
+performance.now = Date.now;
+
 jest.mock('react-native-reanimated', () => ({
   ...require('react-native-reanimated/mock'),
   useReducedMotion: () => false,
