@@ -1,31 +1,29 @@
-import { firstValueFrom } from 'rxjs';
-
 import { DEFAULT_SETTINGS } from '@/domain/entities/settings';
 import { openTestDatabase } from '@test/openTestDatabase';
 import { buildClass } from '@test/recordBuilders';
 
-import { observeReplaceableData } from './backupQueries';
+import { getReplaceableData } from './backupQueries';
 
 const criteria = [{ id: 'c1', name: 'Analysis', levels: [{ label: 'Secure', points: 4 }] }];
 
+function buildSettingsChanges(fields) {
+  return { settings: { upserts: [{ ...DEFAULT_SETTINGS, ...fields }] } };
+}
+
 test.each([
-  [
-    'only a preference',
-    { settings: { upserts: [{ ...DEFAULT_SETTINGS, isAiEnabled: false }] } },
-    false,
-  ],
+  ['no record', {}, false],
+  ['only a backup date', buildSettingsChanges({ lastBackupAt: '2027-03-01T09:00:00.000Z' }), false],
   ['a class', { classes: { upserts: [buildClass()] } }, true],
+  ['an archived class', { classes: { upserts: [buildClass({ archived: true })] } }, true],
   ['a rubric', { rubrics: { upserts: [{ id: 'rubric1', title: 'Lab', criteria }] } }, true],
-  [
-    'a tone sample',
-    { settings: { upserts: [{ ...DEFAULT_SETTINGS, toneSample: 'Well done.' }] } },
-    true,
-  ],
-])('hasUserContent with %s', async (_description, changes, expected) => {
+  ['a tone sample', buildSettingsChanges({ toneSample: 'Well done.' }), true],
+  ['App lock on', buildSettingsChanges({ isAppLockEnabled: true }), true],
+  ['AI off', buildSettingsChanges({ isAiEnabled: false }), true],
+])('hasUserData with %s', async (_description, changes, expected) => {
   const { database } = await openTestDatabase();
   await database.commands.run((commitChanges) => commitChanges(changes));
 
-  const { hasUserContent } = await firstValueFrom(observeReplaceableData(database));
+  const { hasUserData } = await getReplaceableData(database);
 
-  expect(hasUserContent).toBe(expected);
+  expect(hasUserData).toBe(expected);
 });

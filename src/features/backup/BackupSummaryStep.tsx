@@ -1,14 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { ClassAvatar } from '@/components/ClassAvatar';
-import { useMaintenance } from '@/components/DatabaseContext';
+import { useDatabase, useMaintenance } from '@/components/DatabaseContext';
+import { useSettings } from '@/components/SettingsProvider';
 import { useFormatters } from '@/components/useFormatters';
-import { useQuery } from '@/components/useQuery';
+import { useFormTask } from '@/components/useTask';
 import type { BackupContents } from '@/database/backup/backupContents';
 import { restoreBackup } from '@/database/backup/restoreBackup';
-import { observeReplaceableData, type ReplaceableData } from '@/database/queries/backupQueries';
+import { getReplaceableData } from '@/database/queries/backupQueries';
+import { DEFAULT_SETTINGS } from '@/domain/entities/settings';
 import { describeClass, joinDetails } from '@/domain/format/descriptions';
-import { formatCount } from '@/domain/format/numbers';
 import { useServices } from '@/services/ServicesContext';
 import { Button } from '@/ui/Button';
 import { Card, RowGroup, Section } from '@/ui/Card';
@@ -17,35 +18,37 @@ import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
 import { StatRow } from '@/ui/StatRow';
 
+import { describeReplacement } from './describeReplacement';
+
 interface BackupSummaryStepProps {
   header: ReactNode;
   backup: BackupContents;
 }
 
-function describeCurrentData(classCount: number): string {
-  if (classCount === 0) return 'the rubrics and settings here';
-  return `the ${formatCount(classCount, 'class', 'classes')} here, with all marks, rubrics and settings`;
-}
-
 export function BackupSummaryStep({ header, backup }: BackupSummaryStepProps): ReactElement {
   const services = useServices();
+  const database = useDatabase();
+  const settings = useSettings();
   const runMaintenance = useMaintenance();
   const requestConfirmation = useConfirmation();
   const { formatTimestamp } = useFormatters();
-  const currentData = useQuery(observeReplaceableData).data;
+  const { runTask } = useFormTask();
   const { classes, students, marks } = backup.records;
 
   function confirmReplacement(classCount: number): Promise<boolean> {
+    const restoredSettings = backup.records.settings[0] ?? DEFAULT_SETTINGS;
     return requestConfirmation({
       title: 'Replace what is on this device?',
-      message: `The backup replaces ${describeCurrentData(classCount)}. It cannot be undone.`,
+      message: describeReplacement(classCount, settings, restoredSettings),
       confirmLabel: 'Replace and restore',
       isDestructive: true,
     });
   }
 
-  async function startRestore({ classCount, hasUserContent }: ReplaceableData): Promise<void> {
-    if (hasUserContent && !(await confirmReplacement(classCount))) return;
+  async function startRestore(): Promise<void> {
+    // Read at the tap: a screen's query result is stale just after a return from another tab.
+    const { classCount, hasUserData } = await getReplaceableData(database);
+    if (hasUserData && !(await confirmReplacement(classCount))) return;
     runMaintenance({
       title: 'Restoring your backup',
       successMessage: 'Your backup has been restored.',
@@ -66,8 +69,7 @@ export function BackupSummaryStep({ header, backup }: BackupSummaryStepProps): R
       footer={
         <Button
           label="Restore this backup"
-          isDisabled={!currentData}
-          onPress={() => currentData && startRestore(currentData)}
+          onPress={() => runTask(startRestore, 'Could not restore the backup.')}
         />
       }
     >
