@@ -87,7 +87,7 @@ function RosterList({ records }: { records: ClassRecords }): ReactElement {
       />
       {selectedStudent && (
         <RosterStudentMenu
-          records={records}
+          grades={grades}
           student={selectedStudent}
           onClose={() => setSelectedStudent(undefined)}
         />

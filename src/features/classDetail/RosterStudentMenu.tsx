@@ -8,15 +8,17 @@ import type { ReactElement } from 'react';
 
 import { useCurrentDate } from '@/components/CurrentDateProvider';
 import { useDatabase } from '@/components/DatabaseContext';
+import { useSettings } from '@/components/SettingsProvider';
 import { useExcuseWork } from '@/components/useExcuseWork';
 import { useTask } from '@/components/useTask';
 import { deleteStudent } from '@/database/commands/deleteCommands';
 import { updateStudent } from '@/database/commands/studentCommands';
 import { countStudentRecords } from '@/database/queries/deletionQueries';
-import type { ClassRecords } from '@/domain/entities/classRecords';
 import { formatStudentName, type Student } from '@/domain/entities/student';
 import { describeDeletion } from '@/domain/format/describeDeletion';
 import { formatCount } from '@/domain/format/numbers';
+import type { ClassGrades } from '@/domain/grading/gradeClassRecords';
+import { describeRank } from '@/domain/roster/describeRank';
 import { findEarlierWork } from '@/domain/roster/findEarlierWork';
 import { useAppNavigation } from '@/navigation/routes';
 import { useConfirmation } from '@/ui/ConfirmationProvider';
@@ -24,13 +26,13 @@ import { MenuSheet, type MenuItem } from '@/ui/MenuSheet';
 import { useToast } from '@/ui/ToastProvider';
 
 interface RosterStudentMenuProps {
-  records: ClassRecords;
+  grades: ClassGrades;
   student: Student;
   onClose: () => void;
 }
 
 export function RosterStudentMenu(props: RosterStudentMenuProps): ReactElement {
-  const { records, student, onClose } = props;
+  const { grades, student, onClose } = props;
   const studentId = student.id;
   const name = formatStudentName(student);
   const database = useDatabase();
@@ -39,7 +41,10 @@ export function RosterStudentMenu(props: RosterStudentMenuProps): ReactElement {
   const showToast = useToast();
   const { runTask } = useTask();
   const excuseWork = useExcuseWork(student.classId);
-  const earlierWork = findEarlierWork(records, studentId, useCurrentDate());
+  const earlierWork = findEarlierWork(grades.records, studentId, useCurrentDate());
+  const { areMarksHidden } = useSettings();
+  // The rank is here because the history and the breakdown are shown to parents.
+  const rankText = areMarksHidden ? null : describeRank(grades, studentId);
 
   function restoreStudent(): void {
     runTask(
@@ -97,5 +102,12 @@ export function RosterStudentMenu(props: RosterStudentMenuProps): ReactElement {
       onPress: () => runTask(confirmDeletion, `${name} was not deleted.`),
     },
   ];
-  return <MenuSheet title={name} items={items} onClose={onClose} />;
+  return (
+    <MenuSheet
+      title={name}
+      subtitle={rankText === null ? undefined : `Standing: ${rankText}`}
+      items={items}
+      onClose={onClose}
+    />
+  );
 }

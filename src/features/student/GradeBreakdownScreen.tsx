@@ -59,7 +59,7 @@ function Breakdown({ records, initialCategoryId }: BreakdownProps): ReactElement
     <Column gap="md">
       <ParentViewRow />
       <Card>
-        <OverallGrade overallPct={overallPct} records={records} />
+        <OverallGrade overallPct={overallPct} schoolClass={schoolClass} />
         {categories.map((breakdown) => (
           <CategoryShare key={breakdown.category.id} breakdown={breakdown} />
         ))}

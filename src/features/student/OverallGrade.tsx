@@ -1,27 +1,18 @@
 import type { ReactElement } from 'react';
 
-import { useSettings } from '@/components/SettingsProvider';
 import { useFormatters } from '@/components/useFormatters';
+import type { SchoolClass } from '@/domain/entities/schoolClass';
 import { joinDetails } from '@/domain/format/descriptions';
-import type { StudentRecords } from '@/domain/history/buildGradeBreakdown';
 import { Column, Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
-import { StudentRank } from './StudentRank';
-import { useParentView } from './useParentView';
-
 interface OverallGradeProps {
   overallPct: number | null;
-  records: StudentRecords;
+  schoolClass: SchoolClass;
 }
 
-export function OverallGrade({ overallPct, records }: OverallGradeProps): ReactElement {
-  const { schoolClass } = records;
-  const [student] = records.students;
+export function OverallGrade({ overallPct, schoolClass }: OverallGradeProps): ReactElement {
   const { formatPercent, formatGrade } = useFormatters();
-  const { areMarksHidden } = useSettings();
-  const { isParentView } = useParentView();
-  const isRanked = overallPct !== null && !student.archived;
   return (
     <Column accessible style={{ flexShrink: 1 }}>
       {overallPct === null ? (
@@ -39,7 +30,6 @@ export function OverallGrade({ overallPct, records }: OverallGradeProps): ReactE
       <Text variant="caption" color="textSecondary">
         {joinDetails(schoolClass.name, schoolClass.term)}
       </Text>
-      {isRanked && !areMarksHidden && !isParentView && <StudentRank student={student} />}
     </Column>
   );
 }

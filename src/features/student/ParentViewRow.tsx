@@ -1,22 +1,23 @@
+import { StackActions, useRoute } from '@react-navigation/native';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import type { ReactElement } from 'react';
 
+import { useAppNavigation } from '@/navigation/routes';
 import { IconAvatar } from '@/ui/Avatar';
 import { RowGroup } from '@/ui/Card';
 import { ListRow } from '@/ui/ListRow';
 import { useIsTwoPane } from '@/ui/useIsTwoPane';
-
-import { useParentView } from './useParentView';
 
 /**
  * Opens a right pane's screen above both panes, because the left one can name other students.
  * Renders nothing on a phone, or if the screen already covers the tabs.
  */
 export function ParentViewRow(): ReactElement | null {
-  const { isParentView, openParentView } = useParentView();
+  const { name, params } = useRoute();
   const isTwoPane = useIsTwoPane();
-  if (!isTwoPane || isParentView) return null;
-
+  const tabNavigation = useAppNavigation().getParent();
+  const rootNavigation = tabNavigation?.getParent();
+  if (!isTwoPane || rootNavigation === undefined) return null;
   return (
     <RowGroup>
       <ListRow
@@ -24,7 +25,7 @@ export function ParentViewRow(): ReactElement | null {
         subtitle="Full screen, with no other student in view"
         leading={<IconAvatar icon={Maximize2} />}
         hasChevron
-        onPress={openParentView}
+        onPress={() => rootNavigation.dispatch(StackActions.push(name, params))}
       />
     </RowGroup>
   );

@@ -95,7 +95,7 @@ function History({ personRecords }: { personRecords: PersonRecords }): ReactElem
         header={
           <Column gap="md">
             <ParentViewRow />
-            <TrendCard history={history} records={selectedRecords} />
+            <TrendCard history={history} schoolClass={selectedRecords.schoolClass} />
           </Column>
         }
         groups={groups}

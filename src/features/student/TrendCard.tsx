@@ -6,7 +6,6 @@ import type { ReactElement } from 'react';
 import { useSettings } from '@/components/SettingsProvider';
 import { useFormatters, type Formatters } from '@/components/useFormatters';
 import type { SchoolClass } from '@/domain/entities/schoolClass';
-import type { StudentRecords } from '@/domain/history/buildGradeBreakdown';
 import type { StudentHistory, TermTrend } from '@/domain/history/buildStudentHistory';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
@@ -29,15 +28,15 @@ function getTermName({ term, name }: SchoolClass): string {
 
 interface TrendCardProps {
   history: StudentHistory;
-  records: StudentRecords;
+  schoolClass: SchoolClass;
 }
 
-export function TrendCard({ history, records }: TrendCardProps): ReactElement {
+export function TrendCard({ history, schoolClass }: TrendCardProps): ReactElement {
   const { areMarksHidden } = useSettings();
   return (
     <Card>
       <Row gap="sm" justify="space-between" isWrapping>
-        <OverallGrade overallPct={history.breakdown.overallPct} records={records} />
+        <OverallGrade overallPct={history.breakdown.overallPct} schoolClass={schoolClass} />
         {history.change && !areMarksHidden && <ChangeBadge {...history.change} />}
       </Row>
       {areMarksHidden ? (

@@ -4,8 +4,11 @@ import { buildAssignment, buildClassRecords, buildMark, buildStudents } from '@t
 import { describeRank } from './describeRank';
 
 /** Grades student1, student2 and so on, with one of `scores` each. */
-function gradeScores(scores) {
-  const students = buildStudents(scores.map(() => 'Sam Lee'));
+function gradeScores(scores, archivedId = undefined) {
+  const students = buildStudents(scores.map(() => 'Sam Lee')).map((student) => ({
+    ...student,
+    archived: student.id === archivedId,
+  }));
   const marks = students.map(({ id }, index) =>
     buildMark({ studentId: id, rawScore: scores[index] }),
   );
@@ -28,6 +31,10 @@ test('says when a rank is tied', () => {
 
 test('omits an unranked student from the count', () => {
   expect(describeRank(gradeScores([90, null, 50]), 'student3')).toBe('2nd of 2');
+});
+
+test('omits an archived student from the rank and the count', () => {
+  expect(describeRank(gradeScores([90, 70, 50], 'student1'), 'student3')).toBe('2nd of 2');
 });
 
 test('returns null for an unranked student', () => {
