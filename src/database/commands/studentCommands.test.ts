@@ -11,7 +11,7 @@ import {
   linkStudent,
   mergePersons,
   setRosterOrder,
-  unlinkStudent,
+  unlinkStudents,
   updateStudent,
 } from './studentCommands';
 
@@ -168,6 +168,17 @@ describe('mergePersons', () => {
     expect(await getRecord(database, 'persons', 'person-student1')).toBeNull();
   });
 
+  test('is reversed by unlinking the students that it moved', async () => {
+    const database = await openLinkedDatabase();
+    const movedIds = await mergePersons(database, 'person-student1', OTHER_PERSON_ID);
+
+    await unlinkStudents(database, movedIds);
+
+    const { id: personId } = await getStudentPerson(database, 'student1');
+    const students = await getRecords(database, 'students', { personId });
+    expect(students.map(({ classId }) => classId).sort()).toEqual(['autumn', 'class1']);
+  });
+
   test.each([
     ['a classmate', 'person-student2'],
     ['the source itself', 'person-student1'],
@@ -180,13 +191,13 @@ describe('mergePersons', () => {
   });
 });
 
-describe('unlinkStudent', () => {
+describe('unlinkStudents', () => {
   test('leaves each person with the name of its own student', async () => {
     const database = await openDatabase();
     await linkStudent(database, 'student1', OTHER_PERSON_ID);
     await updateStudent(database, 'student1', { displayName: 'Amara Obi' });
 
-    await unlinkStudent(database, 'student1');
+    await unlinkStudents(database, ['student1']);
 
     expect((await getStudentPerson(database, 'student1')).displayName).toBe('Amara Obi');
     expect((await getStudentPerson(database, 'otherStudent')).displayName).toBe('Amy Okafor');
@@ -195,7 +206,7 @@ describe('unlinkStudent', () => {
   test('leaves no orphaned person for a student who had no link', async () => {
     const database = await openDatabase();
 
-    await unlinkStudent(database, 'student1');
+    await unlinkStudents(database, ['student1']);
 
     expect(await getRecords(database, 'persons')).toHaveLength(4);
   });

@@ -112,12 +112,15 @@ export function linkStudent(
   });
 }
 
-/** Moves every student of `sourcePersonId` to `targetPersonId`, and deletes the source person. */
+/**
+ * Moves every student of `sourcePersonId` to `targetPersonId`, and deletes the source person.
+ * Resolves to the moved students' ids, with which `unlinkStudents` reverses the merge.
+ */
 export function mergePersons(
   database: Database,
   sourcePersonId: string,
   targetPersonId: string,
-): Promise<void> {
+): Promise<string[]> {
   return database.commands.run(async (commitChanges) => {
     await requireRecord(database, 'persons', sourcePersonId);
     const students = await getRecords(database, 'students', { personId: sourcePersonId });
@@ -129,18 +132,23 @@ export function mergePersons(
       persons: { deletedIds: [sourcePersonId] },
       students: { upserts: students.map((student) => ({ ...student, personId: targetPersonId })) },
     });
+    return students.map(({ id }) => id);
   });
 }
 
-/** Moves a student to a new person. The marks of every class stay with their own student. */
-export function unlinkStudent(database: Database, studentId: string): Promise<void> {
+/** Moves students of one person to one new person. The marks stay with their own student. */
+export function unlinkStudents(database: Database, studentIds: string[]): Promise<void> {
   return database.commands.run(async (commitChanges) => {
-    const student = await requireRecord(database, 'students', studentId);
-    const unlinkedStudent = { ...student, personId: database.generateId() };
-    const { upserts, deletedIds } = await getPersonChangesAfterRemoval(database, [student]);
+    const students = await Promise.all(
+      studentIds.map((studentId) => requireRecord(database, 'students', studentId)),
+    );
+    const personId = database.generateId();
+    const unlinkedStudents = students.map((student) => ({ ...student, personId }));
+    const newPersons = unlinkedStudents.slice(0, 1).map(createPerson);
+    const { upserts, deletedIds } = await getPersonChangesAfterRemoval(database, students);
     await commitChanges({
-      persons: { upserts: [...upserts, createPerson(unlinkedStudent)], deletedIds },
-      students: { upserts: [unlinkedStudent] },
+      persons: { upserts: [...upserts, ...newPersons], deletedIds },
+      students: { upserts: unlinkedStudents },
     });
   });
 }

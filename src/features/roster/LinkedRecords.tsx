@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { ClassAvatar } from '@/components/ClassAvatar';
 import { useDatabase } from '@/components/DatabaseContext';
 import { useTask } from '@/components/useTask';
-import { linkStudent, unlinkStudent } from '@/database/commands/studentCommands';
+import { linkStudent, unlinkStudents } from '@/database/commands/studentCommands';
 import { formatStudentName, type Student } from '@/domain/entities/student';
 import { joinDetails } from '@/domain/format/descriptions';
 import type { Enrollment } from '@/domain/roster/studentDirectory';
@@ -36,7 +36,7 @@ export function LinkedRecords({ student, linkedEnrollments }: LinkedRecordsProps
   }
 
   async function removeLink(): Promise<void> {
-    await unlinkStudent(database, student.id);
+    await unlinkStudents(database, [student.id]);
     showToast({
       message: `Unlinked ${formatStudentName(student)}.`,
       action: { label: 'Undo', onPress: restoreLink },

@@ -4,8 +4,8 @@ import { useDatabase } from '@/components/DatabaseContext';
 import { PersonSearch } from '@/components/PersonSearch';
 import { ScreenQueryBoundary } from '@/components/QueryBoundary';
 import { useQuery } from '@/components/useQuery';
-import { useFormTask } from '@/components/useTask';
-import { mergePersons } from '@/database/commands/studentCommands';
+import { useFormTask, useTask } from '@/components/useTask';
+import { mergePersons, unlinkStudents } from '@/database/commands/studentCommands';
 import { observeLinkCandidates, type LinkCandidates } from '@/database/queries/studentQueries';
 import { formatStudentName, type Student } from '@/domain/entities/student';
 import { formatCount } from '@/domain/format/numbers';
@@ -13,6 +13,7 @@ import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
 import { useConfirmation } from '@/ui/ConfirmationProvider';
 import { CompactHeader } from '@/ui/Header';
 import { Screen } from '@/ui/Screen';
+import { useToast } from '@/ui/ToastProvider';
 
 export function StudentLinkScreen({ route }: ScreenProps<'StudentLink'>): ReactElement {
   return (
@@ -30,7 +31,9 @@ function StudentLink({ student, classCount, enrollmentLists }: LinkCandidates): 
   const database = useDatabase();
   const navigation = useAppNavigation();
   const requestConfirmation = useConfirmation();
+  const showToast = useToast();
   const { runTask } = useFormTask();
+  const undoTask = useTask();
 
   function confirmMerge(target: Student): Promise<boolean> {
     const targetClassCount = enrollmentLists
@@ -38,15 +41,23 @@ function StudentLink({ student, classCount, enrollmentLists }: LinkCandidates): 
       .filter((enrollment) => enrollment.student.personId === target.personId).length;
     return requestConfirmation({
       title: 'Join these histories?',
-      message: `${describeHistory(student, classCount)} and ${describeHistory(target, targetClassCount)} become one student. No marks change. To separate them later, unlink each class in turn.`,
+      message: `${describeHistory(student, classCount)} and ${describeHistory(target, targetClassCount)} become one student. No marks change.`,
       confirmLabel: 'Join histories',
     });
+  }
+
+  function undoMerge(movedStudentIds: string[]): void {
+    undoTask.runTask(() => unlinkStudents(database, movedStudentIds), 'The link was not undone.');
   }
 
   async function saveLink(target: Student): Promise<void> {
     // "Unlink" reverses the link of a single record, so only a longer history needs confirming.
     if (classCount > 1 && !(await confirmMerge(target))) return;
-    await mergePersons(database, student.personId, target.personId);
+    const movedStudentIds = await mergePersons(database, student.personId, target.personId);
+    showToast({
+      message: `Linked ${formatStudentName(student)}.`,
+      action: { label: 'Undo', onPress: () => undoMerge(movedStudentIds) },
+    });
     navigation.goBack();
   }
 

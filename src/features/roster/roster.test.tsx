@@ -41,13 +41,23 @@ test('names the threshold beside a flagged student', async () => {
   expect(screen.getByLabelText('Amara Okafor')).toHaveTextContent(/Below 60%/);
 });
 
-test('reveals no grade or flag while marks are hidden', async () => {
+test("gives the rank in a student's menu", async () => {
+  await openRoster(MARKED_CLASS);
+
+  await press('Amara Okafor');
+
+  expect(await screen.findByText('Standing: 1st of 1')).toBeOnTheScreen();
+});
+
+test('reveals no grade, flag or rank while marks are hidden', async () => {
   await renderApp({ classes: [MARKED_CLASS], settings: { areMarksHidden: true } });
 
   await openClass('10B Biology', 'Roster');
 
   expect(screen.getByLabelText('Grade for Amara Okafor: hidden')).toHaveTextContent('••');
-  expect(screen.queryByText('Below 60%')).toBeNull();
+  await press('Amara Okafor');
+  await screen.findByText('Edit or link');
+  expect(screen.queryByText(/Below 60%|Standing/, { includeHiddenElements: true })).toBeNull();
 });
 
 test('mounts only the visible rows of 1,000 students', async () => {
@@ -153,7 +163,7 @@ describe('links', () => {
     expect(screen.getByText('9A Science')).toBeOnTheScreen();
   });
 
-  test('joins a linked history to another after stating the counts', async () => {
+  async function chooseSecondHistory() {
     const autumnRecords = buildTermRecords({ id: 'autumn', name: 'Science club' }, []);
     await openRoster(buildClassRecords(), autumnRecords, buildOtherClassRecords());
     await press('Amara Okafor');
@@ -161,10 +171,25 @@ describe('links', () => {
     await press('Link to another record');
     await press(/9A Science/);
     await screen.findByText(/^Amara Okafor \(2 classes\) and Amara Okafor \(1 class\)/);
+  }
+
+  test('joins a linked history to another after stating the counts', async () => {
+    await chooseSecondHistory();
 
     await press('Join histories');
 
     expect(await screen.findByText('9A Science')).toBeOnTheScreen();
+    expect(screen.getByText('Science club')).toBeOnTheScreen();
+  });
+
+  test('undoes a join in one step', async () => {
+    await chooseSecondHistory();
+    await press('Join histories');
+    await screen.findByText('9A Science');
+
+    await press('Undo');
+
+    await waitFor(() => expect(screen.queryByText('9A Science')).toBeNull());
     expect(screen.getByText('Science club')).toBeOnTheScreen();
   });
 
