@@ -1,11 +1,12 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
-  KeyboardStickyView,
+  useReanimatedKeyboardAnimation,
 } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook, SIZES, SPACING } from './theme';
 import { useToastClearance } from './ToastProvider';
@@ -19,6 +20,9 @@ export const LIST_PADDING_WITH_ACTION = {
   ...LIST_PADDING,
   paddingBottom: SIZES.button + SPACING.xxl,
 };
+
+/** Below the caret of a focused field: the rest of its box, and its hint or error. */
+const FIELD_CLEARANCE = SPACING.xxl + SPACING.sm;
 
 interface ScreenProps {
   header?: ReactNode;
@@ -48,12 +52,7 @@ export function Screen(props: ScreenProps): ReactElement {
       <View style={[styles.column, !isFullWidth && styles.limitedColumn]}>
         {header}
         {layout === 'scroll' ? (
-          <>
-            <ScrollContent>{children}</ScrollContent>
-            <KeyboardStickyView offset={{ opened: Math.max(insets.bottom - SPACING.md, 0) }}>
-              {footerView}
-            </KeyboardStickyView>
-          </>
+          <ScrollLayout footer={footerView}>{children}</ScrollLayout>
         ) : (
           <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.column}>
             <View style={styles.column}>{children}</View>
@@ -61,6 +60,40 @@ export function Screen(props: ScreenProps): ReactElement {
           </KeyboardAvoidingView>
         )}
       </View>
+    </View>
+  );
+}
+
+/** Lifts `footer` onto the keyboard, and scrolls a focused field clear of both. */
+function ScrollLayout(props: { footer: ReactNode; children: ReactNode }): ReactElement {
+  const containerRef = useRef<View>(null);
+  const [bottomEdge, setBottomEdge] = useState<number>();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const windowHeight = useSafeAreaFrame().height;
+  const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
+  // The keyboard may cover a tab bar, and the footer's padding for the home bar.
+  const tabBarHeight = windowHeight - (bottomEdge ?? windowHeight);
+  const homeBarPadding = Math.max(useSafeAreaInsets().bottom - SPACING.md, 0);
+  // `KeyboardStickyView` would push the footer down for a hardware keyboard's low toolbar.
+  const stickyStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: Math.min(keyboardOffset.get() + tabBarHeight + homeBarPadding, 0) }],
+  }));
+
+  function measureBottomEdge(): void {
+    containerRef.current?.measure((_x, _y, _width, height, _pageX, pageY) =>
+      setBottomEdge(pageY + height),
+    );
+  }
+
+  return (
+    <View ref={containerRef} onLayout={measureBottomEdge} style={useStyles().column}>
+      <ScrollContent footerHeight={footerHeight - homeBarPadding}>{props.children}</ScrollContent>
+      <Animated.View
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        style={stickyStyle}
+      >
+        {props.footer}
+      </Animated.View>
     </View>
   );
 }
@@ -81,15 +114,18 @@ function Footer({ children }: { children: ReactNode }): ReactElement {
 
 interface ScrollContentProps {
   hasFloatingAction?: boolean;
+  /** The height that a footer covers above the open keyboard. */
+  footerHeight?: number;
   children: ReactNode;
 }
 
 /** The padded, scrolling body of a screen. */
-export function ScrollContent({ hasFloatingAction, children }: ScrollContentProps): ReactElement {
+export function ScrollContent(props: ScrollContentProps): ReactElement {
+  const { hasFloatingAction, footerHeight = 0, children } = props;
   const padding = hasFloatingAction ? LIST_PADDING_WITH_ACTION : LIST_PADDING;
   return (
     <KeyboardAwareScrollView
-      bottomOffset={SIZES.button + SPACING.xxl * 2}
+      bottomOffset={footerHeight + FIELD_CLEARANCE}
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[useStyles().scrollContent, padding]}
