@@ -2,9 +2,9 @@ import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from
 
 import type { Connectivity } from '@/services/types';
 
-/** An unknown state counts as connected, so that the request itself reports a failure. */
-function isStateConnected({ isConnected }: NetworkState): boolean {
-  return isConnected !== false;
+/** Android reports `isConnected: false` for a transport that expo-network cannot name, such as USB. */
+function isStateConnected({ isConnected, isInternetReachable }: NetworkState): boolean {
+  return isConnected !== false || isInternetReachable === true;
 }
 
 export const expoConnectivity: Connectivity = {
