@@ -4,7 +4,7 @@ import { useDatabase } from '@/components/DatabaseContext';
 import { submitMarkAction } from '@/database/commands/markCommands';
 import { formatStudentName } from '@/domain/entities/student';
 import { joinDetails } from '@/domain/format/descriptions';
-import type { MarkChange } from '@/domain/marks/markAction';
+import type { MarkAction, MarkChange } from '@/domain/marks/markAction';
 import { createCellAction, type MarkCell } from '@/domain/marks/markCell';
 import { getEntryScore } from '@/domain/marks/scoreEntry';
 import { useServices } from '@/services/ServicesContext';
@@ -28,8 +28,8 @@ interface MarkEditorSheetProps {
   advice?: string;
   /** Makes the corner key Details instead of Cancel. The sheet closes first. */
   onOpenDetails?: () => void;
-  /** Called once the edit is stored. */
-  onSaved?: () => void;
+  /** Writes the edit, instead of `submitMarkAction`. */
+  onSubmit?: (action: MarkAction) => void;
   onClose: () => void;
 }
 
@@ -39,7 +39,7 @@ export function MarkEditorSheet({
   attempt,
   advice,
   onOpenDetails,
-  onSaved,
+  onSubmit,
   onClose,
 }: MarkEditorSheetProps): ReactElement {
   const database = useDatabase();
@@ -51,9 +51,9 @@ export function MarkEditorSheet({
   );
 
   function saveChange(change: MarkChange): void {
-    void submitMarkAction(database, createCellAction(cell, change, attempt)).then((isSaved) => {
-      if (isSaved) onSaved?.();
-    });
+    const action = createCellAction(cell, change, attempt);
+    if (onSubmit) onSubmit(action);
+    else void submitMarkAction(database, action);
     haptics.playFeedback('success');
     onClose();
   }

@@ -1,10 +1,11 @@
 import { getRecords } from '@/database/readRecords';
+import { createCellAction } from '@/domain/marks/markCell';
 import { buildScanPage } from '@test/imaging/scanBuilders';
 import { openTestDatabase } from '@test/openTestDatabase';
 import { buildAssignment, buildClassRecords, buildMark, buildStudent } from '@test/recordBuilders';
 
 import { undoMarkAction } from './markCommands';
-import { approveReading, editScanPages } from './scanCommands';
+import { approveReading, editScanPages, submitPaperMark } from './scanCommands';
 
 const page = buildScanPage(0, { studentId: 'student1' });
 const approval = {
@@ -62,6 +63,46 @@ test('an approval belongs to the latest attempt', async () => {
   await approveReading(database, approval);
 
   expect(await getRecords(database, 'aiResults')).toMatchObject([{ markId: retake.id }]);
+});
+
+describe('a manual mark', () => {
+  function submitChange(database, change) {
+    const { assignment, paper } = approval;
+    const action = createCellAction({ assignment, student: paper.student }, change);
+    return submitPaperMark(database, paper, action);
+  }
+
+  test.each([
+    { type: 'setScore', score: 11 },
+    { type: 'setStatus', status: 'excused' },
+  ])('removes the page from the batch with $type', async (change) => {
+    const database = await openDatabaseWithPage();
+
+    await submitChange(database, change);
+
+    expect(await getScanState(database)).toMatchObject({ marks: [{}], scanPages: [] });
+  });
+
+  test.each([
+    { type: 'setLate', daysLate: 2 },
+    { type: 'setStatus', status: 'none' },
+  ])('keeps the page when $type leaves it without a score', async (change) => {
+    const database = await openDatabaseWithPage([buildMark({ status: 'missing' })]);
+
+    await submitChange(database, change);
+
+    expect(await getRecords(database, 'scanPages')).toEqual([page]);
+  });
+
+  test('is reversed with its page by one undo', async () => {
+    const database = await openDatabaseWithPage();
+    const stateBefore = await getScanState(database);
+    await submitChange(database, { type: 'setScore', score: 11 });
+
+    await undoLastAction(database);
+
+    expect(await getScanState(database)).toEqual(stateBefore);
+  });
 });
 
 describe('a second approval', () => {

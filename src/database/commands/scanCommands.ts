@@ -1,5 +1,5 @@
 import type { Database } from '@/database/Database';
-import { getRecords, requireRecord } from '@/database/readRecords';
+import { getRecord, getRecords, requireRecord } from '@/database/readRecords';
 import type { AiResult } from '@/domain/entities/aiResult';
 import type { Assignment } from '@/domain/entities/assignment';
 import type { CriterionScores } from '@/domain/entities/fields';
@@ -7,6 +7,7 @@ import { createMarkId } from '@/domain/entities/mark';
 import type { ScanPage } from '@/domain/entities/scanPage';
 import { LIMITS } from '@/domain/limits';
 import { getLatestAttempt } from '@/domain/marks/attempts';
+import type { MarkAction, MarkEdit } from '@/domain/marks/markAction';
 import { createCellAction } from '@/domain/marks/markCell';
 import type { Paper } from '@/domain/scanning/groupScanPages';
 import { sortByPageIndex, type PageListEdit } from '@/domain/scanning/scanPageEdits';
@@ -68,9 +69,7 @@ export async function approveReading(database: Database, approval: Approval): Pr
   const replacedResults = (await getRecords(database, 'aiResults', filter)).filter(
     (result) => result.markId === markId,
   );
-  const storedPages = (
-    await getRecords(database, 'scanPages', { assignmentId: assignment.id })
-  ).filter((page) => paper.pages.some(({ id }) => id === page.id));
+  const storedPages = await getStoredPages(database, paper);
   const aiResult: AiResult = {
     ...filter,
     id: database.generateId(),
@@ -96,4 +95,38 @@ export async function approveReading(database: Database, approval: Approval): Pr
       scanPages: { upserts: storedPages },
     },
   });
+}
+
+/**
+ * Writes the teacher's own mark and removes the paper from the scan batch, as one action that Undo
+ * reverses. The image files stay for Undo, until the next launch. A paper that still needs a score
+ * stays in the batch. Resolves to whether the paper is finished.
+ */
+export async function submitPaperMark(
+  database: Database,
+  paper: Paper,
+  action: MarkAction,
+): Promise<boolean> {
+  if (!action.edits.some(isFinalEdit)) {
+    await submitMarkAction(database, action);
+    return false;
+  }
+  const storedPages = await getStoredPages(database, paper);
+  return submitMarkAction(database, action, {
+    onSave: { scanPages: { deletedIds: storedPages.map(({ id }) => id) } },
+    onUndo: { scanPages: { upserts: storedPages } },
+  });
+}
+
+/** True for a score, and for a status that takes the place of one. */
+function isFinalEdit({ change }: MarkEdit): boolean {
+  return change.type === 'setScore' || (change.type === 'setStatus' && change.status !== 'none');
+}
+
+/** Returns no pages for a single paper, which is kept in memory. */
+async function getStoredPages(database: Database, paper: Paper): Promise<ScanPage[]> {
+  const pages = await Promise.all(
+    paper.pages.map(({ id }) => getRecord(database, 'scanPages', id)),
+  );
+  return pages.filter((page) => page !== null);
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { usePrinting } from '@/components/usePrinting';
 import type { ScanPage } from '@/domain/entities/scanPage';
+import { formatCount } from '@/domain/format/numbers';
 import { LIMITS } from '@/domain/limits';
 import { buildAnswerSheets } from '@/domain/print/buildAnswerSheets';
 import { Button } from '@/ui/Button';
@@ -28,7 +29,11 @@ export function BatchCaptureStep(props: BatchCaptureStepProps): ReactElement {
   const { session, replacedPageId, onOpenPage, onDone, onEnterManually } = props;
   const { pages, assignment } = session;
   const { printDocument, isPrinting } = usePrinting();
-  const manualAction = { label: 'Enter the scores myself', onPress: onEnterManually };
+  // The queue does not display captured pages; the match list offers to mark them without AI.
+  const manualAction =
+    pages.length === 0
+      ? { label: 'Enter the scores myself', onPress: onEnterManually }
+      : { label: `Continue with ${formatCount(pages.length, 'page')}`, onPress: onDone };
 
   if (replacedPageId !== undefined) {
     return (

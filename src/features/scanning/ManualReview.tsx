@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { StatusBadge } from '@/components/StatusBadge';
 import { useFormatters } from '@/components/useFormatters';
 import { formatPoints } from '@/domain/assignments/formatPoints';
 import { joinDetails } from '@/domain/format/descriptions';
-import { getLatestAttempt } from '@/domain/marks/attempts';
+import { getCurrentStatus, getLatestAttempt } from '@/domain/marks/attempts';
 import type { MarkCell } from '@/domain/marks/markCell';
 import { Button } from '@/ui/Button';
 import { RowGroup } from '@/ui/Card';
@@ -41,7 +42,11 @@ export function ManualReview(props: ManualReviewProps): ReactElement {
   return (
     <PaperScreen header={header} footer={footer} fileNames={fileNames}>
       <RowGroup>
-        <ListRow title={cell.assignment.title} subtitle={details} />
+        <ListRow
+          title={cell.assignment.title}
+          subtitle={details}
+          trailing={<StatusBadge status={getCurrentStatus(cell.attempts)} />}
+        />
       </RowGroup>
     </PaperScreen>
   );

@@ -8,8 +8,9 @@ import { AiFailureScreen } from '@/components/ai/AiFailureViews';
 import { FailureScreen } from '@/components/ai/FailureScreen';
 import { useDatabase } from '@/components/DatabaseContext';
 import { MarkEditorSheet } from '@/components/markEntry/MarkEditorSheet';
-import { approveReading } from '@/database/commands/scanCommands';
+import { approveReading, submitPaperMark } from '@/database/commands/scanCommands';
 import { formatStudentName } from '@/domain/entities/student';
+import type { MarkAction } from '@/domain/marks/markAction';
 import type { Paper } from '@/domain/scanning/groupScanPages';
 import { useServices } from '@/services/ServicesContext';
 import { Button, IconButton } from '@/ui/Button';
@@ -68,15 +69,16 @@ export function PaperReview(props: PaperReviewProps): ReactElement {
     return isSaved;
   }
 
-  async function deletePaper(): Promise<boolean> {
-    const isDeleted = await session.deletePages(pages);
-    if (isDeleted) props.onFinished();
-    return isDeleted;
+  async function submitManualMark(action: MarkAction): Promise<void> {
+    if (await submitPaperMark(database, paper, action)) props.onFinished();
   }
 
   async function discardPaper(): Promise<boolean> {
     const message = 'The AI’s result is discarded too. The mark stays as it is.';
-    return (await confirmPhotoDeletion(pages, message)) && deletePaper();
+    if (!(await confirmPhotoDeletion(pages, message))) return false;
+    const isDeleted = await session.deletePages(pages);
+    if (isDeleted) props.onFinished();
+    return isDeleted;
   }
 
   async function startManualEntry(): Promise<void> {
@@ -104,7 +106,7 @@ export function PaperReview(props: PaperReviewProps): ReactElement {
           header={header}
           fileNames={fileNames}
           alternativeAction={alternativeAction}
-          onEnterScore={startManualEntry}
+          onEnterScore={() => setIsEnteringScore(true)}
         />
       );
     }
@@ -164,7 +166,7 @@ export function PaperReview(props: PaperReviewProps): ReactElement {
         <MarkEditorSheet
           cell={cell}
           advice={`Saving deletes the ${pages.length === 1 ? 'photo' : 'photos'}`}
-          onSaved={deletePaper}
+          onSubmit={submitManualMark}
           onClose={() => setIsEnteringScore(false)}
         />
       )}

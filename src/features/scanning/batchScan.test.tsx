@@ -95,8 +95,43 @@ describe('stack scan', () => {
 
     await screen.findByText('1 paper reviewed');
     expect(sqlDriver.readStoredRecords('marks')).toMatchObject([{ rawScore: 11 }]);
-    await expectImageCount(pageImageStore, 0);
     expect(readPage).not.toHaveBeenCalled();
+    await restartApp();
+    await expectImageCount(pageImageStore, 0);
+  });
+
+  test('Undo returns a manually scored paper with its photo', async () => {
+    const storedPages = [1, 2].map((number) =>
+      buildScanPage(number, { studentId: `student${number}` }),
+    );
+    const { pageImageStore } = await renderScanApp({
+      storedPages,
+      settings: { isAiEnabled: false },
+    });
+    await openAssignment();
+    await press('Unfinished stack');
+    await pressLabel('Mark them myself');
+    await pressLabel('Enter score');
+    await enterScore(11);
+    await screen.findByText('Paper 2 of 2');
+
+    await pressLabel('Undo Amara Okafor');
+
+    await screen.findByText('Paper 1 of 2');
+    await expectImageCount(pageImageStore, 2);
+  });
+
+  test('a camera that cannot reopen leads on to the captured pages', async () => {
+    const { connectivity } = await renderScanApp();
+    await openBatchScan();
+    await takePhotos();
+    await pressLabel('Page 1');
+    await act(async () => connectivity.setIsConnected(false));
+    await pressLabel('Done');
+
+    await pressLabel('Continue with 1 page');
+
+    expect(await screen.findByLabelText('Mark them myself')).toBeOnTheScreen();
   });
 
   test('a rescan replaces the photo and its match', async () => {
