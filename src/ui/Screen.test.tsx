@@ -9,11 +9,11 @@ import { ToastProvider } from './ToastProvider';
 const TAB_BAR_HEIGHT = 77;
 
 /** Returns the view that moves with the keyboard. */
-function renderAboveTabBar(keyboardHeight) {
+function renderAboveTabBar(keyboardHeight, windowHeight = 800) {
   jest
     .mocked(useReanimatedKeyboardAnimation)
     .mockReturnValue({ height: { get: () => -keyboardHeight } });
-  jest.mocked(useSafeAreaFrame).mockReturnValue({ height: 800 });
+  jest.mocked(useSafeAreaFrame).mockReturnValue({ height: windowHeight });
   View.prototype.measure.mockImplementation((onMeasure) =>
     onMeasure(0, 0, 600, 700 - TAB_BAR_HEIGHT, 0, 100),
   );
@@ -30,6 +30,12 @@ test('a footer above the tab bar rests on the keyboard', () => {
 
 test('a keyboard that is lower than the tab bar does not move the footer', () => {
   const stickyView = renderAboveTabBar(55);
+
+  expect(stickyView.props.style.transform).toEqual([{ translateY: 0 }]);
+});
+
+test('a window height from before a rotation does not lift the footer', () => {
+  const stickyView = renderAboveTabBar(0, 500);
 
   expect(stickyView.props.style.transform).toEqual([{ translateY: 0 }]);
 });

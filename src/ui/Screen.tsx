@@ -72,7 +72,7 @@ function ScrollLayout(props: { footer: ReactNode; children: ReactNode }): ReactE
   const windowHeight = useSafeAreaFrame().height;
   const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
   // The keyboard may cover a tab bar, and the footer's padding for the home bar.
-  const tabBarHeight = windowHeight - (bottomEdge ?? windowHeight);
+  const tabBarHeight = Math.max(windowHeight - (bottomEdge ?? windowHeight), 0);
   const homeBarPadding = Math.max(useSafeAreaInsets().bottom - SPACING.md, 0);
   // `KeyboardStickyView` would push the footer down for a hardware keyboard's low toolbar.
   const stickyStyle = useAnimatedStyle(() => ({
