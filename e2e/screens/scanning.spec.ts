@@ -35,7 +35,7 @@ async function simulateFailure(app: PreviewDriver, failure = '') {
 
 async function openQueue(app: PreviewDriver) {
   await openAssignment(app, 'Enzyme lab report');
-  await app.press(/^(Start|Continue) marking/);
+  await app.press('Start marking');
 }
 
 async function dragPointer({ page }: PreviewDriver, start: Point, offset: Point) {
@@ -43,6 +43,12 @@ async function dragPointer({ page }: PreviewDriver, start: Point, offset: Point)
   await page.mouse.down();
   await page.mouse.move(start.x + offset.x, start.y + offset.y, { steps: 8 });
   await page.mouse.up();
+}
+
+/** Phones are locked to portrait. */
+async function rotateTablet({ page }: PreviewDriver) {
+  const { width, height } = page.viewportSize();
+  if (width >= 768) await page.setViewportSize({ width: height, height: width });
 }
 
 async function getCenter(locator: Locator): Promise<Point> {
@@ -100,6 +106,8 @@ test('one paper', async ({ app, context, page }) => {
   await app.fillField('Score', '25');
   await app.saveScreenshot('scanning-review-invalid');
   await app.fillField('Score', '16');
+  await rotateTablet(app);
+  await app.saveScreenshot('scanning-review-edited');
   await app.press('Approve 16');
   await expect(app.getControl('Scan this paper')).toBeVisible();
 });
@@ -163,12 +171,20 @@ test('a stack marked without AI', async ({ app, context }) => {
     await app.press('Take photo');
     await app.expectText(`${pageNumber} of 40 pages`);
   }
+  await app.press('Page 2');
   await context.setOffline(true);
   await app.press('Done');
+  await app.saveScreenshot('scanning-manual-offline');
+  await app.press('Continue with 2 pages');
   await app.expectText('2 of 2 matched');
   await app.saveScreenshot('scanning-manual-matches');
   await app.press('Mark them myself');
   await app.saveScreenshot('scanning-manual-paper');
+  await app.press('Enter score');
+  await app.saveScreenshot('scanning-manual-keypad');
+  await app.press('Status');
+  await app.press(/^Late/);
+  await app.saveScreenshot('scanning-manual-late');
   await app.press('Enter score');
   await app.enterScore(12);
   await app.expectText('Paper 2 of 2');

@@ -26,6 +26,8 @@ interface MarkEditorSheetProps {
   attempt?: number;
   /** Displayed in the subtitle: a consequence of saving. */
   advice?: string;
+  /** The horizontal position in a window that is wider than the sheet. */
+  alignment?: 'center' | 'right';
   /** Makes the corner key Details instead of Cancel. The sheet closes first. */
   onOpenDetails?: () => void;
   /** Writes the edit, instead of `submitMarkAction`. */
@@ -38,6 +40,7 @@ export function MarkEditorSheet({
   cell,
   attempt,
   advice,
+  alignment,
   onOpenDetails,
   onSubmit,
   onClose,
@@ -72,6 +75,7 @@ export function MarkEditorSheet({
         attemptNumber > 1 && `Attempt ${attemptNumber}`,
         advice,
       )}
+      alignment={alignment}
       titleTrailing={
         isChoosingStatus && (
           <Button

@@ -135,6 +135,7 @@ interface WordPickerSheetProps {
 
 function WordPickerSheet(props: WordPickerSheetProps): ReactElement {
   const { page, headerHeightRatio, onSelect, onClose } = props;
+  const alignment = useIsSplitLayout() ? 'right' : 'center';
   const headerWords = getHeaderWords(page, headerHeightRatio);
   const words = page.words.filter((word) => !headerWords.includes(word));
   const subtitle =
@@ -142,7 +143,7 @@ function WordPickerSheet(props: WordPickerSheetProps): ReactElement {
       ? 'No words were recognised. Drag over the page instead.'
       : 'These words were read on this device.';
   return (
-    <Sheet title="Cover a word" subtitle={subtitle} onClose={onClose}>
+    <Sheet title="Cover a word" subtitle={subtitle} alignment={alignment} onClose={onClose}>
       <Row gap="sm" isWrapping>
         {words.map(({ text, region }, index) => (
           <Button

@@ -166,6 +166,7 @@ export function PaperReview(props: PaperReviewProps): ReactElement {
         <MarkEditorSheet
           cell={cell}
           advice={`Saving deletes the ${pages.length === 1 ? 'photo' : 'photos'}`}
+          alignment={isSplitLayout && areImagesVisible ? 'right' : 'center'}
           onSubmit={submitManualMark}
           onClose={() => setIsEnteringScore(false)}
         />
