@@ -76,6 +76,18 @@ export function updateAssignment(
   });
 }
 
+/** Stores the state that the marking queue and the scanner keep for an assignment. */
+export function updateMarkingState(
+  database: Database,
+  assignmentId: string,
+  fields: Partial<Pick<Assignment, 'queueOrder' | 'queueStartStudentId' | 'headerHeightRatio'>>,
+): Promise<void> {
+  return database.commands.run(async (commitChanges) => {
+    const assignment = await requireRecord(database, 'assignments', assignmentId);
+    await commitChanges({ assignments: { upserts: [{ ...assignment, ...fields }] } });
+  });
+}
+
 /** Copies an assignment, without its marks, to every one of `classIds` or to none. */
 export function copyAssignment(
   database: Database,

@@ -35,17 +35,6 @@ export function editScanPages(
   });
 }
 
-export function setHeaderHeightRatio(
-  database: Database,
-  assignmentId: string,
-  headerHeightRatio: number,
-): Promise<void> {
-  return database.commands.run(async (commitChanges) => {
-    const assignment = await requireRecord(database, 'assignments', assignmentId);
-    await commitChanges({ assignments: { upserts: [{ ...assignment, headerHeightRatio }] } });
-  });
-}
-
 export interface Approval {
   assignment: Assignment;
   paper: Paper;

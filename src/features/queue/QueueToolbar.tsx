@@ -9,7 +9,7 @@ import { AiIconButton } from '@/components/ai/AiIconButton';
 import { useDatabase } from '@/components/DatabaseContext';
 import { useSettings } from '@/components/SettingsProvider';
 import { useTask } from '@/components/useTask';
-import { updateQueueState } from '@/database/commands/queueCommands';
+import { updateMarkingState } from '@/database/commands/assignmentCommands';
 import { getUndoableAction } from '@/database/queries/markQueries';
 import type { QueuePaper } from '@/domain/queue/queuePapers';
 import { useAppNavigation } from '@/navigation/routes';
@@ -38,7 +38,7 @@ export function QueueToolbar({ actor, paper, hasUnmarked }: QueueToolbarProps): 
   function toggleOrder(): void {
     const queueOrder = isShuffled ? 'roster' : 'shuffled';
     runTask(
-      () => updateQueueState(database, assignmentId, { queueOrder }),
+      () => updateMarkingState(database, assignmentId, { queueOrder }),
       'The order was not changed.',
     );
   }

@@ -2,8 +2,8 @@ import { useActorRef, useSelector } from '@xstate/react';
 import { useEffect, useLayoutEffect } from 'react';
 
 import { useDatabase } from '@/components/DatabaseContext';
+import { updateMarkingState } from '@/database/commands/assignmentCommands';
 import { submitMarkAction } from '@/database/commands/markCommands';
-import { updateQueueState } from '@/database/commands/queueCommands';
 import { updateSettings } from '@/database/commands/settingsCommands';
 import { findPaperIndex, findResumePaper, type QueuePaper } from '@/domain/queue/queuePapers';
 import { useServices } from '@/services/ServicesContext';
@@ -36,7 +36,7 @@ export function useQueueActor(assignmentId: string, papers: QueuePaper[]): Queue
   const isPositionStale = paper?.isUnmarked === true && paper !== findResumePaper(papers);
   useEffect(() => {
     if (!isPositionStale) return;
-    updateQueueState(database, assignmentId, { queueStartStudentId: studentId }).catch(
+    updateMarkingState(database, assignmentId, { queueStartStudentId: studentId }).catch(
       ignoreWriteFailure,
     );
   }, [database, assignmentId, studentId, isPositionStale]);

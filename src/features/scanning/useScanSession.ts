@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
 import { useDatabase } from '@/components/DatabaseContext';
-import { setHeaderHeightRatio } from '@/database/commands/scanCommands';
+import { updateMarkingState } from '@/database/commands/assignmentCommands';
 import type { ScanRecords } from '@/database/queries/scanQueries';
 import type { ScanPage } from '@/domain/entities/scanPage';
 import { createNameIndex, type NameIndex } from '@/domain/privacy/createNameIndex';
@@ -90,7 +90,7 @@ export function useScanSession(
     if (paperStudentId !== null) {
       await commitEdit((current) => freezeOtherHeaderRatios(current, page.id, assignment));
     }
-    await setHeaderHeightRatio(database, assignment.id, headerHeightRatio);
+    await updateMarkingState(database, assignment.id, { headerHeightRatio });
     const editedAssignment = { ...assignment, headerHeightRatio };
     await commitEdit((currentPages) =>
       currentPages.map((other) => applyAutomaticMatch(other, editedAssignment, students)),
