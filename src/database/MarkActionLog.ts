@@ -1,5 +1,6 @@
 import { BehaviorSubject } from 'rxjs';
 
+import type { AiResult } from '@/domain/entities/aiResult';
 import type { Mark } from '@/domain/entities/mark';
 import { isSameCell, type MarkAction, type MarkEdit } from '@/domain/marks/markAction';
 import { trimSupersededEdit } from '@/domain/marks/trimSupersededEdit';
@@ -13,9 +14,11 @@ export interface MarkRevision {
   markId: string;
   before: Mark | undefined;
   after: Mark | undefined;
+  /** Deleted with the mark, because a later attempt would reuse `markId` and inherit them. */
+  deletedResults: AiResult[];
 }
 
-/** Changes to other collections that are committed with an action, and with its undo. */
+/** Changes that are committed with an action and with its undo. The action must delete no mark. */
 export interface RelatedChanges {
   onSave: Omit<ChangeSet, 'marks'>;
   onUndo: Omit<ChangeSet, 'marks'>;

@@ -63,6 +63,17 @@ describe('the image of a result that an approval replaced', () => {
   });
 });
 
+test("a removed attempt's image is kept for Undo when another student is deleted", async () => {
+  const { database, services } = await openFullGradebook();
+  const change = { type: 'removeAttempt' } as const;
+  const edits = [{ assignmentId: 'assignment1', studentId: 'student1', attempt: 1, change }];
+  await submitMarkAction(database, { classId: 'class1', label: 'Amara', edits });
+
+  await deleteStudent(database, 'student2');
+
+  expect(await services.pageImageStore.listFileNames()).toEqual(PAGE_IMAGE_NAMES);
+});
+
 test('a mark can be saved again after its deleted record was erased', async () => {
   const { database } = await openFullGradebook();
   const submitScore = (score) =>

@@ -87,8 +87,11 @@ async function deleteUnusedImages(database: Database): Promise<void> {
     aiResults: { upserts: await getRecords(database, 'aiResults') },
   };
   // Undo and Retry can still store these records.
-  const loggedChanges = database.markActions.actions$.value.flatMap(({ relatedChanges }) =>
-    relatedChanges ? [relatedChanges.onSave, relatedChanges.onUndo] : [],
+  const loggedChanges = database.markActions.actions$.value.flatMap(
+    ({ relatedChanges, revisions }) => [
+      ...(relatedChanges ? [relatedChanges.onSave, relatedChanges.onUndo] : []),
+      { aiResults: { upserts: revisions.flatMap((revision) => revision.deletedResults) } },
+    ],
   );
   const usedNames = new Set([storedRecords, ...loggedChanges].flatMap(getImageFileNames));
   await pageImageStore.deleteImages(fileNames.filter((fileName) => !usedNames.has(fileName)));

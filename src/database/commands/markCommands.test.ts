@@ -1,12 +1,14 @@
 import fc from 'fast-check';
 import { firstValueFrom } from 'rxjs';
 
+import { observeFeedbackSource } from '@/database/queries/feedbackQueries';
 import {
   observeMarks,
   observeSaveFailures,
   observeUndoableAction,
 } from '@/database/queries/markQueries';
 import type { MarkChange } from '@/domain/marks/markAction';
+import { buildFullGradebook, convertToChanges } from '@test/buildFullGradebook';
 import { openTestDatabase } from '@test/openTestDatabase';
 import { buildAssignment, buildClassRecords, buildMark } from '@test/recordBuilders';
 
@@ -213,5 +215,42 @@ describe('undoMarkAction', () => {
       }),
       { numRuns: 15 },
     );
+  });
+});
+
+describe('removing the score of an approved attempt', () => {
+  const gradebook = buildFullGradebook();
+
+  async function removeApprovedScore(markFields = {}) {
+    const opened = await openTestDatabase();
+    const marks = [buildMark({ rawScore: 20, source: 'ai', ...markFields })];
+    await opened.database.commands.run((commitChanges) =>
+      commitChanges(convertToChanges({ ...gradebook, marks })),
+    );
+    await submitChange(opened.database, 'student1', { type: 'removeScore' });
+    return opened;
+  }
+
+  test('leaves no transcript for the next score', async () => {
+    const { database } = await removeApprovedScore();
+
+    await submitScore(database, 'student1', 12);
+
+    const source = await firstValueFrom(observeFeedbackSource(database, 'assignment1', 'student1'));
+    expect(source.transcript).toBe('');
+  });
+
+  test('keeps the AI result while the attempt has a status', async () => {
+    const { sqlDriver } = await removeApprovedScore({ status: 'late', daysLate: 1 });
+
+    expect(sqlDriver.readStoredRecords('aiResults')).toEqual(gradebook.aiResults);
+  });
+
+  test('is undone together with the deletion of the AI result', async () => {
+    const { database, sqlDriver } = await removeApprovedScore();
+
+    await undoNewestAction(database);
+
+    expect(sqlDriver.readStoredRecords('aiResults')).toEqual(gradebook.aiResults);
   });
 });

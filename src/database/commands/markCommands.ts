@@ -5,6 +5,7 @@ import type { CommitChanges } from '@/database/CommandQueue';
 import type { Database } from '@/database/Database';
 import type { MarkRevision, RelatedChanges } from '@/database/MarkActionLog';
 import { getRecord, getRecords, requireRecord } from '@/database/readRecords';
+import type { AiResult } from '@/domain/entities/aiResult';
 import type { Mark } from '@/domain/entities/mark';
 import { applyMarkEdits, resolveAttempts } from '@/domain/marks/applyMarkEdits';
 import type { MarkAction, MarkEdit } from '@/domain/marks/markAction';
@@ -83,9 +84,14 @@ async function writeAction(
   const storedMarks = await getEditedAssignmentMarks(database, action.edits);
   const edits = resolveAttempts(action.edits, storedMarks);
   const editedMarks = applyMarkEdits(storedMarks, edits, { classId, updatedAt: submittedAt });
-  const revisions = diffMarks(storedMarks, editedMarks);
+  const revisions = await createRevisions(database, storedMarks, editedMarks);
+  const deletedResults = revisions.flatMap((revision) => revision.deletedResults);
   try {
-    await commitChanges({ ...relatedChanges?.onSave, marks: getMarkChanges(revisions, 'after') });
+    await commitChanges({
+      marks: getMarkChanges(revisions, 'after'),
+      aiResults: { deletedIds: deletedResults.map(({ id }) => id) },
+      ...relatedChanges?.onSave,
+    });
   } catch (error) {
     // A retry must reach the same attempts, even if a retake has been added by then.
     database.markActions.updateAction(actionId, { edits });
@@ -109,8 +115,9 @@ async function revertAction(
       isEqual(currentById.get(markId), after),
     );
     await commitChanges({
-      ...action.relatedChanges?.onUndo,
       marks: getMarkChanges(revisions, 'before'),
+      aiResults: { upserts: revisions.flatMap((revision) => revision.deletedResults) },
+      ...action.relatedChanges?.onUndo,
     });
   }
   database.markActions.removeAction(actionId);
@@ -143,12 +150,28 @@ function indexMarks(marks: Mark[]): Map<string, Mark> {
   return new Map(marks.map((mark) => [mark.id, mark]));
 }
 
-function diffMarks(marksBefore: Mark[], marksAfter: Mark[]): MarkRevision[] {
+async function getAiResults(database: Database, mark: Mark): Promise<AiResult[]> {
+  const { assignmentId, studentId } = mark;
+  const cellResults = await getRecords(database, 'aiResults', { assignmentId, studentId });
+  return cellResults.filter((result) => result.markId === mark.id);
+}
+
+async function createRevisions(
+  database: Database,
+  marksBefore: Mark[],
+  marksAfter: Mark[],
+): Promise<MarkRevision[]> {
   const beforeById = indexMarks(marksBefore);
   const afterById = indexMarks(marksAfter);
-  return [...new Set([...beforeById.keys(), ...afterById.keys()])]
-    .map((markId) => ({ markId, before: beforeById.get(markId), after: afterById.get(markId) }))
-    .filter(({ before, after }) => before !== after);
+  const revisions: MarkRevision[] = [];
+  for (const markId of new Set([...beforeById.keys(), ...afterById.keys()])) {
+    const before = beforeById.get(markId);
+    const after = afterById.get(markId);
+    if (before === after) continue;
+    const deletedResults = before && !after ? await getAiResults(database, before) : [];
+    revisions.push({ markId, before, after, deletedResults });
+  }
+  return revisions;
 }
 
 function getMarkChanges(revisions: MarkRevision[], side: 'before' | 'after'): ChangeSet['marks'] {

@@ -53,14 +53,6 @@ export function AttemptSection(props: AttemptSectionProps): ReactElement {
     void submitMarkAction(database, createCellAction(cell, change, attempt));
   }
 
-  function removeRetake(): void {
-    // A later retake reuses the mark id, and must not inherit these readings.
-    void submitMarkAction(database, createCellAction(cell, { type: 'removeAttempt' }, attempt), {
-      onSave: { aiResults: { deletedIds: attemptAiResults.map(({ id }) => id) } },
-      onUndo: { aiResults: { upserts: attemptAiResults } },
-    });
-  }
-
   return (
     <Section title={hasRetakes ? `Attempt ${attempt}` : undefined}>
       <RowGroup>
@@ -111,7 +103,11 @@ export function AttemptSection(props: AttemptSectionProps): ReactElement {
         )}
         {/* Only the latest can be removed, so attempt numbers have no gaps. */}
         {hasRetakes && isLatest && (
-          <ListRow title="Remove retake" titleColor="danger" onPress={removeRetake} />
+          <ListRow
+            title="Remove retake"
+            titleColor="danger"
+            onPress={() => saveChange({ type: 'removeAttempt' })}
+          />
         )}
       </RowGroup>
       {rubric && editedCriterion && (
