@@ -24,3 +24,19 @@ export type Student = z.infer<typeof studentSchema>;
 export function formatStudentName(student: Pick<Student, 'displayName' | 'label'>): string {
   return student.label === '' ? student.displayName : `${student.displayName} (${student.label})`;
 }
+
+/**
+ * Separates the label, or else the last name, from a name that could need more than two lines.
+ * `end` is empty for any other name.
+ */
+export function splitStudentName(student: Pick<Student, 'displayName' | 'label'>): {
+  start: string;
+  end: string;
+} {
+  const { displayName, label } = student;
+  if (label !== '') return { start: displayName, end: `(${label})` };
+  const spaceIndex = displayName.lastIndexOf(' ');
+  const wordCount = displayName.split(/[ -]/).length;
+  if (spaceIndex === -1 || wordCount <= 2) return { start: displayName, end: '' };
+  return { start: displayName.slice(0, spaceIndex), end: displayName.slice(spaceIndex + 1) };
+}

@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { StudentNameText } from '@/components/StudentNameText';
 import { formatStudentName, type Student } from '@/domain/entities/student';
 import { Avatar } from '@/ui/Avatar';
 import { createStylesHook, SPACING } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
-import { WholeWordText } from '@/ui/WholeWordText';
 
 import { describeScoreCell, type GridData } from './describeScoreCell';
 import { MAXIMUM_FONT_SCALE, type GridLayout } from './gridLayout';
@@ -54,14 +54,11 @@ export const StudentRow = memo(function StudentRow(props: StudentRowProps): Reac
         style={[styles.name, { width: layout.nameWidth }]}
       >
         {!isCompact && <Avatar name={student.displayName} size={28} />}
-        <WholeWordText
-          variant="bodyMedium"
-          numberOfLines={2}
+        <StudentNameText
+          student={student}
           maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
-          style={[styles.nameText, isCompact && styles.compactNameText]}
-        >
-          {name}
-        </WholeWordText>
+          style={isCompact ? styles.compactNameText : styles.nameText}
+        />
       </Touchable>
       <Touchable
         aria-label={`${name}, overall: ${areMarksHidden ? 'hidden' : spokenGrade}`}
@@ -132,7 +129,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingLeft: SPACING.md,
     paddingRight: SPACING.xs,
   },
-  nameText: { flex: 1, minWidth: 0, fontSize: 15, lineHeight: 19, textAlign: 'left' },
+  nameText: { fontSize: 15, lineHeight: 19 },
   compactNameText: { fontSize: 14, lineHeight: 18 },
   overall: {
     flex: 1,

@@ -2,13 +2,11 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { formatStudentName } from '@/domain/entities/student';
+import { StudentNameText } from '@/components/StudentNameText';
 import type { QueuePaper } from '@/domain/queue/queuePapers';
 import { Avatar } from '@/ui/Avatar';
-import { Column } from '@/ui/Stack';
 import { createStylesHook, RADII, SIZES, SPACING } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
-import { WholeWordText } from '@/ui/WholeWordText';
 
 import { PaperResult } from './PaperResult';
 import type { QueueActor } from './queueMachine';
@@ -76,16 +74,7 @@ function RosterTile({ actor, paper, isCurrent }: RosterTileProps): ReactElement 
       style={[styles.tile, isCurrent && styles.currentTile]}
     >
       <Avatar name={student.displayName} />
-      <Column isFlexible>
-        <WholeWordText
-          variant="bodyMedium"
-          align="left"
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
-        >
-          {formatStudentName(student)}
-        </WholeWordText>
-      </Column>
+      <StudentNameText student={student} maxFontSizeMultiplier={1.4} />
       <PaperResult paper={paper} />
     </Touchable>
   );
