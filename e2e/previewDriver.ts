@@ -22,7 +22,10 @@ export class PreviewDriver {
   }
 
   async expectText(text: string | RegExp) {
-    await expect(this.page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+    // Playwright treats a no-break space as a space in a string, but not in a pattern.
+    const matcher =
+      typeof text === 'string' ? text : new RegExp(text.source.replaceAll(' ', '\\s'), text.flags);
+    await expect(this.page.getByText(matcher).filter({ visible: true }).first()).toBeVisible();
   }
 
   /** Types a whole number on the score keypad and presses Enter. */

@@ -7,6 +7,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { IconButton } from './Button';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
+import { joinNumbersToWords } from './textMetrics';
 import { SIZES, SPACING } from './theme';
 import { useIsLargeText } from './useIsLargeText';
 import { WholeWordText } from './WholeWordText';
@@ -14,6 +15,8 @@ import { WholeWordText } from './WholeWordText';
 /** The average character width and the longest title of the `display` text variant. */
 const DISPLAY_CHARACTER_WIDTH = 17;
 const MAXIMUM_DISPLAY_LENGTH = 24;
+/** The width that a compact button after the title takes from it. */
+const TRAILING_WIDTH = 100;
 
 /** False for a list, and for the first screen of a detail pane, whose list is visible beside it. */
 export const HasBackButtonContext = createContext(true);
@@ -46,7 +49,8 @@ export function LargeHeader(props: LargeHeaderProps): ReactElement {
   const backButton = hasBackButton && (
     <IconButton icon={ChevronLeft} label="Back" onPress={navigation.goBack} />
   );
-  const lineLength = (useWindowDimensions().width - SPACING.lg * 2) / DISPLAY_CHARACTER_WIDTH;
+  const reservedWidth = SPACING.lg * 2 + (titleTrailing ? TRAILING_WIDTH : 0);
+  const lineLength = (useWindowDimensions().width - reservedWidth) / DISPLAY_CHARACTER_WIDTH;
   const isLargeText = useIsLargeText();
   const isLongTitle = title.length > Math.min(lineLength, MAXIMUM_DISPLAY_LENGTH);
   return (
@@ -70,7 +74,7 @@ export function LargeHeader(props: LargeHeaderProps): ReactElement {
           </WholeWordText>
           {subtitle ? (
             <Text color="textSecondary" numberOfLines={2} maxFontSizeMultiplier={1.4}>
-              {subtitle}
+              {joinNumbersToWords(subtitle)}
             </Text>
           ) : null}
         </Column>

@@ -6,6 +6,7 @@ import { Switch, View } from 'react-native';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
+import { joinNumbersToWords } from './textMetrics';
 import { createStylesHook, RADII, SIZES, SPACING, useColors, type ColorName } from './theme';
 import { Touchable } from './Touchable';
 import { useIsLargeText } from './useIsLargeText';
@@ -41,7 +42,7 @@ function RowContent(props: RowContentProps): ReactElement {
           </WholeWordText>
           {subtitle ? (
             <Text variant="caption" color="textSecondary" numberOfLines={subtitleLineCount}>
-              {subtitle}
+              {joinNumbersToWords(subtitle)}
             </Text>
           ) : null}
         </Column>

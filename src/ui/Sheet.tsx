@@ -18,6 +18,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RegisterSheetContext } from './SheetHost';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
+import { joinNumbersToWords } from './textMetrics';
 import { createStylesHook, RADII, SIZES, SPACING } from './theme';
 import { WholeWordText } from './WholeWordText';
 
@@ -107,7 +108,9 @@ export function Sheet(props: SheetProps): ReactElement {
                     <WholeWordText role="heading" variant="title" numberOfLines={3}>
                       {title}
                     </WholeWordText>
-                    {subtitle ? <Text color="textSecondary">{subtitle}</Text> : null}
+                    {subtitle ? (
+                      <Text color="textSecondary">{joinNumbersToWords(subtitle)}</Text>
+                    ) : null}
                   </Column>
                   {titleTrailing}
                 </Row>

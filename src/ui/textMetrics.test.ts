@@ -1,4 +1,4 @@
-import { fitFontSize, fitWholeWords, splitIntoTwoLines } from './textMetrics';
+import { fitFontSize, fitWholeWords, joinNumbersToWords, splitIntoTwoLines } from './textMetrics';
 
 const BOX = { width: 358, height: 240 };
 
@@ -82,5 +82,13 @@ describe('splitIntoTwoLines', () => {
     ['光合成の小テスト', ['光合成の小', 'テスト']],
   ])('splits "%s" at a line break opportunity', (text, expectedLines) => {
     expect(splitIntoTwoLines(text, 6)).toEqual(expectedLines);
+  });
+});
+
+describe('joinNumbersToWords', () => {
+  it('leaves only the breaks that are not between a number and its word', () => {
+    expect(joinNumbersToWords('Set 2 · 28 students · Due 8 Jan')).toBe(
+      'Set 2 · 28\u00a0students · Due 8\u00a0Jan',
+    );
   });
 });

@@ -172,3 +172,8 @@ export function splitIntoTwoLines(text: string, lineWidth: number): string[] {
   const { startIndex } = overflowingWord;
   return [text.slice(0, startIndex).trimEnd(), text.slice(startIndex)];
 }
+
+/** Replaces the space after a number with a no-break space, as in "28 students" and "8 Jan". */
+export function joinNumbersToWords(text: string): string {
+  return text.replace(/(\d) (?=\p{L})/gu, '$1\u00a0');
+}
