@@ -13,6 +13,8 @@ export interface Database {
   files: Pick<Services, 'pageImageStore' | 'sharing'>;
   /** Gives `operation` sole use of the connection. It must not call RxDB. */
   runSql<Result>(operation: (connection: SqlConnection) => Promise<Result>): Promise<Result>;
+  /** Runs `read` after earlier background reads, so that other queries wait for at most one. */
+  runBackgroundRead(read: () => Promise<void>): Promise<void>;
   generateId(): string;
   getTimestamp(): string;
   /** Waits for queued commands, then releases the file. */

@@ -66,6 +66,7 @@ export async function openDatabase(
       markActions: new MarkActionLog(),
       files: { pageImageStore, sharing },
       runSql: (operation) => enqueue(() => operation(connection)),
+      runBackgroundRead: pLimit(1),
       generateId: () => idGenerator.generateId(),
       getTimestamp: () => clock.getCurrentTime().toISOString(),
       close: () => commands.waitUntilIdle().then(closeConnection),

@@ -1,11 +1,19 @@
-import { combineLatest, distinctUntilChanged, map, of, switchMap, type Observable } from 'rxjs';
+import {
+  combineLatest,
+  distinctUntilChanged,
+  firstValueFrom,
+  map,
+  Observable,
+  of,
+  switchMap,
+} from 'rxjs';
 
 import type { Database } from '@/database/Database';
-import type { AssignmentRecords } from '@/domain/entities/classRecords';
+import type { AssignmentRecords, ClassRecords } from '@/domain/entities/classRecords';
 import type { SchoolClass } from '@/domain/entities/schoolClass';
 
 import { observeAssignmentRecords } from './assignmentQueries';
-import { observeClasses } from './classQueries';
+import { observeClasses, observeClassRecords } from './classQueries';
 import { observeSettings } from './settingsQueries';
 
 export interface ClassListRecords {
@@ -24,4 +32,23 @@ export function observeClassList(database: Database): Observable<ClassListRecord
     ),
   );
   return combineLatest({ classes: observeClasses(database), lastQueueRecords: lastQueueRecords$ });
+}
+
+/**
+ * Like `observeClassRecords`, but loads one class at a time and skips a class that has lost its
+ * subscriber. A screen opened from the list therefore does not wait for every card's marks.
+ */
+export function observeListedClassRecords(
+  database: Database,
+  classId: string,
+): Observable<ClassRecords | null> {
+  const records$ = observeClassRecords(database, classId);
+  return new Observable((subscriber) => {
+    async function loadRecords(): Promise<void> {
+      if (subscriber.closed) return;
+      records$.subscribe(subscriber);
+      await firstValueFrom(records$);
+    }
+    database.runBackgroundRead(loadRecords).catch((error: unknown) => subscriber.error(error));
+  });
 }

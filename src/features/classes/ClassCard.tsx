@@ -7,7 +7,7 @@ import { ClassAvatar } from '@/components/ClassAvatar';
 import { useClassGrades } from '@/components/useClassGrades';
 import { useFormatters } from '@/components/useFormatters';
 import { useQuery } from '@/components/useQuery';
-import { observeClassRecords } from '@/database/queries/classQueries';
+import { observeListedClassRecords } from '@/database/queries/classListQueries';
 import type { ClassRecords } from '@/domain/entities/classRecords';
 import type { SchoolClass } from '@/domain/entities/schoolClass';
 import { describeClass, joinDetails } from '@/domain/format/descriptions';
@@ -18,6 +18,7 @@ import { Badge } from '@/ui/Badge';
 import { Icon } from '@/ui/Icon';
 import { Column, Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
+import { joinNumbersToWords } from '@/ui/textMetrics';
 import { Touchable } from '@/ui/Touchable';
 import { useSelectableCardStyle } from '@/ui/useSelectableCardStyle';
 
@@ -25,7 +26,7 @@ import { useSelectableCardStyle } from '@/ui/useSelectableCardStyle';
 export function ClassCard({ schoolClass }: { schoolClass: SchoolClass }): ReactElement {
   const { selectedRoute, openDetail } = useDetailPane();
   const classId = schoolClass.id;
-  const records = useQuery(observeClassRecords, classId).data;
+  const records = useQuery(observeListedClassRecords, classId).data;
   const isSelected =
     selectedRoute?.name === 'ClassDetail' && selectedRoute.params.classId === classId;
   const cardStyle = useSelectableCardStyle(isSelected);
@@ -44,7 +45,7 @@ export function ClassCard({ schoolClass }: { schoolClass: SchoolClass }): ReactE
           </Text>
           <Text variant="caption" color="textSecondary" numberOfLines={2}>
             {records
-              ? describeClass(schoolClass, records.students)
+              ? joinNumbersToWords(describeClass(schoolClass, records.students))
               : joinDetails(schoolClass.term, schoolClass.section)}
           </Text>
         </Column>
