@@ -15,7 +15,7 @@ export class TestSqlDriver implements SqlDriver {
   /** Awaited before each statement that writes documents. Throw to fail the write. */
   beforeWrite: (sql: string) => unknown = () => undefined;
 
-  /** Only a power cut could show that fsync is skipped, so only benchmarks set `isSyncEnabled`. */
+  /** Only a power cut could show that fsync is skipped, so `isSyncEnabled` defaults to false. */
   constructor(
     readonly directory = mkdtempSync(path.join(tmpdir(), 'gradebook-')),
     private readonly options = { isSyncEnabled: false },
