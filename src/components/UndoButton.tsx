@@ -7,6 +7,7 @@ import { observeUndoableAction, type UndoFilter } from '@/database/queries/markQ
 import type { MarkAction } from '@/domain/marks/markAction';
 import { useServices } from '@/services/ServicesContext';
 import { Icon } from '@/ui/Icon';
+import { Column } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { createStylesHook, RADII, SIZES, SPACING } from '@/ui/theme';
 import { useToast } from '@/ui/ToastProvider';
@@ -20,13 +21,15 @@ interface UndoButtonProps {
   filter: UndoFilter;
   /** Renders nothing, instead of a disabled button, when there is no action to undo. */
   isHiddenWhenEmpty?: boolean;
+  /** Puts the action's name on a second line, for a narrow button. */
+  isStacked?: boolean;
   /** Called before the write, to display the reverted mark. */
   onUndo?: (action: MarkAction) => void;
 }
 
 /** Names and reverts the newest action on the marks that match `filter`. */
 export function UndoButton(props: UndoButtonProps): ReactElement | null {
-  const { filter, isHiddenWhenEmpty = false, onUndo } = props;
+  const { filter, isHiddenWhenEmpty = false, isStacked = false, onUndo } = props;
   const styles = useStyles();
   const database = useDatabase();
   const { haptics } = useServices();
@@ -51,24 +54,42 @@ export function UndoButton(props: UndoButtonProps): ReactElement | null {
       aria-label={action ? `Undo ${action.label}` : 'Undo'}
       disabled={!action}
       onPress={handlePress}
-      style={styles.button}
+      style={[styles.button, isStacked && styles.stackedButton]}
     >
       {/* Unlike a bare SVG, a View does not shrink beside a long label. */}
       <View>
         <Icon icon={Undo2} size={18} />
       </View>
-      <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.label}>
-        Undo{' '}
-        <Text
-          variant="bodyMedium"
-          color="textSecondary"
-          maxFontSizeMultiplier={1.4}
-          style={styles.actionLabel}
-        >
-          {action?.label}
+      {isStacked && action ? (
+        <StackedLabel actionLabel={action.label} />
+      ) : (
+        <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.label}>
+          Undo{' '}
+          <Text
+            variant="bodyMedium"
+            color="textSecondary"
+            maxFontSizeMultiplier={1.4}
+            style={styles.actionLabel}
+          >
+            {action?.label}
+          </Text>
         </Text>
-      </Text>
+      )}
     </Touchable>
+  );
+}
+
+function StackedLabel({ actionLabel }: { actionLabel: string }): ReactElement {
+  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
+  return (
+    <Column isFlexible>
+      <Text variant="badge" {...textProps}>
+        Undo
+      </Text>
+      <Text variant="caption" color="textSecondary" align="left" {...textProps}>
+        {actionLabel}
+      </Text>
+    </Column>
   );
 }
 
@@ -84,6 +105,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.surface,
   },
+  stackedButton: { gap: 6, paddingLeft: SPACING.md, paddingRight: SPACING.sm },
   label: { flexShrink: 1 },
   actionLabel: { fontSize: 14, lineHeight: 19 },
 }));

@@ -3,7 +3,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import UserSearch from 'lucide-react-native/icons/user-search';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { AiIconButton } from '@/components/ai/AiIconButton';
 import { useDatabase } from '@/components/DatabaseContext';
@@ -19,6 +19,9 @@ import { Row } from '@/ui/Stack';
 import type { QueueActor } from './queueMachine';
 import { QueueUndoButton } from './QueueUndoButton';
 
+/** In a narrower button, "Undo" leaves only a few letters of the name on its line. */
+const SINGLE_LINE_UNDO_WIDTH = 170;
+
 interface QueueToolbarProps {
   actor: QueueActor;
   paper: QueuePaper;
@@ -31,6 +34,7 @@ export function QueueToolbar({ actor, paper, hasUnmarked }: QueueToolbarProps): 
   const { isAiEnabled } = useSettings();
   const { runTask } = useTask();
   const isAnyOrder = useSelector(actor, ({ context }) => context.isAnyOrder);
+  const [isUndoStacked, setIsUndoStacked] = useState(false);
   const assignmentId = paper.assignment.id;
   const studentId = paper.student.id;
   const isShuffled = paper.assignment.queueOrder === 'shuffled';
@@ -59,7 +63,14 @@ export function QueueToolbar({ actor, paper, hasUnmarked }: QueueToolbarProps): 
 
   return (
     <Row gap="sm">
-      <QueueUndoButton actor={actor} assignmentId={assignmentId} />
+      <Row
+        isFlexible
+        onLayout={(event) =>
+          setIsUndoStacked(event.nativeEvent.layout.width < SINGLE_LINE_UNDO_WIDTH)
+        }
+      >
+        <QueueUndoButton actor={actor} assignmentId={assignmentId} isStacked={isUndoStacked} />
+      </Row>
       <IconButton
         icon={isShuffled ? Shuffle : ListOrdered}
         label={isShuffled ? 'Use roster order' : 'Shuffle the order'}

@@ -9,11 +9,12 @@ interface QueueUndoButtonProps {
   actor: QueueActor;
   assignmentId: string;
   isHiddenWhenEmpty?: boolean;
+  isStacked?: boolean;
 }
 
 /** Reverts the newest action and returns to its card. A batch has no card, so the queue stays. */
 export function QueueUndoButton(props: QueueUndoButtonProps): ReactElement {
-  const { actor, assignmentId, isHiddenWhenEmpty } = props;
+  const { actor, assignmentId, isHiddenWhenEmpty, isStacked } = props;
 
   function returnToCard({ edits }: MarkAction): void {
     const [edit, ...otherEdits] = edits;
@@ -26,6 +27,7 @@ export function QueueUndoButton(props: QueueUndoButtonProps): ReactElement {
     <UndoButton
       filter={{ assignmentId }}
       isHiddenWhenEmpty={isHiddenWhenEmpty}
+      isStacked={isStacked}
       onUndo={returnToCard}
     />
   );
