@@ -10,6 +10,7 @@ import { Button } from '@/ui/Button';
 import { ProgressBar } from '@/ui/Progress';
 import { Column, Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
+import { joinNumbersToWords } from '@/ui/textMetrics';
 import { SPACING } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { useIsTwoPane } from '@/ui/useIsTwoPane';
@@ -49,7 +50,7 @@ export function UnfinishedAssignmentCard({ item }: { item: UnfinishedAssignment 
             <Text variant="caption" color="textSecondary" numberOfLines={2}>
               {joinDetails(
                 schoolClass.name,
-                assignment.dueDate && `Due ${formatDate(assignment.dueDate)}`,
+                assignment.dueDate && joinNumbersToWords(`Due ${formatDate(assignment.dueDate)}`),
               )}
             </Text>
           </Column>
