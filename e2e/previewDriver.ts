@@ -46,7 +46,8 @@ export class PreviewDriver {
 
   async addSampleClass() {
     await this.press('Try a sample class');
-    await this.expectText(/to mark/);
+    // The count is higher until the sample's marks are stored.
+    await this.expectText(/^50 to mark$/);
   }
 
   async openSampleClass() {
