@@ -18,7 +18,10 @@ export interface MarkRevision {
   deletedResults: AiResult[];
 }
 
-/** Changes that are committed with an action and with its undo. The action must delete no mark. */
+/**
+ * Changes to other collections that are committed with an action, and with its undo. An action that
+ * deletes a mark must not set `aiResults`, which would replace its `deletedResults`.
+ */
 export interface RelatedChanges {
   onSave: Omit<ChangeSet, 'marks'>;
   onUndo: Omit<ChangeSet, 'marks'>;
