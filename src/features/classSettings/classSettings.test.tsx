@@ -11,7 +11,7 @@ describe('categories', () => {
     return sqlDriver;
   }
 
-  test('a new category is listed, with a note that the weights exceed 100', async () => {
+  test('a new category is listed', async () => {
     await openCategories();
     await press('Add a category');
     await fillField('Category name', 'Labs');
@@ -20,8 +20,16 @@ describe('categories', () => {
 
     await press('Add category');
 
-    expect(await screen.findByText('0 assignments · Drops lowest 1')).toBeOnTheScreen();
-    expect(screen.getByText('Weights add up to 112.5%')).toBeOnTheScreen();
+    await screen.findByText('0 assignments · Drops lowest 1');
+    expect(screen.getByText('12.5%')).toBeOnTheScreen();
+  });
+
+  test('a note gives the total of weights that exceed 100', async () => {
+    const labs = buildCategory({ id: 'labs', name: 'Labs', weightPct: 12.5, sortIndex: 1 });
+
+    await openCategories(buildClassRecords({ categories: [buildCategory(), labs] }));
+
+    expect(await screen.findByText('Weights add up to 112.5%')).toBeOnTheScreen();
   });
 
   test('a used name gets an inline error', async () => {
