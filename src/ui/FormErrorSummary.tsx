@@ -16,6 +16,10 @@ interface FormErrorSummaryProps<Values extends FieldValues, Output> {
   fieldLabels: Partial<Record<FieldPath<Values>, string>>;
 }
 
+function getFirstSentence(text: string): string {
+  return text.replace(/\. .*/, '.');
+}
+
 /**
  * Repeats a submitted form's first error in the footer, because its field can be out of view. It
  * takes one line, so that the footer does not cover the focused field.
@@ -27,7 +31,7 @@ export function FormErrorSummary<Values extends FieldValues, Output>({
   const { errors, submitCount } = useFormState({ control });
   const [firstErrorText] = Object.entries(fieldLabels).flatMap(([name, label]) => {
     const error: FieldError | undefined = get(errors, name);
-    return error ? [`${label}: ${error.message}`] : [];
+    return error ? [`${label}: ${getFirstSentence(error.message ?? '')}`] : [];
   });
   if (submitCount === 0 || firstErrorText === undefined) return null;
 

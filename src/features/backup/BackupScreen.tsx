@@ -106,6 +106,11 @@ export function BackupScreen(): ReactElement {
           }
         />
       </RowGroup>
+      <Notice
+        tone="warning"
+        icon={KeyRound}
+        message="Keep the passphrase safe. Without it, nobody can open the backup, not even you."
+      />
       <FormTextField
         {...PASSPHRASE_INPUT_PROPS}
         control={control}
@@ -123,11 +128,6 @@ export function BackupScreen(): ReactElement {
         label={FIELD_LABELS.repeatedPassphrase}
         returnKeyType="done"
         onSubmitEditing={() => submitForm()}
-      />
-      <Notice
-        tone="warning"
-        icon={KeyRound}
-        message="Keep the passphrase safe. Without it, nobody can open the backup, not even you."
       />
     </Screen>
   );

@@ -68,7 +68,7 @@ export function PassphraseStep({
     >
       <RowGroup>
         <ListRow
-          title={file.fileName}
+          title={file.fileName.replace(/\.gradebook$/, '')}
           subtitle="Choose another file"
           leading={<IconAvatar icon={FileLock} />}
           hasChevron

@@ -106,7 +106,11 @@ function SchoolSystemExport(props: ExportRecords & { system: SchoolSystem }): Re
         </Text>
       )}
       <Button
-        label={`Export ${formatCount(selectedAssignments.length, 'assignment')}`}
+        label={
+          selectedAssignments.length === 0
+            ? 'Select an assignment'
+            : `Export ${formatCount(selectedAssignments.length, 'assignment')}`
+        }
         icon={Share}
         isDisabled={selectedAssignments.length === 0 || !hasRows}
         isBusy={isSharing}

@@ -24,7 +24,7 @@ export function StudentLinkScreen({ route }: ScreenProps<'StudentLink'>): ReactE
 }
 
 function describeHistory(student: Student, classCount: number): string {
-  return `${formatStudentName(student)} (${formatCount(classCount, 'class', 'classes')})`;
+  return `${formatStudentName(student)} in ${formatCount(classCount, 'class', 'classes')}`;
 }
 
 function StudentLink({ student, classCount, enrollmentLists }: LinkCandidates): ReactElement {
@@ -41,7 +41,7 @@ function StudentLink({ student, classCount, enrollmentLists }: LinkCandidates): 
       .filter((enrollment) => enrollment.student.personId === target.personId).length;
     return requestConfirmation({
       title: 'Join these histories?',
-      message: `${describeHistory(student, classCount)} and ${describeHistory(target, targetClassCount)} become one student. No marks change.`,
+      message: `${describeHistory(student, classCount)} and ${describeHistory(target, targetClassCount)} will become one student. No marks change.`,
       confirmLabel: 'Join histories',
     });
   }

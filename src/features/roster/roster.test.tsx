@@ -170,7 +170,7 @@ describe('links', () => {
     await press('Edit or link');
     await press('Link to another record');
     await press(/9A Science/);
-    await screen.findByText(/^Amara Okafor \(2 classes\) and Amara Okafor \(1 class\)/);
+    await screen.findByText(/^Amara Okafor in 2 classes and Amara Okafor in 1 class /);
   }
 
   test('joins a linked history to another after stating the counts', async () => {
