@@ -17,6 +17,8 @@ interface Confirmation {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** Aborting closes the sheet and resolves to false. */
+  signal?: AbortSignal;
 }
 
 type RequestConfirmation = (confirmation: Confirmation) => Promise<boolean>;
@@ -33,7 +35,15 @@ export function useConfirmation(): RequestConfirmation {
 export function ConfirmationProvider({ children }: { children: ReactNode }): ReactElement {
   const [request, setRequest] = useState<Confirmation & { resolve: (answer: boolean) => void }>();
   const requestConfirmation = useCallback<RequestConfirmation>(
-    (confirmation) => new Promise((resolve) => setRequest({ ...confirmation, resolve })),
+    (confirmation) =>
+      new Promise((resolve) => {
+        const newRequest = { ...confirmation, resolve };
+        setRequest(newRequest);
+        confirmation.signal?.addEventListener('abort', () => {
+          setRequest((openRequest) => (openRequest === newRequest ? undefined : openRequest));
+          resolve(false);
+        });
+      }),
     [],
   );
 

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { useConfirmation } from './ConfirmationProvider';
 
@@ -11,6 +11,14 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const isDisabledRef = useRef(false);
+  const unmountSignalRef = useRef<AbortSignal>(undefined);
+
+  // A save that was running when the question opened can close the screen before it is answered.
+  useEffect(() => {
+    const controller = new AbortController();
+    unmountSignalRef.current = controller.signal;
+    return () => controller.abort();
+  }, []);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     const canLeave =
@@ -21,6 +29,7 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
         confirmLabel: 'Discard',
         cancelLabel: 'Keep editing',
         isDestructive: true,
+        signal: unmountSignalRef.current,
       }));
     if (canLeave) navigation.dispatch(data.action);
   });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { openRoster } from '@test/openRoster';
 import { buildClassRecords, buildOtherClassRecords } from '@test/recordBuilders';
@@ -102,6 +102,19 @@ test('keeps the typed names when their write fails', async () => {
 
   await screen.findByText('The students were not added. Try again.');
   expect(screen.getByLabelText('Names')).toHaveDisplayValue('Nia Brown');
+});
+
+test('withdraws the discard question once a slow save finishes', async () => {
+  const { sqlDriver } = await openAddStudents(EMPTY_CLASS);
+  await fillField('Names', 'Nia Brown');
+  const unblockWrites = sqlDriver.blockWrites();
+  await press('Add 1 student');
+  await press('Close');
+  await screen.findByText('Discard your changes?');
+
+  await act(async () => unblockWrites());
+
+  await waitFor(() => expect(screen.queryByText('Discard your changes?')).toBeNull());
 });
 
 test('displays the warnings of the parser', async () => {
