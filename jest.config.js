@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const ES_MODULE_PACKAGES = [
   'react-native',
   '@react-native',
@@ -63,7 +65,8 @@ function createNativeProject(platform) {
 // A *.test.ts file runs once, on Node. A *.test.tsx file runs under both native presets.
 module.exports = {
   testTimeout: 60_000,
-  maxWorkers: '100%',
+  // A screen test waits for timers a fifth of the time, which the extra worker uses.
+  maxWorkers: availableParallelism() + 1,
   workerIdleMemoryLimit: '1500MB',
   projects: [
     {
