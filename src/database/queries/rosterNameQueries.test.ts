@@ -30,3 +30,10 @@ test('a distinguishing label is protected', async () => {
 
   expect(await getProtectedNames(database, null)).toEqual(['Ben Carter', 'Benji']);
 });
+
+test.each(['2', 'A', 'A.'])('the label %p is not protected', async (label) => {
+  const students = [buildStudent({ displayName: 'Ben Carter', label })];
+  const { database } = await openTestDatabase(buildClassRecords({ students }));
+
+  expect(await getProtectedNames(database, null)).toEqual(['Ben Carter']);
+});

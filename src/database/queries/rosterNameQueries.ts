@@ -1,9 +1,11 @@
 import type { Database } from '@/database/Database';
 import { getRecords } from '@/database/readRecords';
+import { canIdentifyStudent } from '@/domain/privacy/createNameIndex';
 
 /**
  * Returns the names that must not leave the device: those in every current class and in `classId`,
- * archived students included. A student's `label` counts, since it can be a nickname or middle name.
+ * archived students included. A student's `label` counts, since it can be a nickname or middle name,
+ * unless it is a number or an initial.
  */
 export async function getProtectedNames(
   database: Database,
@@ -15,6 +17,10 @@ export async function getProtectedNames(
       .filter(({ id, archived }) => !archived || id === classId)
       .map(({ id }) => getRecords(database, 'students', { classId: id })),
   );
-  const names = rosters.flat().flatMap(({ displayName, label }) => [displayName, label]);
-  return [...new Set(names)].filter((name) => name !== '');
+  const names = rosters
+    .flat()
+    .flatMap(({ displayName, label }) =>
+      canIdentifyStudent(label) ? [displayName, label] : [displayName],
+    );
+  return [...new Set(names)];
 }

@@ -35,6 +35,11 @@ function isIdentifying(keys: string[]): boolean {
   return hasUnspacedScript(text) || (text.length > 1 && /\p{L}/u.test(text));
 }
 
+/** False for text that is empty, one letter or a number. */
+export function canIdentifyStudent(text: string): boolean {
+  return isIdentifying(getWordKeys(text));
+}
+
 /** Splits a name written without a space, such as 王小明 or 山田太郎, before its last two characters. */
 function splitUnspacedName(keys: string[]): string[][] {
   const isUnspacedName =
