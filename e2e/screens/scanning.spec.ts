@@ -56,6 +56,18 @@ async function getCenter(locator: Locator): Promise<Point> {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
+test('the wrong paper', async ({ app }) => {
+  await openQueue(app);
+  await app.press('Skip');
+  await app.press(/^Scan this paper/);
+  await app.press('Continue');
+  await app.press('Take photo');
+  await app.expectText(/^The name on this paper is/);
+  await app.saveScreenshot('scanning-wrong-student');
+  await app.press(/^Switch to/);
+  await expect(app.getControl(/^Switch to/)).toBeHidden();
+});
+
 test('one paper', async ({ app, context, page }) => {
   await openQueue(app);
   await context.setOffline(true);

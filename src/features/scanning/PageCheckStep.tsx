@@ -23,7 +23,8 @@ interface PageCheckStepProps {
   session: ScanSession;
   page: ScanPage;
   subtitle: string;
-  /** Displayed above the page. */
+  /** These two are displayed above the page. */
+  notice?: ReactNode;
   pageSelector?: ReactNode;
   extraTool: MenuItem;
   primaryButton: ReactNode;
@@ -33,7 +34,8 @@ interface PageCheckStepProps {
 }
 
 export function PageCheckStep(props: PageCheckStepProps): ReactElement {
-  const { session, page, subtitle, pageSelector, extraTool, primaryButton, onRescan } = props;
+  const { session, page, subtitle, notice, pageSelector, extraTool, primaryButton, onRescan } =
+    props;
   const analyzedPage = getAnalyzedPage(page);
   const editor = usePageEditor(session, page);
   const isSplitLayout = useIsSplitLayout();
@@ -89,6 +91,7 @@ export function PageCheckStep(props: PageCheckStepProps): ReactElement {
   if (isSplitLayout) {
     return (
       <SplitScreen header={header} pageView={pageView} footer={footer}>
+        {notice}
         {pageSelector}
         {tools}
       </SplitScreen>
@@ -97,6 +100,7 @@ export function PageCheckStep(props: PageCheckStepProps): ReactElement {
   return (
     <Screen layout="fill" header={header} footer={footer}>
       <Column isFlexible gap="sm" style={{ paddingHorizontal: SPACING.lg }}>
+        {notice}
         {pageSelector}
         {pageView}
         {tools}

@@ -9,7 +9,8 @@ import { observeScanRecords, type ScanRecords } from '@/database/queries/scanQue
 import { formatStudentName, type Student } from '@/domain/entities/student';
 import { LIMITS } from '@/domain/limits';
 import type { Paper } from '@/domain/scanning/groupScanPages';
-import type { ScreenProps } from '@/navigation/routes';
+import { assignPaper } from '@/domain/scanning/scanPageEdits';
+import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
 import { IconButton } from '@/ui/Button';
 import { useConfirmation } from '@/ui/ConfirmationProvider';
 import { CompactHeader } from '@/ui/Header';
@@ -25,6 +26,7 @@ import { MANUAL_ENTRY_LABEL } from './stepParts';
 import { useBackInterceptor } from './useBackInterceptor';
 import { usePaperReadings } from './usePaperReadings';
 import { useScanSession, type ScanSession } from './useScanSession';
+import { WrongStudentNotice } from './WrongStudentNotice';
 
 type Step =
   | { name: 'capture'; replacedPageId?: string }
@@ -49,6 +51,7 @@ function PageScan({ records, student }: { records: ScanRecords; student: Student
   const { pages } = session;
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
+  const navigation = useAppNavigation();
   const [step, setStep] = useState<Step>({ name: 'capture' });
   const closeScreen = useBackInterceptor(pages.length === 0 ? null : goBack);
   const manualAction = { label: MANUAL_ENTRY_LABEL, onPress: discardScan };
@@ -74,6 +77,13 @@ function PageScan({ records, student }: { records: ScanRecords; student: Student
   function startNextPage(): void {
     if (pages.length < LIMITS.pagesPerPaper) setStep({ name: 'capture' });
     else showToast({ message: `One paper can have ${LIMITS.pagesPerPaper} pages at most.` });
+  }
+
+  async function changeStudent({ id: studentId }: Student): Promise<void> {
+    const isAssigned = await session.editPages((currentPages) =>
+      assignPaper(currentPages, currentPages, { studentId, paperId: studentId }),
+    );
+    if (isAssigned) navigation.setParams({ studentId });
   }
 
   if (step.name === 'review') {
@@ -132,6 +142,9 @@ function PageScan({ records, student }: { records: ScanRecords; student: Student
       session={session}
       page={page}
       subtitle={studentName}
+      notice={
+        <WrongStudentNotice session={session} student={student} onChangeStudent={changeStudent} />
+      }
       pageSelector={pageSelector}
       extraTool={{ icon: FilePlus, label: 'Add a page', onPress: startNextPage }}
       primaryButton={

@@ -65,6 +65,20 @@ describe('page scan', () => {
     expect(await screen.findByText('Discard this scan?')).toBeOnTheScreen();
   });
 
+  test('a paper headed with another name can be switched to that student', async () => {
+    const { sqlDriver } = await renderScanApp({ headers: ['Ben Carter'] });
+    await capturePage();
+
+    await pressLabel('Switch to Ben Carter');
+    await pressLabel('Read this page');
+    await pressLabel('Approve 14');
+
+    await waitUntilScanClosed();
+    expect(sqlDriver.readStoredRecords('marks')).toMatchObject([
+      { studentId: 'student2', rawScore: 14 },
+    ]);
+  });
+
   test('the header line is remembered for the assignment', async () => {
     const { readPage } = await renderScanApp({ headers: ['Amara Okafor', 'Amara Okafor'] });
     await capturePage();
