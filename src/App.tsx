@@ -14,6 +14,7 @@ import { ErrorBoundary } from '@/features/startup/ErrorBoundary';
 import { AppNavigator } from '@/navigation/AppNavigator';
 import { ServicesContext } from '@/services/ServicesContext';
 import type { Services } from '@/services/types';
+import { DoubleTapGuard } from '@/ui/DoubleTapGuard';
 import { useColors } from '@/ui/theme';
 import { ToastProvider } from '@/ui/ToastProvider';
 import { FONT_FILES } from '@/ui/typography';
@@ -27,11 +28,13 @@ export function App({ services }: { services: Services }): ReactElement {
         <ServicesContext value={services}>
           <SafeAreaProvider>
             <KeyboardProvider>
-              <ToastProvider>
-                <DatabaseProvider>
-                  <Gradebook />
-                </DatabaseProvider>
-              </ToastProvider>
+              <DoubleTapGuard>
+                <ToastProvider>
+                  <DatabaseProvider>
+                    <Gradebook />
+                  </DatabaseProvider>
+                </ToastProvider>
+              </DoubleTapGuard>
             </KeyboardProvider>
           </SafeAreaProvider>
         </ServicesContext>

@@ -81,12 +81,14 @@ export function IconButton({
   icon,
   variant = 'secondary',
   isDisabled,
-}: CommonButtonProps & { icon: LucideIcon }): ReactElement {
+  isRepeatable,
+}: CommonButtonProps & { icon: LucideIcon; isRepeatable?: boolean }): ReactElement {
   const { background, foreground } = BUTTON_COLORS[variant];
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={() => onPress()}
       style={[styles.iconButton, { backgroundColor: useColors()[background] }]}
     >

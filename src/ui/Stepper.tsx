@@ -40,6 +40,7 @@ export function Stepper({
         label={`Decrease ${label}`}
         variant="muted"
         isDisabled={value <= 0}
+        isRepeatable
         onPress={() => changeValue(value - 1)}
       />
       <Text variant="label" maxFontSizeMultiplier={1.4} isTabular>
@@ -50,6 +51,7 @@ export function Stepper({
         label={`Increase ${label}`}
         variant="muted"
         isDisabled={value >= maximum}
+        isRepeatable
         onPress={() => changeValue(value + 1)}
       />
     </Row>

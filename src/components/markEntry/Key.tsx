@@ -27,13 +27,14 @@ interface KeyProps {
   isNarrow?: boolean;
   isSelected?: boolean;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
   onPress: () => void;
 }
 
 /** A keypad key that fills its cell. */
 export function Key(props: KeyProps): ReactElement {
   const { label, icon, accessibleName = label, variant = 'number', onPress } = props;
-  const { isNarrow = false, isSelected, isDisabled } = props;
+  const { isNarrow = false, isSelected, isDisabled, isRepeatable } = props;
   const styles = useStyles();
   const color = variant === 'primary' ? 'onAccent' : 'textPrimary';
   return (
@@ -41,6 +42,7 @@ export function Key(props: KeyProps): ReactElement {
       aria-label={accessibleName}
       aria-selected={isSelected}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       hitSlop={isNarrow ? 0 : SPACING.xs}
       onPress={() => onPress()}
       style={[styles.key, styles[variant]]}

@@ -42,7 +42,7 @@ export function ScoreKeypad(props: ScoreKeypadProps): ReactElement {
   }
 
   function renderDigit(digit: Digit): ReactElement {
-    return <Key key={digit} label={String(digit)} onPress={() => onEntryKey(digit)} />;
+    return <Key key={digit} label={String(digit)} isRepeatable onPress={() => onEntryKey(digit)} />;
   }
 
   return (
@@ -51,11 +51,12 @@ export function ScoreKeypad(props: ScoreKeypadProps): ReactElement {
       <Column gap="sm" style={{ flexGrow: 3, flexBasis: SPACING.sm * 2 }}>
         {DIGIT_ROWS.map((digits, index) => renderRow(digits.map(renderDigit), index))}
         <Row gap="sm" align="stretch" style={{ height: keyHeight, flexDirection }}>
-          <Key variant="function" {...cornerKey} />
+          <Key variant="function" isRepeatable {...cornerKey} />
           {renderDigit(0)}
           <Key
             label={formatNumber(0.5).slice(1)}
             accessibleName="Half point"
+            isRepeatable
             onPress={() => onEntryKey('half')}
           />
         </Row>
@@ -66,12 +67,13 @@ export function ScoreKeypad(props: ScoreKeypadProps): ReactElement {
             variant="function"
             icon={Delete}
             accessibleName="Backspace"
+            isRepeatable
             onPress={() => onEntryKey('backspace')}
           />,
         )}
         {onStatus && renderRow(<Key variant="function" label="Status" onPress={onStatus} />)}
         <View style={{ flex: 1 }}>
-          <Key variant="primary" icon={ArrowRight} label="Enter" onPress={onEnter} />
+          <Key variant="primary" icon={ArrowRight} label="Enter" isRepeatable onPress={onEnter} />
         </View>
       </Column>
     </Row>

@@ -48,6 +48,7 @@ export const OneTapKeypad = memo(function OneTapKeypad(props: {
       variant={isHalfPointAdded ? 'primary' : 'function'}
       isNarrow={isNarrow}
       isSelected={isHalfPointAdded}
+      isRepeatable
       onPress={() => actor.send({ type: 'toggleHalfPoint' })}
     />,
   ];
@@ -57,6 +58,7 @@ export const OneTapKeypad = memo(function OneTapKeypad(props: {
       label="Skip"
       variant="function"
       isNarrow={isNarrow}
+      isRepeatable
       onPress={() => actor.send({ type: 'skipPaper' })}
     />,
     <Key

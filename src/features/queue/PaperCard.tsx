@@ -51,6 +51,7 @@ export function PaperCard({ actor, paper, inputMode, isFirst }: PaperCardProps):
           icon={ChevronLeft}
           label="Previous paper"
           variant="muted"
+          isRepeatable
           onPress={() => actor.send({ type: 'goBack' })}
         />
       </View>

@@ -58,7 +58,12 @@ export function RubricKeypad({ actor, paper, rubric }: RubricKeypadProps): React
         ))}
       </ScrollView>
       <Row gap="sm" align="stretch" style={{ height: SIZES.touchTarget, flexDirection }}>
-        <Key label="Skip" variant="function" onPress={() => actor.send({ type: 'skipPaper' })} />
+        <Key
+          label="Skip"
+          variant="function"
+          isRepeatable
+          onPress={() => actor.send({ type: 'skipPaper' })}
+        />
         <Key
           label="Status"
           variant="function"
@@ -106,6 +111,7 @@ function CriterionRow({ criterion, selectedPoints, onSelect }: CriterionRowProps
               role="radio"
               aria-label={`${criterion.name}: ${label}, ${formatNumber(points)}`}
               aria-checked={isChecked}
+              isRepeatable
               onPress={() => onSelect(points)}
               style={[styles.level, isChecked && styles.checkedLevel]}
             >

@@ -72,6 +72,7 @@ export function ReadBackPager({ source, students }: ReadBackPagerProps): ReactEl
           icon={ChevronLeft}
           label="Previous student"
           isDisabled={index === 0}
+          isRepeatable
           onPress={() => moveIndex(-1)}
         />
         <Column isFlexible>
@@ -84,6 +85,7 @@ export function ReadBackPager({ source, students }: ReadBackPagerProps): ReactEl
             icon={ChevronRight}
             label="Next student"
             variant="tinted"
+            isRepeatable
             onPress={() => moveIndex(1)}
           />
         ) : (

@@ -146,6 +146,7 @@ function CommentEditor(props: CommentEditorProps): ReactElement {
           icon={ChevronLeft}
           label="Previous student"
           isDisabled={!previousStudent}
+          isRepeatable
           onPress={() => openStudent(previousStudent)}
         />
       )}
@@ -164,6 +165,7 @@ function CommentEditor(props: CommentEditorProps): ReactElement {
           icon={ChevronRight}
           label="Next student"
           isDisabled={!nextStudent}
+          isRepeatable
           onPress={() => openStudent(nextStudent)}
         />
       )}

@@ -64,12 +64,14 @@ export const RosterOrderRow = memo(function RosterOrderRow({
           icon={ChevronUp}
           label={`Move ${name} up`}
           isDisabled={index === 0}
+          isRepeatable
           onPress={() => onMove(index, index - 1)}
         />
         <IconButton
           icon={ChevronDown}
           label={`Move ${name} down`}
           isDisabled={isLast}
+          isRepeatable
           onPress={() => onMove(index, index + 1)}
         />
       </Row>

@@ -83,7 +83,7 @@ function Toolbar({ tools }: { tools: MenuItem[] }): ReactElement {
   return (
     <Row gap="sm" justify="center">
       {tools.map((tool) => (
-        <IconButton key={tool.label} {...tool} />
+        <IconButton key={tool.label} isRepeatable {...tool} />
       ))}
     </Row>
   );
