@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
@@ -20,6 +19,7 @@ import { LIST_PADDING, ScrollContent } from '@/ui/Screen';
 import { SearchField } from '@/ui/SearchField';
 import { createSectionItems, type SectionItem } from '@/ui/sectionItems';
 import { SPACING } from '@/ui/theme';
+import { VirtualList } from '@/ui/VirtualList';
 
 interface PersonSearchProps {
   /** One list per person, as `groupEnrollments` orders them. */
@@ -64,12 +64,10 @@ export function PersonSearch(props: PersonSearchProps): ReactElement {
       {items.length === 0 ? (
         <NoResults hasQuery={deferredQuery !== ''} />
       ) : (
-        <FlashList
+        <VirtualList
           data={items}
           keyExtractor={(item) => item.key}
           getItemType={(item) => item.type}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           contentContainerStyle={LIST_PADDING}
           renderItem={({ item }) =>

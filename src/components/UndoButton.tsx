@@ -53,6 +53,7 @@ export function UndoButton(props: UndoButtonProps): ReactElement | null {
     <Touchable
       aria-label={action ? `Undo ${action.label}` : 'Undo'}
       disabled={!action}
+      isRepeatable
       onPress={handlePress}
       style={[styles.button, isStacked && styles.stackedButton]}
     >

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
@@ -26,6 +25,7 @@ import { RowSurface } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { LargeHeader } from '@/ui/Header';
 import { LIST_PADDING, Screen } from '@/ui/Screen';
+import { VirtualList } from '@/ui/VirtualList';
 
 import { AssignmentActions } from './AssignmentActions';
 import { AssignmentSummary } from './AssignmentSummary';
@@ -85,10 +85,9 @@ function AssignmentDetail({ records }: { records: AssignmentRecords }): ReactEle
   );
   return (
     <Screen layout="fill" header={<AssignmentHeader records={records} />} footer={footer}>
-      <FlashList
+      <VirtualList
         data={rows}
         keyExtractor={({ cell }) => cell.student.id}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={LIST_PADDING}
         ListHeaderComponent={
           <AssignmentSummary

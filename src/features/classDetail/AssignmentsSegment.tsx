@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, type ReactElement } from 'react';
@@ -14,6 +13,7 @@ import { FloatingAction, LIST_PADDING_WITH_ACTION, ScrollContent } from '@/ui/Sc
 import { createSectionItems, type SectionItem } from '@/ui/sectionItems';
 import { Column } from '@/ui/Stack';
 import { SPACING } from '@/ui/theme';
+import { VirtualList } from '@/ui/VirtualList';
 
 import { AssignmentRow } from './AssignmentRow';
 
@@ -55,11 +55,10 @@ export function AssignmentsSegment({ records }: { records: ClassRecords }): Reac
 
   return (
     <>
-      <FlashList
+      <VirtualList
         data={items}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={LIST_PADDING_WITH_ACTION}
         renderItem={({ item }) =>
           item.type === 'title' ? (

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -12,6 +11,7 @@ import { RowSurface, SectionTitle } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { FloatingAction, LIST_PADDING_WITH_ACTION, ScrollContent } from '@/ui/Screen';
 import { createSectionItems, type SectionItem } from '@/ui/sectionItems';
+import { VirtualList } from '@/ui/VirtualList';
 
 import { RosterRow } from './RosterRow';
 import { RosterStudentMenu } from './RosterStudentMenu';
@@ -63,11 +63,10 @@ function RosterList({ records }: { records: ClassRecords }): ReactElement {
   const [selectedStudent, setSelectedStudent] = useState<Student>();
   return (
     <>
-      <FlashList
+      <VirtualList
         data={items}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={LIST_PADDING_WITH_ACTION}
         ListHeaderComponent={<RosterToolbar classId={schoolClass.id} students={students} />}
         renderItem={({ item }) =>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
@@ -13,6 +12,7 @@ import { Button, IconButton } from '@/ui/Button';
 import { SectionTitle } from '@/ui/Card';
 import { LargeHeader } from '@/ui/Header';
 import { LIST_PADDING, Screen } from '@/ui/Screen';
+import { VirtualList } from '@/ui/VirtualList';
 
 import { BackupReminder } from './BackupReminder';
 import { ClassCard } from './ClassCard';
@@ -53,13 +53,11 @@ function ClassList({ classes, lastQueueRecords }: ClassListRecords): ReactElemen
   const archivedCount = classes.filter((schoolClass) => schoolClass.archived).length;
   const items = groupClassesByTerm(classes, isArchiveVisible);
   return (
-    <FlashList
+    <VirtualList
       data={items}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
-      maintainVisibleContentPosition={{ disabled: true }}
       // On a tablet, the list stays beside a form whose keyboard is open.
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={LIST_PADDING}
       ListHeaderComponent={
         <>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Share from 'lucide-react-native/icons/share';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -27,6 +26,7 @@ import { LIST_PADDING, Screen } from '@/ui/Screen';
 import { Column, Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme';
+import { VirtualList } from '@/ui/VirtualList';
 
 const CSV_BUILDERS = { Canvas: buildCanvasCsv, Moodle: buildMoodleCsv };
 
@@ -127,7 +127,7 @@ function SchoolSystemExport(props: ExportRecords & { system: SchoolSystem }): Re
       }
       footer={footer}
     >
-      <FlashList
+      <VirtualList
         data={reversedAssignments}
         extraData={selectedIds}
         keyExtractor={({ id }) => id}

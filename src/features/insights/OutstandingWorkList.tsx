@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,6 +21,7 @@ import { LIST_PADDING } from '@/ui/Screen';
 import { Column, Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme';
+import { VirtualList } from '@/ui/VirtualList';
 
 import { describeDueStatus } from './describeDueStatus';
 import { groupWorkByStudent } from './groupWorkByStudent';
@@ -43,11 +43,10 @@ export function OutstandingWorkList(props: OutstandingWorkListProps): ReactEleme
 
   return (
     <>
-      <FlashList
+      <VirtualList
         data={rows}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={LIST_PADDING}
         renderItem={({ item: row }) => {
           const { student, schoolClass } = row.item;

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { sum } from 'd3-array';
 import Check from 'lucide-react-native/icons/check';
 import PenLine from 'lucide-react-native/icons/pen-line';
@@ -14,6 +13,7 @@ import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { LargeHeader } from '@/ui/Header';
 import { LIST_PADDING, Screen, ScrollContent } from '@/ui/Screen';
+import { VirtualList } from '@/ui/VirtualList';
 
 import { UnfinishedAssignmentCard } from './UnfinishedAssignmentCard';
 
@@ -28,10 +28,9 @@ export function MarkListScreen(): ReactElement {
           backlog.assignments.length === 0 ? (
             <EmptyBacklog backlog={backlog} />
           ) : (
-            <FlashList
+            <VirtualList
               data={backlog.assignments}
               keyExtractor={(item) => item.assignment.id}
-              maintainVisibleContentPosition={{ disabled: true }}
               contentContainerStyle={LIST_PADDING}
               renderItem={({ item }) => <UnfinishedAssignmentCard item={item} />}
             />

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -7,6 +7,7 @@ import type { QueuePaper } from '@/domain/queue/queuePapers';
 import { Avatar } from '@/ui/Avatar';
 import { createStylesHook, RADII, SIZES, SPACING } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
+import { VirtualList } from '@/ui/VirtualList';
 
 import { PaperResult } from './PaperResult';
 import type { QueueActor } from './queueMachine';
@@ -41,13 +42,12 @@ export function QueueRoster({ actor, papers, currentIndex }: QueueRosterProps): 
 
   return (
     <View style={styles.roster}>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={papers}
         numColumns={columnCount}
         extraData={currentIndex}
         keyExtractor={(paper) => paper.student.id}
-        maintainVisibleContentPosition={{ disabled: true }}
         onLoad={() => setIsLoaded(true)}
         renderItem={({ item, index }) => (
           <RosterTile actor={actor} paper={item} isCurrent={index === currentIndex} />

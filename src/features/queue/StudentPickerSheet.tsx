@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
@@ -14,6 +13,7 @@ import { Text } from '@/ui/Text';
 import { createStylesHook, RADII, SIZES, SPACING } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { useAnnouncement } from '@/ui/useAnnouncement';
+import { VirtualList } from '@/ui/VirtualList';
 
 import type { QueueActor } from './queueMachine';
 import { QueueUndoButton } from './QueueUndoButton';
@@ -58,7 +58,7 @@ export function StudentPickerSheet(props: StudentPickerSheetProps): ReactElement
     >
       <QueueUndoButton actor={actor} assignmentId={assignmentId} isHiddenWhenEmpty />
       <View style={[styles.grid, { height: Math.min(rowCount, visibleRowCount) * ROW_HEIGHT }]}>
-        <FlashList
+        <VirtualList
           key={rangeIndex}
           data={ranges[rangeIndex]?.students}
           numColumns={COLUMN_COUNT}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import { useMemo, useState, type ReactElement } from 'react';
 
@@ -22,6 +21,7 @@ import { EmptyState, LoadingState } from '@/ui/EmptyState';
 import { CompactHeader } from '@/ui/Header';
 import { LIST_PADDING, Screen } from '@/ui/Screen';
 import { useDiscardGuard } from '@/ui/useDiscardGuard';
+import { VirtualList } from '@/ui/VirtualList';
 
 import { CommentDraftCard } from './CommentDraftCard';
 import { CommentDraftProgress } from './CommentDraftProgress';
@@ -134,9 +134,8 @@ function CommentDrafts({ records, comments }: CommentedClass): ReactElement {
 
   return (
     <Screen layout="fill" header={header}>
-      <FlashList
+      <VirtualList
         data={listedDrafts}
-        maintainVisibleContentPosition={{ disabled: true }}
         keyExtractor={({ student }) => student.id}
         contentContainerStyle={LIST_PADDING}
         ListHeaderComponent={

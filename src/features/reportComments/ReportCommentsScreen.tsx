@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, type ReactElement } from 'react';
@@ -32,6 +31,7 @@ import { LIST_PADDING, Screen } from '@/ui/Screen';
 import { Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme';
+import { VirtualList } from '@/ui/VirtualList';
 
 import { CommentOutputMenu } from './CommentOutputMenu';
 import { CommentStatusBadge } from './CommentStatusBadge';
@@ -110,7 +110,7 @@ function CommentList({ records, comments }: CommentedClass): ReactElement {
       header={<LargeHeader title={TITLE} subtitle={subtitle} actions={actions} />}
       footer={footer}
     >
-      <FlashList
+      <VirtualList
         data={entries}
         extraData={areMarksHidden}
         keyExtractor={({ student }) => student.id}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -22,6 +21,7 @@ import { LIST_PADDING } from '@/ui/Screen';
 import { createSectionItems, type SectionItem } from '@/ui/sectionItems';
 import { ChoiceSheet } from '@/ui/SelectRow';
 import { SIZES, SPACING } from '@/ui/theme';
+import { VirtualList } from '@/ui/VirtualList';
 
 import { AddedImportRow, MatchedImportRow } from './ImportRow';
 
@@ -90,12 +90,10 @@ export function ImportPreviewList(props: ImportPreviewListProps): ReactElement {
 
   return (
     <>
-      <FlashList
+      <VirtualList
         data={items}
         keyExtractor={(item) => item.key}
         getItemType={(item) => (item.type === 'row' ? item.row.kind : item.type)}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         renderScrollComponent={renderScrollView}
         contentContainerStyle={LIST_PADDING}

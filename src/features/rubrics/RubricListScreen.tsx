@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Copy from 'lucide-react-native/icons/copy';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
@@ -31,6 +30,7 @@ import { LIST_PADDING, Screen } from '@/ui/Screen';
 import { Column, Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme';
+import { VirtualList } from '@/ui/VirtualList';
 
 export function RubricListScreen(): ReactElement {
   return (
@@ -74,10 +74,9 @@ function RubricList({ rubrics }: { rubrics: Rubric[] }): ReactElement {
   }
   return (
     <Screen layout="fill" header={header} footer={footer}>
-      <FlashList
+      <VirtualList
         data={rubrics}
         keyExtractor={(rubric) => rubric.id}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={LIST_PADDING}
         renderItem={({ item, index }) => (
           <RowSurface isFirst={index === 0} isLast={index === rubrics.length - 1}>

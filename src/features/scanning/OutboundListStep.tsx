@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,6 +14,7 @@ import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { useIsTwoPane } from '@/ui/useIsTwoPane';
+import { VirtualList } from '@/ui/VirtualList';
 
 import { OutboundPreview } from './PageImages';
 import type { ScanSession } from './useScanSession';
@@ -63,7 +63,7 @@ export function OutboundListStep(props: OutboundListStepProps): ReactElement {
       header={<CompactHeader title="Check before sending" exit="back" />}
       footer={footer}
     >
-      <FlashList
+      <VirtualList
         data={items}
         numColumns={columnCount}
         keyExtractor={({ page }) => page.id}

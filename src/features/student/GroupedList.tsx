@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { RowSurface, SectionTitle } from '@/ui/Card';
 import { LIST_PADDING } from '@/ui/Screen';
 import { SPACING } from '@/ui/theme';
+import { VirtualList } from '@/ui/VirtualList';
 
 export interface ListGroup {
   /** Unique in the list; defaults to `title`. */
@@ -48,13 +48,12 @@ interface GroupedListProps {
 /** A virtualized list of titled cards. It omits a group that has no rows. */
 export function GroupedList({ header, groups }: GroupedListProps): ReactElement {
   return (
-    <FlashList
+    <VirtualList
       data={groups.flatMap(flattenGroup)}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       renderItem={({ item }) => item.content}
       ListHeaderComponent={header}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={LIST_PADDING}
     />
   );
