@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 const DOUBLE_TAP_INTERVAL_MS = 250;
 const OVERLAY_SIZE = 48;
 
-export interface TapPosition {
+interface TapPosition {
   pageX: number;
   pageY: number;
 }

@@ -1,9 +1,16 @@
-import { useRef, type ReactElement } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { ReactElement } from 'react';
+import {
+  Pressable,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
-import { useDoubleTapGuard, type TapPosition } from './DoubleTapGuard';
+import { useDoubleTapGuard } from './DoubleTapGuard';
 
-interface TouchableProps extends Omit<PressableProps, 'style' | 'onPressIn'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress: () => void;
   /** Accepts taps in quick succession, as a digit key or a stepper must. */
   isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -13,19 +20,19 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPressIn'> {
 export function Touchable(props: TouchableProps): ReactElement {
   const { isRepeatable = false, style, disabled, onPress, ...pressableProps } = props;
   const blockSecondTap = useDoubleTapGuard();
-  // Null if a screen reader activates the control without a touch.
-  const tapPositionRef = useRef<TapPosition | null>(null);
+
+  function handlePress(event?: GestureResponderEvent): void {
+    // A press from a screen reader has no position.
+    const { pageX, pageY } = event?.nativeEvent ?? {};
+    if (!isRepeatable && pageX && pageY) blockSecondTap({ pageX, pageY });
+    onPress();
+  }
+
   return (
     <Pressable
       role="button"
       disabled={disabled}
-      onPressIn={({ nativeEvent: { pageX, pageY } }) => {
-        tapPositionRef.current = { pageX, pageY };
-      }}
-      onPress={(event) => {
-        if (!isRepeatable && tapPositionRef.current) blockSecondTap(tapPositionRef.current);
-        onPress?.(event);
-      }}
+      onPress={handlePress}
       style={({ pressed }) => [style, pressed && { opacity: 0.6 }, disabled && { opacity: 0.4 }]}
       {...pressableProps}
     />
