@@ -1,7 +1,7 @@
-import { sum } from 'd3-array';
+import { groups, sum } from 'd3-array';
 
 import type { Assignment } from '@/domain/entities/assignment';
-import type { Student } from '@/domain/entities/student';
+import { formatStudentName, type Student } from '@/domain/entities/student';
 import type { ClassGrades } from '@/domain/grading/gradeClassRecords';
 
 import { type CsvCell, serializeCsv } from './serializeCsv';
@@ -15,6 +15,19 @@ export interface CanvasWarnings {
   ignoredAssignments: Assignment[];
   /** Canvas matches these by exact name. */
   studentsWithoutId: Student[];
+  /** Canvas can match these neither by id nor by name. */
+  ambiguousStudents: Student[];
+}
+
+function hasCanvasId({ externalId, externalIdType }: Student): boolean {
+  return externalId !== null && externalIdType !== 'email';
+}
+
+/** Lists the students without an id who share their name with another of `students`. */
+function listAmbiguousStudents(students: Student[]): Student[] {
+  return groups(students, ({ displayName }) => displayName)
+    .flatMap(([, namesakes]) => (namesakes.length > 1 ? namesakes : []))
+    .filter((student) => !hasCanvasId(student));
 }
 
 function getScoreCell(grades: ClassGrades, student: Student, assignment: Assignment): CsvCell {
@@ -29,16 +42,16 @@ export function buildCanvasCsv(grades: ClassGrades, assignments: Assignment[]): 
     ['Student', 'ID', 'SIS User ID', 'Section', ...assignments.map(({ title }) => title)],
     ['Points Possible', null, null, null, ...assignments.map(({ maxPoints }) => maxPoints)],
   ];
-  const rows = students
-    .filter(({ archived }) => !archived)
-    .map((student) => [
-      // Without the label, which would defeat the match by name.
-      student.displayName,
-      student.externalIdType === 'systemId' ? student.externalId : null,
-      student.externalIdType === 'studentNumber' ? student.externalId : null,
-      schoolClass.section,
-      ...assignments.map((assignment) => getScoreCell(grades, student, assignment)),
-    ]);
+  const activeStudents = students.filter(({ archived }) => !archived);
+  const ambiguousStudents = new Set(listAmbiguousStudents(activeStudents));
+  const rows = activeStudents.map((student) => [
+    // A label defeats the match by name, so it appears only where that match could be wrong.
+    ambiguousStudents.has(student) ? formatStudentName(student) : student.displayName,
+    student.externalIdType === 'systemId' ? student.externalId : null,
+    student.externalIdType === 'studentNumber' ? student.externalId : null,
+    schoolClass.section,
+    ...assignments.map((assignment) => getScoreCell(grades, student, assignment)),
+  ]);
   return serializeCsv([...headerRows, ...rows], '.');
 }
 
@@ -51,8 +64,7 @@ export function getCanvasWarnings(grades: ClassGrades, assignments: Assignment[]
         students.filter((student) => getScoreCell(grades, student, assignment) === null).length,
     ),
     ignoredAssignments: assignments.filter(({ title }) => IGNORED_TITLE_PATTERN.test(title)),
-    studentsWithoutId: students.filter(
-      ({ externalId, externalIdType }) => externalId === null || externalIdType === 'email',
-    ),
+    studentsWithoutId: students.filter((student) => !hasCanvasId(student)),
+    ambiguousStudents: listAmbiguousStudents(students),
   };
 }

@@ -78,6 +78,22 @@ describe('Canvas', () => {
     expect(splitLines(buildCanvasCsv(grades, []))[2]).toBe('Amara Okafor,,,Set 2');
   });
 
+  describe('with namesakes who have no id', () => {
+    const students = [buildStudent(), buildStudent({ id: 'student2', rosterIndex: 1, label: '2' })];
+
+    test('tells their rows apart by label', () => {
+      const lines = splitLines(buildCanvasCsv(gradeMixedClass({ students }), []));
+
+      expect(lines.slice(2, 4)).toEqual(['Amara Okafor,,,Set 2', 'Amara Okafor (2),,,Set 2']);
+    });
+
+    test('reports them as ambiguous', () => {
+      const warnings = getCanvasWarnings(gradeMixedClass({ students }), []);
+
+      expect(warnings.ambiguousStudents).toEqual(students);
+    });
+  });
+
   test('counts the blanks and the students who are matched by name', () => {
     const grades = gradeClassWithIds(['studentNumber', '007'], ['email', 'b@example.org']);
 

@@ -20,10 +20,8 @@ function joinNames(students: Student[]): string {
 }
 
 function listCanvasWarnings(grades: ClassGrades, assignments: Assignment[]): ExportWarning[] {
-  const { blankCount, ignoredAssignments, studentsWithoutId } = getCanvasWarnings(
-    grades,
-    assignments,
-  );
+  const { blankCount, ignoredAssignments, studentsWithoutId, ambiguousStudents } =
+    getCanvasWarnings(grades, assignments);
   const warnings: ExportWarning[] = [];
   if (blankCount > 0) {
     warnings.push({
@@ -41,6 +39,12 @@ function listCanvasWarnings(grades: ClassGrades, assignments: Assignment[]): Exp
     warnings.push({
       title: `${formatCount(studentsWithoutId.length, 'student')} without a Canvas ID`,
       message: 'Canvas matches them only if the name is spelled exactly as it is there.',
+    });
+  }
+  if (ambiguousStudents.length > 0) {
+    warnings.push({
+      title: 'Same name and no ID',
+      message: `Canvas cannot tell which student these are: ${joinNames(ambiguousStudents)}. Add their IDs in the roster.`,
     });
   }
   return warnings;
