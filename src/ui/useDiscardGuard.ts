@@ -3,11 +3,20 @@ import { useEffect, useRef } from 'react';
 
 import { useConfirmation } from './ConfirmationProvider';
 
+const DEFAULT_QUESTION = {
+  title: 'Discard your changes?',
+  message: 'They have not been saved.',
+  cancelLabel: 'Keep editing',
+};
+
 /**
  * Asks before the screen is closed while `hasUnsavedChanges`. Call the returned function after a
  * save, before navigating away.
  */
-export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
+export function useDiscardGuard(
+  hasUnsavedChanges: boolean,
+  question = DEFAULT_QUESTION,
+): () => void {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const isDisabledRef = useRef(false);
@@ -24,10 +33,8 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
     const canLeave =
       isDisabledRef.current ||
       (await requestConfirmation({
-        title: 'Discard your changes?',
-        message: 'They have not been saved.',
+        ...question,
         confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
         isDestructive: true,
         signal: unmountSignalRef.current,
       }));

@@ -57,7 +57,6 @@ function ClassList({ classes, lastQueueRecords }: ClassListRecords): ReactElemen
       data={items}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
-      // On a tablet, the list stays beside a form whose keyboard is open.
       contentContainerStyle={LIST_PADDING}
       ListHeaderComponent={
         <>

@@ -110,7 +110,7 @@ function MissRateRow({ missRate, caption, onPress }: MissRateRowProps): ReactEle
           <Text variant="label" isTabular>
             {percentText}
           </Text>{' '}
-          lost points
+          of papers
         </Text>
       </Row>
       <ProgressBar ratio={missPct / 100} color="chartWarning" />

@@ -20,6 +20,7 @@ import { EmptyState } from '@/ui/EmptyState';
 import { ListRow } from '@/ui/ListRow';
 import { ScrollContent } from '@/ui/Screen';
 import { Column, Row } from '@/ui/Stack';
+import { joinNumbersToWords } from '@/ui/textMetrics';
 import { SPACING } from '@/ui/theme';
 import { useAnnouncement } from '@/ui/useAnnouncement';
 import { useIsTwoPane } from '@/ui/useIsTwoPane';
@@ -40,7 +41,7 @@ function describeResults(papers: QueuePaper[]): string {
     const count = statuses.filter((status) => status === name).length;
     return count > 0 && `${count} ${name}`;
   });
-  return joinDetails(...parts) || 'Nothing marked yet';
+  return joinNumbersToWords(joinDetails(...parts)) || 'Nothing marked yet';
 }
 
 interface QueueSummaryProps {

@@ -15,6 +15,7 @@ import {
   type CommentedClass,
 } from '@/database/queries/reportCommentQueries';
 import { listCommentEntries, listDraftableStudents } from '@/domain/comments/commentEntries';
+import { formatCount } from '@/domain/format/numbers';
 import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
 import { Button } from '@/ui/Button';
 import { EmptyState, LoadingState } from '@/ui/EmptyState';
@@ -67,7 +68,12 @@ function CommentDrafts({ records, comments }: CommentedClass): ReactElement {
   const openDrafts = drafts.filter(isOpen);
   // An approved card stays. Otherwise a double tap would approve the unread card that moves up.
   const listedDrafts = drafts.filter((draft) => isOpen(draft) || isApproved(draft));
-  useDiscardGuard(openDrafts.some(({ state }) => state.status === 'ready'));
+  const readyCount = openDrafts.filter(({ state }) => state.status === 'ready').length;
+  useDiscardGuard(readyCount > 0, {
+    title: `Discard ${formatCount(readyCount, 'draft')}?`,
+    message: 'Only the comments that you approve are kept.',
+    cancelLabel: 'Keep reviewing',
+  });
 
   async function approveDraft({ student, state }: CommentDraft): Promise<void> {
     if (state.status !== 'ready') return;

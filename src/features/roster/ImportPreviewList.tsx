@@ -33,6 +33,7 @@ function createPreviewItems(draft: ImportDraft | undefined): SectionItem<Preview
   const addedKeys = new Set(draft.addedRows.map(({ key }) => key));
   const addedRows = draft.addedRows.map((row) => ({ ...row, kind: 'added' as const }));
   const uniqueRows = addedRows.filter((row) => !row.needsLabel);
+  const uniqueNoun = uniqueRows.length < addedRows.length ? 'other new student' : 'new student';
   const matchedRows = draft.matchedRows.map((row) => ({
     ...row,
     kind: 'matched' as const,
@@ -41,7 +42,7 @@ function createPreviewItems(draft: ImportDraft | undefined): SectionItem<Preview
   return createSectionItems<PreviewRow>(
     [
       { title: 'Same name: add a label', rows: addedRows.filter((row) => row.needsLabel) },
-      { title: formatCount(uniqueRows.length, 'new student'), rows: uniqueRows },
+      { title: formatCount(uniqueRows.length, uniqueNoun), rows: uniqueRows },
       {
         title: `${formatCount(matchedRows.length, 'student')} already in this class`,
         rows: matchedRows,
