@@ -40,6 +40,8 @@ export function UndoButton(props: UndoButtonProps): ReactElement | null {
   function handlePress(): void {
     if (!action) return;
     haptics.playFeedback('key');
+    // A toast may be reporting the action that this reverts.
+    showToast(null);
     onUndo?.(action);
     undoMarkAction(database, action.id).catch(() => {
       showToast({

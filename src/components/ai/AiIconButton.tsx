@@ -9,10 +9,7 @@ import { Text } from '@/ui/Text';
 import { createStylesHook, RADII, SIZES, SPACING } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
-import { useOfflineCaption } from './useOfflineCaption';
-
-/** In a narrower window the caption would crowd out the neighbouring controls. */
-const CAPTION_MINIMUM_WINDOW_WIDTH = 360;
+import { CAPTION_MINIMUM_WINDOW_WIDTH, useOfflineCaption } from './useOfflineCaption';
 
 interface AiIconButtonProps {
   icon: LucideIcon;

@@ -1,6 +1,9 @@
 import { OFFLINE_TITLE } from './aiFailures';
 import { useConnectionState } from './useConnectionState';
 
+/** In a narrower window a toolbar has no room for the caption, and displays an offline icon. */
+export const CAPTION_MINIMUM_WINDOW_WIDTH = 360;
+
 interface OfflineCaption {
   /** "Needs a connection" while offline, otherwise `undefined`. */
   caption: string | undefined;

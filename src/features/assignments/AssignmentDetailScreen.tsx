@@ -4,8 +4,10 @@ import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState, type ReactElement } from 'react';
 
 import { useCurrentDate } from '@/components/CurrentDateProvider';
+import { HideMarksButton } from '@/components/HideMarksButton';
 import { MarkEditorSheet } from '@/components/markEntry/MarkEditorSheet';
 import { ScreenQueryBoundary } from '@/components/QueryBoundary';
+import { useSettings } from '@/components/SettingsProvider';
 import { useFormatters } from '@/components/useFormatters';
 import { useQuery } from '@/components/useQuery';
 import { observeAssignmentRecords } from '@/database/queries/assignmentQueries';
@@ -118,6 +120,7 @@ function AssignmentDetail({ records }: { records: AssignmentRecords }): ReactEle
 function AssignmentHeader({ records }: { records: AssignmentRecords }): ReactElement {
   const { title, categoryId, maxPoints, dueDate } = records.assignment;
   const { formatNumber, formatDate } = useFormatters();
+  const { areMarksHidden } = useSettings();
   return (
     <LargeHeader
       title={title}
@@ -127,6 +130,7 @@ function AssignmentHeader({ records }: { records: AssignmentRecords }): ReactEle
         dueDate && `Due ${formatDate(dueDate)}`,
       )}
       actions={<AssignmentActions records={records} />}
+      titleTrailing={areMarksHidden && <HideMarksButton />}
       hasWideActions
     />
   );

@@ -3,9 +3,11 @@ import Presentation from 'lucide-react-native/icons/presentation';
 import Printer from 'lucide-react-native/icons/printer';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Share from 'lucide-react-native/icons/share';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
-import { useOfflineCaption } from '@/components/ai/useOfflineCaption';
+import { CAPTION_MINIMUM_WINDOW_WIDTH, useOfflineCaption } from '@/components/ai/useOfflineCaption';
 import { useSettings } from '@/components/SettingsProvider';
 import type { AssignmentRecords } from '@/domain/entities/classRecords';
 import type { MarkingProgress } from '@/domain/marks/markingProgress';
@@ -43,14 +45,16 @@ export function AssignmentToolbar({
   const navigation = useAppNavigation();
   const { isAiEnabled } = useSettings();
   const offlineCaption = useOfflineCaption(SCAN_LABEL);
+  const isNarrow = useWindowDimensions().width < CAPTION_MINIMUM_WINDOW_WIDTH;
   const [isBulkScoreOpen, setIsBulkScoreOpen] = useState(false);
   const [isPrintOpen, setIsPrintOpen] = useState(false);
   const openExport = (): void => navigation.navigate('Export', { classId, assignmentId });
 
   const scanAction = {
     label: SCAN_LABEL,
-    ...offlineCaption,
-    icon: ScanLine,
+    accessibleName: offlineCaption.accessibleName,
+    caption: isNarrow ? undefined : offlineCaption.caption,
+    icon: isNarrow && offlineCaption.caption !== undefined ? WifiOff : ScanLine,
     onPress: () => navigation.navigate('BatchScan', { assignmentId }),
   };
   const actions: ToolbarAction[] = [

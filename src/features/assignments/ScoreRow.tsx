@@ -10,6 +10,7 @@ import { getAssignmentScale } from '@/domain/grading/gradingSystems';
 import { isUnmarked } from '@/domain/marks/attempts';
 import type { MarkCell } from '@/domain/marks/markCell';
 import { Avatar } from '@/ui/Avatar';
+import { Badge } from '@/ui/Badge';
 import { ListRow } from '@/ui/ListRow';
 import { Column, Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
@@ -24,6 +25,17 @@ interface ScoreRowProps {
 function describeRetakes({ attempts }: MarkCell): string | undefined {
   if (attempts.length < 2) return undefined;
   return isUnmarked(attempts) ? 'Retake to mark' : `${attempts.length} attempts`;
+}
+
+/** A numeric grade is a badge, since "20 4" would read as two scores. */
+function Grade({ text }: { text: string }): ReactElement {
+  return /^\d/.test(text) ? (
+    <Badge label={text} />
+  ) : (
+    <Text variant="label" color="textSecondary" align="right" style={styles.grade}>
+      {text}
+    </Text>
+  );
 }
 
 export function ScoreRow({ cell, result, onPress }: ScoreRowProps): ReactElement {
@@ -64,11 +76,7 @@ export function ScoreRow({ cell, result, onPress }: ScoreRowProps): ReactElement
           )}
         </Column>
       )}
-      {rawScore !== null && grade !== '' && (
-        <Text variant="label" color="textSecondary" align="right" style={styles.grade}>
-          {grade}
-        </Text>
-      )}
+      {rawScore !== null && grade !== '' && <Grade text={grade} />}
     </Row>
   );
 

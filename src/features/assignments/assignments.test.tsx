@@ -90,6 +90,27 @@ describe('Assignment detail', () => {
     expect(await screen.findByText('No assignments yet')).toBeOnTheScreen();
   });
 
+  test('Undo dismisses the message about Score all', async () => {
+    await renderAssignment();
+    await press('Score all');
+    await enterScore(18);
+    await screen.findByText(/^Scored 3 students/);
+
+    await press(/^Undo /);
+
+    expect(screen.queryByText(/^Scored 3 students/)).toBeNull();
+  });
+
+  test('hidden marks can be shown from here', async () => {
+    const classes = [buildClassRecords({ marks: [buildMark({ rawScore: 15 })] })];
+    await renderApp({ classes, settings: { areMarksHidden: true } });
+    await openAssignment();
+
+    await press('Show marks');
+
+    expect(await screen.findByLabelText(/^Amara Okafor, 15 out of 20/)).toBeOnTheScreen();
+  });
+
   test('prints the assignment sheet', async () => {
     const { printing } = await renderAssignment({ marks: [buildMark({ rawScore: 15 })] });
     await press('Print');
@@ -171,6 +192,19 @@ describe('a new assignment', () => {
 
     await screen.findByLabelText('Assignment actions');
     expect(sqlDriver.readStoredRecords('assignments')).toMatchObject([{ rubric, maxPoints: 4 }]);
+  });
+
+  test('selects the first rubric as soon as it is created', async () => {
+    await renderApp({ classes: [buildClassRecords()] });
+    await openClass();
+    await press('Add an assignment');
+    await press('Create a rubric');
+    await fillField('Rubric title', 'Essay');
+    await fillField('Criterion 1 name', 'Argument');
+
+    await press('Save rubric');
+
+    expect(await screen.findByLabelText('Rubric, Essay')).toBeOnTheScreen();
   });
 
   test('keeps a typed maximum when a rubric is chosen', async () => {
