@@ -24,7 +24,7 @@ const ACCESSED_API_REASONS = {
 const config: ExpoConfig = {
   name: 'Gradebook',
   slug: 'teacher-gradebook',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   icon: './assets/icon.png',
   // For phones. iPads, and Android tablets from version 16, ignore this and rotate.
