@@ -118,6 +118,17 @@ describe('cleanUpAfterLaunch', () => {
     expect(findFilesContaining(sqlDriver.directory, 'Okafor')).toEqual([]);
   });
 
+  test("erases a removed attempt's transcript", async () => {
+    const { database, sqlDriver } = await openFullGradebook();
+    const change = { type: 'removeAttempt' } as const;
+    const edits = [{ assignmentId: 'assignment1', studentId: 'student1', attempt: 1, change }];
+    await submitMarkAction(database, { classId: 'class1', label: 'Amara', edits });
+
+    await cleanUpAfterLaunch(await reopenTestDatabase());
+
+    expect(findFilesContaining(sqlDriver.directory, 'wrote about light')).toEqual([]);
+  });
+
   test('deletes only the images that no record refers to', async () => {
     const { database, services } = await openFullGradebook([...PAGE_IMAGE_NAMES, 'abandoned.jpg']);
 

@@ -61,8 +61,8 @@ async function purgeDeletedRecords(database: Database): Promise<void> {
 }
 
 function hasDeletedRecords(database: Database): Promise<boolean> {
-  const { classes, students, assignments } = database.collections;
-  const selects = [classes, students, assignments].map(
+  const { classes, students, assignments, aiResults } = database.collections;
+  const selects = [classes, students, assignments, aiResults].map(
     ({ name, schema }) => `SELECT 1 FROM "${getTableName(name, schema.version)}" WHERE deleted`,
   );
   return database.runSql(async (connection) => {
