@@ -23,8 +23,9 @@ interface PageCheckStepProps {
   session: ScanSession;
   page: ScanPage;
   subtitle: string;
-  /** These two are displayed above the page. */
+  /** Displayed above `pageSelector`. */
   notice?: ReactNode;
+  /** Displayed above the page. */
   pageSelector?: ReactNode;
   extraTool: MenuItem;
   primaryButton: ReactNode;

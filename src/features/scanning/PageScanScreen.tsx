@@ -1,3 +1,4 @@
+import { StackActions, type NavigationAction } from '@react-navigation/native';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
@@ -53,8 +54,9 @@ function PageScan({ records, student }: { records: ScanRecords; student: Student
   const showToast = useToast();
   const navigation = useAppNavigation();
   const [step, setStep] = useState<Step>({ name: 'capture' });
+  const [queueStudentId] = useState(student.id);
   const closeScreen = useBackInterceptor(pages.length === 0 ? null : goBack);
-  const manualAction = { label: MANUAL_ENTRY_LABEL, onPress: discardScan };
+  const manualAction = { label: MANUAL_ENTRY_LABEL, onPress: enterScoreManually };
   const studentName = formatStudentName(student);
 
   function goBack(): void {
@@ -62,8 +64,8 @@ function PageScan({ records, student }: { records: ScanRecords; student: Student
     else void discardScan();
   }
 
-  async function discardScan(): Promise<void> {
-    if (pages.length === 0) return closeScreen();
+  async function discardScan(closeAction?: NavigationAction): Promise<void> {
+    if (pages.length === 0) return closeScreen(closeAction);
     const isConfirmed = await requestConfirmation({
       title: 'Discard this scan?',
       message: 'The photos are deleted, and the mark stays as it is.',
@@ -71,7 +73,15 @@ function PageScan({ records, student }: { records: ScanRecords; student: Student
       cancelLabel: 'Keep it',
       isDestructive: true,
     });
-    if (isConfirmed) closeScreen();
+    if (isConfirmed) closeScreen(closeAction);
+  }
+
+  /** The queue's keypad is for `queueStudentId`, so another student's score is entered elsewhere. */
+  function enterScoreManually(): void {
+    const params = { assignmentId: records.assignment.id, studentId: student.id };
+    void discardScan(
+      student.id === queueStudentId ? undefined : StackActions.replace('MarkDetail', params),
+    );
   }
 
   function startNextPage(): void {

@@ -79,6 +79,20 @@ describe('page scan', () => {
     ]);
   });
 
+  test("after a switch, manual entry opens that student's mark", async () => {
+    const { connectivity } = await renderScanApp({ headers: ['Ben Carter'] });
+    await capturePage();
+    await pressLabel('Switch to Ben Carter');
+    await act(async () => connectivity.setIsConnected(false));
+    await pressLabel('Add a page');
+
+    await pressLabel('Enter the score myself');
+    await pressLabel('Discard scan');
+
+    await waitFor(() => expect(screen.queryByText('Enter the score myself')).toBeNull());
+    expect(await screen.findByRole('heading', { name: 'Ben Carter' })).toBeOnTheScreen();
+  });
+
   test('the header line is remembered for the assignment', async () => {
     const { readPage } = await renderScanApp({ headers: ['Amara Okafor', 'Amara Okafor'] });
     await capturePage();
