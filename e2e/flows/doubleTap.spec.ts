@@ -48,6 +48,21 @@ test('a double tap on Missing does not reach Undo beneath the sheet', async ({ a
   await expect(app.getControl(/^Undo /)).toBeEnabled();
 });
 
+test('a double tap on the suggested score’s stepper steps twice', async ({ app, page }) => {
+  const json = { transcript: 'Plants.', suggestedScore: 14, reasoning: 'Fair.', criteria: {} };
+  const headers = { 'Access-Control-Allow-Origin': '*' };
+  await page.route('**/v1/ai/read-page', (route) => route.fulfill({ json, headers }));
+  await openQueue(app);
+  await app.press('Scan this paper');
+  await app.press('Continue');
+  await app.press('Take photo');
+  await app.press('Read this page');
+
+  await doubleTap(app, 'Increase the score');
+
+  await expect(app.getControl('Approve 15')).toBeVisible();
+});
+
 test('a double tap on a digit types it twice', async ({ app }) => {
   await openQueue(app);
   await app.press('Marking options');

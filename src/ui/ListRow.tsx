@@ -60,6 +60,7 @@ interface ListRowProps extends RowContentProps {
   /** Marks the row whose detail is open in the other pane. */
   isSelected?: boolean;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
 }
 
 /** With `onPress` the row is one control, so `trailing` must not contain another. */
@@ -68,6 +69,7 @@ export function ListRow({
   accessibleName,
   isSelected,
   isDisabled,
+  isRepeatable,
   ...content
 }: ListRowProps): ReactElement {
   const styles = useStyles();
@@ -83,6 +85,7 @@ export function ListRow({
       aria-label={accessibleName}
       aria-selected={isSelected}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={() => onPress()}
       style={[styles.row, isSelected && styles.selectedRow]}
     >

@@ -24,11 +24,13 @@ interface ScoreKeypadProps {
   onStatus?: () => void;
   /** The bottom corner key, such as Skip. */
   cornerKey: { label: string; onPress: () => void };
+  /** True where Enter and `cornerKey` leave the keypad on screen, so that they can repeat. */
+  isPersistent?: boolean;
 }
 
 /** The score keypad, with Enter on the side of the teacher's hand. */
 export function ScoreKeypad(props: ScoreKeypadProps): ReactElement {
-  const { onEntryKey, onEnter, onStatus, cornerKey } = props;
+  const { onEntryKey, onEnter, onStatus, cornerKey, isPersistent = false } = props;
   const { formatNumber } = useFormatters();
   const flexDirection = useSettings().keypadHand === 'left' ? 'row-reverse' : 'row';
   const keyHeight = useKeyHeight();
@@ -51,7 +53,7 @@ export function ScoreKeypad(props: ScoreKeypadProps): ReactElement {
       <Column gap="sm" style={{ flexGrow: 3, flexBasis: SPACING.sm * 2 }}>
         {DIGIT_ROWS.map((digits, index) => renderRow(digits.map(renderDigit), index))}
         <Row gap="sm" align="stretch" style={{ height: keyHeight, flexDirection }}>
-          <Key variant="function" isRepeatable {...cornerKey} />
+          <Key variant="function" isRepeatable={isPersistent} {...cornerKey} />
           {renderDigit(0)}
           <Key
             label={formatNumber(0.5).slice(1)}
@@ -73,7 +75,13 @@ export function ScoreKeypad(props: ScoreKeypadProps): ReactElement {
         )}
         {onStatus && renderRow(<Key variant="function" label="Status" onPress={onStatus} />)}
         <View style={{ flex: 1 }}>
-          <Key variant="primary" icon={ArrowRight} label="Enter" isRepeatable onPress={onEnter} />
+          <Key
+            variant="primary"
+            icon={ArrowRight}
+            label="Enter"
+            isRepeatable={isPersistent}
+            onPress={onEnter}
+          />
         </View>
       </Column>
     </Row>

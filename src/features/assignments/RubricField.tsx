@@ -24,7 +24,7 @@ interface RubricFieldProps {
 
 /**
  * Chooses between no rubric, the assignment's own copy and the reusable rubrics. With none to choose
- * from, it opens the rubric editor and selects the rubric that is saved there.
+ * from, it offers the rubric editor, and then selects the first rubric that is saved.
  */
 export function RubricField({ rubric, savedRubric, onChange }: RubricFieldProps): ReactElement {
   const { formatNumber } = useFormatters();

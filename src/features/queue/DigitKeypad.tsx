@@ -13,6 +13,7 @@ export const DigitKeypad = memo(function DigitKeypad(props: { actor: QueueActor 
       onEnter={() => actor.send({ type: 'pressEnter' })}
       onStatus={() => actor.send({ type: 'openStatusSheet' })}
       cornerKey={{ label: 'Skip', onPress: () => actor.send({ type: 'skipPaper' }) }}
+      isPersistent
     />
   );
 });

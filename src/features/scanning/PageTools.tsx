@@ -28,6 +28,8 @@ const NARROW_WINDOW_WIDTH = 360;
 const HEADER_RATIO_STEP = 0.02;
 const WORD_PADDING_RATIO = 0.25;
 
+type PageTool = MenuItem & { isRepeatable?: boolean };
+
 interface PageToolsProps {
   page: AnalyzedPage;
   editor: PageEditor;
@@ -40,16 +42,18 @@ export function PageTools({ page, editor, extraTool }: PageToolsProps): ReactEle
   const { headerHeightRatio } = editor;
   const isSplitLayout = useIsSplitLayout();
   const [isChoosingWord, setIsChoosingWord] = useState(false);
-  const tools: MenuItem[] = [
+  const tools: PageTool[] = [
     {
       icon: ArrowUpToLine,
       label: 'Move the header line up',
+      isRepeatable: true,
       isDisabled: headerHeightRatio <= HEADER_RATIO_RANGE.minimum,
       onPress: () => editor.moveHeaderLine(headerHeightRatio - HEADER_RATIO_STEP),
     },
     {
       icon: ArrowDownToLine,
       label: 'Move the header line down',
+      isRepeatable: true,
       isDisabled: headerHeightRatio >= HEADER_RATIO_RANGE.maximum,
       onPress: () => editor.moveHeaderLine(headerHeightRatio + HEADER_RATIO_STEP),
     },
@@ -57,6 +61,7 @@ export function PageTools({ page, editor, extraTool }: PageToolsProps): ReactEle
     {
       icon: Undo2,
       label: 'Remove the last cover',
+      isRepeatable: true,
       isDisabled: !editor.hasManualRegion,
       onPress: editor.removeLastRegion,
     },
@@ -79,27 +84,21 @@ export function PageTools({ page, editor, extraTool }: PageToolsProps): ReactEle
   );
 }
 
-function Toolbar({ tools }: { tools: MenuItem[] }): ReactElement {
+function Toolbar({ tools }: { tools: PageTool[] }): ReactElement {
   return (
     <Row gap="sm" justify="center">
       {tools.map((tool) => (
-        <IconButton key={tool.label} isRepeatable {...tool} />
+        <IconButton key={tool.label} {...tool} />
       ))}
     </Row>
   );
 }
 
-function ToolList({ tools }: { tools: MenuItem[] }): ReactElement {
+function ToolList({ tools }: { tools: PageTool[] }): ReactElement {
   return (
     <RowGroup>
-      {tools.map(({ label, icon, isDisabled, onPress }) => (
-        <ListRow
-          key={label}
-          title={label}
-          leading={<IconAvatar icon={icon} />}
-          isDisabled={isDisabled}
-          onPress={onPress}
-        />
+      {tools.map(({ label, icon, ...rowProps }) => (
+        <ListRow key={label} title={label} leading={<IconAvatar icon={icon} />} {...rowProps} />
       ))}
     </RowGroup>
   );

@@ -69,6 +69,7 @@ export function ScoreEditor({ score, maxPoints, onChange }: ScoreEditorProps): R
               {...button}
               variant="muted"
               isDisabled={adjacentScore === null}
+              isRepeatable
               onPress={() => onChange(adjacentScore)}
             />
           );

@@ -7,8 +7,8 @@ import {
   type ReviewScores,
 } from '@/domain/scanning/reviewScores';
 
-/** A double tap on one paper must not approve or discard the next, which appears in its place. */
-const DOUBLE_TAP_INTERVAL_MS = 250;
+/** A tap that was meant for one paper must not approve or discard the next, which replaces it. */
+const OPENING_DELAY_MS = 250;
 
 export type ApprovedScores = NonNullable<ReturnType<typeof getApprovableScores>>;
 
@@ -45,7 +45,7 @@ export const reviewMachine = setup({
       initial: 'opening',
       states: {
         opening: {
-          after: { [DOUBLE_TAP_INTERVAL_MS]: 'editing' },
+          after: { [OPENING_DELAY_MS]: 'editing' },
           on: { APPROVE: {}, DISCARD: {} },
         },
         editing: {},
