@@ -107,10 +107,11 @@ const useStyles = createStylesHook((colors) => ({
     width: 130,
     height: 156,
     borderRadius: RADII.button,
+    opacity: 0.7,
     backgroundColor: colors.surfaceRaised,
     boxShadow: SHADOWS.card,
   },
-  frontPaper: { top: 20, height: 164, gap: 10, padding: SPACING.lg },
+  frontPaper: { top: 20, height: 164, gap: 10, padding: SPACING.lg, opacity: 1 },
   headingLine: { width: 54, height: 10, borderRadius: RADII.pill },
   textLine: { height: 6, borderRadius: RADII.pill, backgroundColor: colors.surfaceMuted },
   emblem: {
