@@ -1,3 +1,6 @@
+import type { BehaviorSubject } from 'rxjs';
+
+import type { Settings } from '@/domain/entities/settings';
 import type { Services, SqlConnection } from '@/services/types';
 
 import type { Collections } from './collections';
@@ -9,6 +12,8 @@ export interface Database {
   collections: Collections;
   commands: CommandQueue;
   markActions: MarkActionLog;
+  /** The settings changes that are queued but not written yet, oldest first. */
+  pendingSettings$: BehaviorSubject<Partial<Settings>[]>;
   /** The files that hold or repeat the records' data, which a deletion must also remove. */
   files: Pick<Services, 'pageImageStore' | 'sharing'>;
   /** Gives `operation` sole use of the connection. It must not call RxDB. */

@@ -1,7 +1,9 @@
 import pLimit from 'p-limit';
 import { addRxPlugin, createRxDatabase, type RxCollectionCreator } from 'rxdb/plugins/core';
 import { RxDBMigrationSchemaPlugin } from 'rxdb/plugins/migration-schema';
+import { BehaviorSubject } from 'rxjs';
 
+import type { Settings } from '@/domain/entities/settings';
 import type { Services, SqlConnection } from '@/services/types';
 
 import { COLLECTION_NAMES, createRxSchema, type Collections } from './collections';
@@ -64,6 +66,7 @@ export async function openDatabase(
       collections,
       commands,
       markActions: new MarkActionLog(),
+      pendingSettings$: new BehaviorSubject<Partial<Settings>[]>([]),
       files: { pageImageStore, sharing },
       runSql: (operation) => enqueue(() => operation(connection)),
       runBackgroundRead: pLimit(1),

@@ -1,9 +1,10 @@
 import { useCallback, useEffect, useRef } from 'react';
+import { firstValueFrom } from 'rxjs';
 
 import type { AiOutcome, AiRequestContext } from '@/ai/AiClient';
 import { useDatabase } from '@/components/DatabaseContext';
 import { getProtectedNames } from '@/database/queries/rosterNameQueries';
-import { getSettings } from '@/database/queries/settingsQueries';
+import { observeSettings } from '@/database/queries/settingsQueries';
 import { useServices } from '@/services/ServicesContext';
 
 export type SendAiRequest = <Value>(
@@ -29,7 +30,8 @@ export function useAiRequest(classId: string | null): SendAiRequest {
     async (request) => {
       const { signal } = controllerRef.current;
       try {
-        if (!(await getSettings(database)).isAiEnabled) return { ok: false, failure: 'disabled' };
+        const { isAiEnabled } = await firstValueFrom(observeSettings(database));
+        if (!isAiEnabled) return { ok: false, failure: 'disabled' };
         if (aiClient === null) return { ok: false, failure: 'notConfigured' };
         if (!(await connectivity.isConnected())) return { ok: false, failure: 'offline' };
         const rosterNames = await getProtectedNames(database, classId);

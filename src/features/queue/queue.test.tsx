@@ -133,6 +133,17 @@ describe('the card', () => {
 });
 
 describe('input modes', () => {
+  test('one-tap scores replace the keypad before the choice is written', async () => {
+    const { sqlDriver } = await renderQueue();
+    const unblockWrites = sqlDriver.blockWrites();
+
+    await chooseOption('Use one-tap scores');
+    const hint = screen.queryByText('Tap a score to save it');
+    await act(async () => unblockWrites());
+
+    expect(hint).not.toBeNull();
+  });
+
   test('the choice of one-tap scores is remembered after a restart', async () => {
     await renderQueue();
     await chooseOption('Use one-tap scores');
