@@ -50,6 +50,7 @@ test('two terms', async ({ app }) => {
 
   await app.press('Ben Carter');
   await app.expectText('No grade yet');
+  await app.expectText('Before this term');
   await app.saveScreenshot('student-history-no-grade');
   await app.press('Back');
   await app.press(/^Ben Carter, overall/);

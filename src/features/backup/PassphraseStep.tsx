@@ -27,6 +27,11 @@ interface PassphraseStepProps {
   onChooseAnother: () => void;
 }
 
+/** Removes the extension, and keeps a date on one line with no-break hyphens. */
+function formatFileName(fileName: string): string {
+  return fileName.replace(/\.gradebook$/, '').replace(/(\d)-(?=\d)/g, '$1\u2011');
+}
+
 export function PassphraseStep({
   header,
   file,
@@ -68,7 +73,7 @@ export function PassphraseStep({
     >
       <RowGroup>
         <ListRow
-          title={file.fileName.replace(/\.gradebook$/, '')}
+          title={formatFileName(file.fileName)}
           subtitle="Choose another file"
           leading={<IconAvatar icon={FileLock} />}
           hasChevron

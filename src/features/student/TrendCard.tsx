@@ -44,7 +44,7 @@ export function TrendCard({ history, schoolClass }: TrendCardProps): ReactElemen
           Marks are hidden. Show them to see the trend and feedback.
         </Text>
       ) : (
-        <Trend trend={history.trend} />
+        <Trend trend={history.trend} hasCurrentGrade={history.breakdown.overallPct !== null} />
       )}
     </Card>
   );
@@ -105,7 +105,8 @@ function describeTrend(
   };
 }
 
-function Trend({ trend }: { trend: TermTrend[] }): ReactElement {
+function Trend(props: { trend: TermTrend[]; hasCurrentGrade: boolean }): ReactElement {
+  const { trend, hasCurrentGrade } = props;
   const description = describeTrend(trend, useFormatters());
   if (description === null) {
     return (
@@ -116,6 +117,11 @@ function Trend({ trend }: { trend: TermTrend[] }): ReactElement {
   }
   return (
     <Column gap="xs">
+      {!hasCurrentGrade && (
+        <Text variant="headline" style={{ paddingTop: SPACING.sm }}>
+          Before this term
+        </Text>
+      )}
       <TrendChart trend={trend} />
       <Row aria-hidden gap="sm" justify="space-between" style={{ paddingLeft: AXIS_WIDTH }}>
         {description.labels.map((label, index) => (
