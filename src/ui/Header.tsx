@@ -17,6 +17,8 @@ const DISPLAY_CHARACTER_WIDTH = 17;
 const MAXIMUM_DISPLAY_LENGTH = 24;
 /** The width that a compact button after the title takes from it. */
 const TRAILING_WIDTH = 100;
+/** At the default text size, the header's title and actions fit one row from this window width. */
+const SINGLE_ROW_WINDOW_WIDTH = 1080;
 
 /** False for a list, and for the first screen of a detail pane, whose list is visible beside it. */
 export const HasBackButtonContext = createContext(true);
@@ -37,6 +39,12 @@ interface LargeHeaderProps extends HeaderProps {
   hasWideActions?: boolean;
   /** Puts the back button and `actions` beside the title, where there is width for all three. */
   isSingleRow?: boolean;
+}
+
+/** Returns whether a `LargeHeader` has room for wide actions beside its title. */
+export function useIsHeaderWide(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width >= SINGLE_ROW_WINDOW_WIDTH * fontScale;
 }
 
 /** The header of a list or a detail screen. */

@@ -25,7 +25,7 @@ import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
 import { Button } from '@/ui/Button';
 import { RowSurface } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
-import { LargeHeader } from '@/ui/Header';
+import { LargeHeader, useIsHeaderWide } from '@/ui/Header';
 import { LIST_PADDING, Screen } from '@/ui/Screen';
 import { VirtualList } from '@/ui/VirtualList';
 
@@ -121,6 +121,7 @@ function AssignmentHeader({ records }: { records: AssignmentRecords }): ReactEle
   const { title, categoryId, maxPoints, dueDate } = records.assignment;
   const { formatNumber, formatDate } = useFormatters();
   const { areMarksHidden } = useSettings();
+  const isHeaderWide = useIsHeaderWide();
   return (
     <LargeHeader
       title={title}
@@ -131,7 +132,7 @@ function AssignmentHeader({ records }: { records: AssignmentRecords }): ReactEle
       )}
       actions={<AssignmentActions records={records} />}
       titleTrailing={areMarksHidden && <HideMarksButton />}
-      hasWideActions
+      hasWideActions={!isHeaderWide}
     />
   );
 }

@@ -3,7 +3,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { HideMarksButton } from '@/components/HideMarksButton';
 import { PrintButton } from '@/components/PrintButton';
@@ -18,16 +17,13 @@ import { buildClassGrid } from '@/domain/print/buildClassGrid';
 import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
 import { Button, IconButton } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
-import { CompactHeader, LargeHeader } from '@/ui/Header';
+import { CompactHeader, LargeHeader, useIsHeaderWide } from '@/ui/Header';
 import { Screen } from '@/ui/Screen';
 import { Column, Row } from '@/ui/Stack';
 import { RADII, SPACING } from '@/ui/theme';
 import { useIsTwoPane } from '@/ui/useIsTwoPane';
 
 import { EditableGrid } from './EditableGrid';
-
-/** At the default text size, the header's title and actions fit one row from this window width. */
-const SINGLE_ROW_WINDOW_WIDTH = 1080;
 
 export function ClassGridScreen({ route }: ScreenProps<'ClassGrid'>): ReactElement {
   return (
@@ -42,7 +38,7 @@ function ClassGrid({ records }: { records: ClassRecords }): ReactElement {
   const classId = schoolClass.id;
   const navigation = useAppNavigation();
   const isTwoPane = useIsTwoPane();
-  const { width, fontScale } = useWindowDimensions();
+  const isHeaderWide = useIsHeaderWide();
   const getSavedGrades = useSavedGrades(classId);
   const titles = { title: schoolClass.name, subtitle: describeClass(schoolClass, students) };
   const openExport = (): void => navigation.navigate('Export', { classId });
@@ -95,11 +91,7 @@ function ClassGrid({ records }: { records: ClassRecords }): ReactElement {
   );
   // A phone keeps its header to one line for more rows, and has the actions beside Undo.
   const header = isTwoPane ? (
-    <LargeHeader
-      {...titles}
-      actions={tabletActions}
-      isSingleRow={width >= SINGLE_ROW_WINDOW_WIDTH * fontScale}
-    />
+    <LargeHeader {...titles} actions={tabletActions} isSingleRow={isHeaderWide} />
   ) : (
     <CompactHeader
       title={schoolClass.name}
