@@ -34,6 +34,11 @@ export class PreviewDriver {
     await this.press('Enter');
   }
 
+  /** Waits for the pending mark writes, which a reload would interrupt. */
+  async waitUntilSaved() {
+    await expect(this.page.getByText('Still saving')).toHaveCount(0);
+  }
+
   /** Returns from a screen that a tab's list opened. On a tablet the list is already visible. */
   async leaveDetail() {
     if (this.page.viewportSize().width < 768) await this.press('Back');
@@ -67,6 +72,16 @@ export class PreviewDriver {
     }
     await this.page.addInitScript(corruptStatements, sqlText);
     await this.page.evaluate(corruptStatements, sqlText);
+  }
+
+  /** Keeps the SQL statements that contain `sqlText` from ever running. */
+  async blockStatements(sqlText: string) {
+    await this.page.evaluate((text) => {
+      const { postMessage } = Worker.prototype;
+      Worker.prototype.postMessage = function (message) {
+        if (!message.data?.source?.includes(text)) postMessage.call(this, message);
+      };
+    }, sqlText);
   }
 
   /** Writes screenshots/<device>/<name>.png once layout has settled. */

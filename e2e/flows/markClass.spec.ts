@@ -77,6 +77,7 @@ test('marks 30 papers across a reload and exports every row', async ({ app, page
     await app.press('Start marking');
     await markPapers(app, 0, PAPER_COUNT_BEFORE_RELOAD);
     await app.expectText('16/30');
+    await app.waitUntilSaved();
   });
 
   await test.step('reload and mark the second half', async () => {

@@ -114,6 +114,15 @@ test('200 students with a long name', async ({ app }) => {
   await app.saveScreenshot('queue-left-hand');
 });
 
+test('a slow write', async ({ app }) => {
+  await app.addSampleClass();
+  await openQueue(app, 'Photosynthesis quiz');
+  await app.blockStatements('INSERT OR REPLACE INTO "marks');
+  await app.enterScore(17);
+  await app.expectText('Still saving');
+  await app.saveScreenshot('queue-saving');
+});
+
 test('failed writes and a database that cannot open', async ({ app, page }) => {
   await app.addSampleClass();
   await openQueue(app, 'Photosynthesis quiz');

@@ -16,6 +16,7 @@ import { Touchable } from '@/ui/Touchable';
 import { useAnnouncement } from '@/ui/useAnnouncement';
 
 import { useDatabase } from './DatabaseContext';
+import { SavingIndicator } from './SavingIndicator';
 import { useQuery } from './useQuery';
 
 function getFailureTitle({ failedLabels, hasStalledOperation }: SaveFailures): string | null {
@@ -47,7 +48,10 @@ export function SaveFailureLayout({ children }: { children: ReactNode }): ReactE
         />
       )}
       <View collapsable={false} style={{ flex: 1 }}>
-        <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
+        <SafeAreaInsetsContext value={contentInsets}>
+          {children}
+          <SavingIndicator />
+        </SafeAreaInsetsContext>
         {failures && isExpanded && <FailureDetails failedLabels={failures.failedLabels} />}
       </View>
     </>

@@ -85,6 +85,18 @@ describe('slow and failed writes', () => {
     await act(async () => unblockWrites());
   });
 
+  test('a saving notice lasts until the write has finished', async () => {
+    const { sqlDriver } = await renderQueue();
+    const unblockWrites = sqlDriver.blockWrites();
+
+    await enterScore(15);
+
+    const notice = screen.queryByText('Still saving');
+    await act(async () => unblockWrites());
+    expect(notice).not.toBeNull();
+    await waitFor(() => expect(notice).not.toBeOnTheScreen());
+  });
+
   test('three fast entries during blocked writes reach the right students', async () => {
     const { sqlDriver } = await renderQueue();
     const unblockWrites = sqlDriver.blockWrites();

@@ -88,6 +88,14 @@ export function observeUndoableAction(
   );
 }
 
+/** Emits whether any submitted mark action is not written yet. */
+export function observeHasPendingMarks({ markActions }: Database): Observable<boolean> {
+  return markActions.actions$.pipe(
+    map(() => markActions.hasPendingActions()),
+    distinctUntilChanged(),
+  );
+}
+
 export interface SaveFailures {
   /** The distinct labels of the mark actions that were not saved. */
   failedLabels: string[];
