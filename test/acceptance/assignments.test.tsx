@@ -70,7 +70,7 @@ describe('Score all', () => {
     await press('Undo Student 2');
 
     await screen.findByLabelText('Student 2, 18 out of 20, A');
-    expect(readScores()).toEqual([12, ...Array(27).fill(18)]);
+    await waitFor(() => expect(readScores()).toEqual([12, ...Array(27).fill(18)]));
   });
 });
 

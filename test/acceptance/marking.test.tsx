@@ -5,6 +5,7 @@ import {
   buildAssignment,
   buildClass,
   buildClassRecords,
+  buildMark,
   buildStudents,
 } from '@test/recordBuilders';
 import { enterScore, press, pressKeys, tapControl } from '@test/userActions';
@@ -105,6 +106,19 @@ describe('slow and failed writes', () => {
     await act(async () => unblockWrites());
 
     await expectScores(sqlDriver, { student1: 15, student2: 7, student3: 20 });
+  });
+
+  test('a score after an unwritten undo still skips the marked papers', async () => {
+    const marks = [buildMark({ studentId: 'student2', rawScore: 19 })];
+    const { sqlDriver } = await renderQueue(buildClassRecords({ marks }));
+    await enterScore(5);
+    await expectScores(sqlDriver, { student1: 5, student2: 19 });
+    const unblockWrites = sqlDriver.blockWrites();
+
+    await pressKeys('Undo Amara Okafor', '6', 'Enter', '7', 'Enter');
+    await act(async () => unblockWrites());
+
+    await expectScores(sqlDriver, { student1: 6, student2: 19, student3: 7 });
   });
 
   test('a failed write names the student and leaves the paper unmarked', async () => {

@@ -1,3 +1,4 @@
+import { sort } from 'd3-array';
 import fc from 'fast-check';
 import { firstValueFrom } from 'rxjs';
 
@@ -17,6 +18,18 @@ import { retryFailedWrites, submitMarkAction, undoMarkAction } from './markComma
 
 const FILTER = { assignmentId: 'assignment1' };
 
+const changeArbitrary = fc.oneof<fc.Arbitrary<MarkChange>[]>(
+  fc.integer({ min: 0, max: 40 }).map((halves) => ({ type: 'setScore', score: halves / 2 })),
+  fc
+    .constantFrom('missing', 'excused', 'incomplete', 'none')
+    .map((status) => ({ type: 'setStatus', status })),
+  fc.nat(9).map((daysLate) => ({ type: 'setLate', daysLate })),
+  fc.string().map((feedback) => ({ type: 'setFeedback', feedback })),
+  fc.constantFrom({ type: 'removeScore' }, { type: 'removeAttempt' }),
+);
+const studentIdArbitrary = fc.constantFrom('student1', 'student2', 'student3');
+const stepArbitrary = fc.tuple(studentIdArbitrary, changeArbitrary);
+
 function submitChange(database, studentId, change, assignmentId = 'assignment1') {
   const edits = [{ assignmentId, studentId, change }];
   return submitMarkAction(database, { classId: 'class1', label: studentId, edits });
@@ -32,6 +45,14 @@ function getUndoableAction(database) {
 
 async function undoNewestAction(database) {
   await undoMarkAction(database, (await getUndoableAction(database)).id);
+}
+
+/** Keeps later commands queued until the returned function is called. */
+function blockCommands(database) {
+  let unblockCommands = () => {};
+  const unblocked = new Promise<void>((resolve) => (unblockCommands = resolve));
+  void database.commands.run(() => unblocked);
+  return unblockCommands;
 }
 
 function readScores(sqlDriver) {
@@ -151,6 +172,50 @@ describe('after a failed write', () => {
 });
 
 describe('undoMarkAction', () => {
+  test("queries omit another student's mark that the undo restores", async () => {
+    const { database } = await openTestDatabase(
+      buildClassRecords({ marks: [buildMark({ rawScore: 15 })] }),
+    );
+    await submitChange(database, 'student1', { type: 'removeScore' });
+    const unblockCommands = blockCommands(database);
+
+    void undoMarkAction(database, (await getUndoableAction(database)).id);
+    const marks = await firstValueFrom(observeMarks(database, { studentId: 'student2' }));
+    unblockCommands();
+
+    expect(marks).toEqual([]);
+  });
+
+  test('queries give the same marks before and after any actions and undos are written', async () => {
+    const stepsArbitrary = fc.array(fc.option(stepArbitrary, { freq: 3 }), { maxLength: 8 });
+    const { database, sqlDriver } = await openTestDatabase(buildClassRecords());
+
+    await fc.assert(
+      fc.asyncProperty(stepsArbitrary, async (steps) => {
+        const unblockCommands = blockCommands(database);
+        for (const step of steps) {
+          const newestAction = await getUndoableAction(database);
+          if (step) void submitChange(database, ...step);
+          else if (newestAction) void undoMarkAction(database, newestAction.id);
+        }
+        const marks = await firstValueFrom(observeMarks(database, FILTER));
+        unblockCommands();
+        await database.commands.waitUntilIdle();
+        expect(sort(marks, ({ id }) => id)).toEqual(sqlDriver.readStoredRecords('marks'));
+      }),
+    );
+  });
+
+  test('queries include the mark again if the undo fails', async () => {
+    const { database, sqlDriver } = await openTestDatabase(buildClassRecords());
+    await submitScore(database, 'student1', 15);
+    sqlDriver.failWrites();
+
+    await expect(undoNewestAction(database)).rejects.toThrow('full');
+
+    expect(await firstValueFrom(observeMarks(database, FILTER))).toMatchObject([{ rawScore: 15 }]);
+  });
+
   test('reverts an action whose write is still queued', async () => {
     const { database, sqlDriver } = await openTestDatabase(buildClassRecords());
     submitScore(database, 'student1', 15);
@@ -190,20 +255,7 @@ describe('undoMarkAction', () => {
   });
 
   test('undoing up to 50 actions restores the marks', async () => {
-    const changeArbitrary = fc.oneof<fc.Arbitrary<MarkChange>[]>(
-      fc.integer({ min: 0, max: 40 }).map((halves) => ({ type: 'setScore', score: halves / 2 })),
-      fc
-        .constantFrom('missing', 'excused', 'incomplete', 'none')
-        .map((status) => ({ type: 'setStatus', status })),
-      fc.nat(9).map((daysLate) => ({ type: 'setLate', daysLate })),
-      fc.string().map((feedback) => ({ type: 'setFeedback', feedback })),
-      fc.constantFrom({ type: 'removeScore' }, { type: 'removeAttempt' }),
-    );
-    const studentIdArbitrary = fc.constantFrom('student1', 'student2', 'student3');
-    const stepsArbitrary = fc.array(fc.tuple(studentIdArbitrary, changeArbitrary), {
-      maxLength: 50,
-      size: 'max',
-    });
+    const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 50, size: 'max' });
     const marks = [buildMark({ status: 'excused' }), buildMark({ attempt: 2, rawScore: 12 })];
     const { database, sqlDriver } = await openTestDatabase(buildClassRecords({ marks }));
 

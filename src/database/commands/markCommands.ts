@@ -1,9 +1,8 @@
-import isEqual from 'fast-deep-equal';
-
 import type { ChangeSet } from '@/database/collections';
 import type { CommitChanges } from '@/database/CommandQueue';
 import type { Database } from '@/database/Database';
 import type { MarkRevision, RelatedChanges } from '@/database/MarkActionLog';
+import { indexMarks, selectRevertibleRevisions } from '@/database/markRevisions';
 import { getRecord, getRecords, requireRecord } from '@/database/readRecords';
 import type { AiResult } from '@/domain/entities/aiResult';
 import type { Mark } from '@/domain/entities/mark';
@@ -60,7 +59,10 @@ export function discardFailedMarkActions(database: Database): void {
   database.markActions.removeEdits((_edit, action) => action.state === 'failed');
 }
 
-/** Reverts a pending or saved action. If the write fails, it rejects and stays undoable. */
+/**
+ * Reverts a pending or saved action. Mark queries omit it at once; if the write fails, this rejects
+ * and the action stays undoable.
+ */
 export async function undoMarkAction(database: Database, actionId: string): Promise<void> {
   database.markActions.updateAction(actionId, { isUndoing: true });
   try {
@@ -109,11 +111,8 @@ async function revertAction(
 ): Promise<void> {
   const action = database.markActions.getAction(actionId);
   if (action?.state === 'saved') {
-    const currentById = indexMarks(await getEditedAssignmentMarks(database, action.edits));
-    // A mark that changed after the action, through another assignment's screen, is left alone.
-    const revisions = action.revisions.filter(({ markId, after }) =>
-      isEqual(currentById.get(markId), after),
-    );
+    const storedMarks = await getEditedAssignmentMarks(database, action.edits);
+    const revisions = selectRevertibleRevisions(storedMarks, action.revisions);
     await commitChanges({
       marks: getMarkChanges(revisions, 'before'),
       aiResults: { upserts: revisions.flatMap((revision) => revision.deletedResults) },
@@ -144,10 +143,6 @@ async function getEditedAssignmentMarks(database: Database, edits: MarkEdit[]): 
     assignmentIds.map((assignmentId) => getRecords(database, 'marks', { assignmentId })),
   );
   return markLists.flat();
-}
-
-function indexMarks(marks: Mark[]): Map<string, Mark> {
-  return new Map(marks.map((mark) => [mark.id, mark]));
 }
 
 async function getAiResults(database: Database, mark: Mark): Promise<AiResult[]> {

@@ -2,6 +2,7 @@ import { combineLatest, distinctUntilChanged, map, type Observable } from 'rxjs'
 
 import type { Database } from '@/database/Database';
 import type { LoggedMarkAction } from '@/database/MarkActionLog';
+import { revertRevisions } from '@/database/markRevisions';
 import { observeRecords } from '@/database/readRecords';
 import type { Mark } from '@/domain/entities/mark';
 import { applyMarkEdits } from '@/domain/marks/applyMarkEdits';
@@ -29,6 +30,16 @@ function observeActions(
   );
 }
 
+function isMatchingCell(
+  cell: Pick<Mark, 'assignmentId' | 'studentId'>,
+  filter: MarkFilter,
+): boolean {
+  return (
+    (!('assignmentId' in filter) || cell.assignmentId === filter.assignmentId) &&
+    (!('studentId' in filter) || cell.studentId === filter.studentId)
+  );
+}
+
 function getMatchingEdits(action: LoggedMarkAction, filter: UndoFilter): LoggedMarkAction['edits'] {
   if ('classIds' in filter) {
     const isMatch =
@@ -36,30 +47,38 @@ function getMatchingEdits(action: LoggedMarkAction, filter: UndoFilter): LoggedM
     return isMatch ? action.edits : [];
   }
   if ('classId' in filter) return action.classId === filter.classId ? action.edits : [];
-  return action.edits.filter(
-    (edit) =>
-      (!('assignmentId' in filter) || edit.assignmentId === filter.assignmentId) &&
-      (!('studentId' in filter) || edit.studentId === filter.studentId),
-  );
+  return action.edits.filter((edit) => isMatchingCell(edit, filter));
 }
 
-/** Emits the stored marks with the pending actions applied, so no screen waits for a write. */
+function isUnwritten(action: LoggedMarkAction): boolean {
+  return action.state === 'pending' || action.isUndoing;
+}
+
+/** Returns `storedMarks` as they will be once `actions`, oldest first, are written or undone. */
+function applyUnwrittenActions(
+  storedMarks: Mark[],
+  actions: LoggedMarkAction[],
+  filter: MarkFilter,
+): Mark[] {
+  let marks = storedMarks;
+  for (const { revisions } of actions.filter((action) => action.isUndoing).reverse()) {
+    marks = revertRevisions(marks, revisions).filter((mark) => isMatchingCell(mark, filter));
+  }
+  for (const action of actions.filter(({ isUndoing }) => !isUndoing)) {
+    const context = { classId: action.classId, updatedAt: action.submittedAt };
+    marks = applyMarkEdits(marks, getMatchingEdits(action, filter), context);
+  }
+  return marks;
+}
+
+/** Emits the stored marks with unwritten actions and undos applied, so no screen waits for a write. */
 export function observeMarks(database: Database, filter: MarkFilter): Observable<Mark[]> {
-  const pendingActions$ = observeActions(
+  const unwrittenActions$ = observeActions(
     database,
-    (action) => action.state === 'pending' && getMatchingEdits(action, filter).length > 0,
+    (action) => isUnwritten(action) && getMatchingEdits(action, filter).length > 0,
   );
-  return combineLatest([observeRecords(database, 'marks', filter), pendingActions$]).pipe(
-    map(([storedMarks, pendingActions]) =>
-      pendingActions.reduce(
-        (marks, action) =>
-          applyMarkEdits(marks, getMatchingEdits(action, filter), {
-            classId: action.classId,
-            updatedAt: action.submittedAt,
-          }),
-        storedMarks,
-      ),
-    ),
+  return combineLatest([observeRecords(database, 'marks', filter), unwrittenActions$]).pipe(
+    map(([storedMarks, actions]) => applyUnwrittenActions(storedMarks, actions, filter)),
   );
 }
 
@@ -88,10 +107,10 @@ export function observeUndoableAction(
   );
 }
 
-/** Emits whether any submitted mark action is not written yet. */
+/** Emits whether any mark action or undo is not written yet. */
 export function observeHasPendingMarks({ markActions }: Database): Observable<boolean> {
   return markActions.actions$.pipe(
-    map(() => markActions.hasPendingActions()),
+    map((actions) => actions.some(isUnwritten)),
     distinctUntilChanged(),
   );
 }

@@ -77,7 +77,7 @@ describe('Assignment detail', () => {
     await press('Undo Score all');
 
     await screen.findByLabelText('Done: 0/3');
-    expect(sqlDriver.readStoredRecords('marks')).toEqual([]);
+    await waitFor(() => expect(sqlDriver.readStoredRecords('marks')).toEqual([]));
   });
 
   test('deletes the assignment after stating its mark count', async () => {
