@@ -3,11 +3,11 @@ import { createContext, use, type ReactNode } from 'react';
 import { updateSettings } from '@/database/commands/settingsCommands';
 import { observeSettings } from '@/database/queries/settingsQueries';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/entities/settings';
-import { useToast } from '@/ui/ToastProvider';
 
 import { useDatabase } from './DatabaseContext';
 import { QueryBoundary } from './QueryBoundary';
 import { useQuery } from './useQuery';
+import { useConcurrentTask } from './useTask';
 
 const SettingsContext = createContext<Settings>(DEFAULT_SETTINGS);
 
@@ -26,11 +26,6 @@ export function useSettings(): Settings {
 /** Returns a function that saves some settings and reports a failure. */
 export function useUpdateSettings(): (fields: Partial<Settings>) => void {
   const database = useDatabase();
-  const showToast = useToast();
-  return function saveSettings(fields) {
-    updateSettings(database, fields).catch(() => {
-      const action = { label: 'Retry', onPress: () => saveSettings(fields) };
-      showToast({ message: 'That setting was not saved.', action, isError: true });
-    });
-  };
+  const runTask = useConcurrentTask();
+  return (fields) => runTask(() => updateSettings(database, fields), 'That setting was not saved.');
 }

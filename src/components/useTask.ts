@@ -22,6 +22,21 @@ export function useFormTask(): TaskRunner {
   return useTaskRunner(useScopedToast());
 }
 
+/** Like `runTask`, but also runs while the previous task does, so that the last choice is saved. */
+export function useConcurrentTask(): TaskRunner['runTask'] {
+  const showToast = useToast();
+  return function runTask(task, failureMessage) {
+    task().catch((error: unknown) => {
+      showToast(createFailureToast(error, failureMessage, () => runTask(task, failureMessage)));
+    });
+  };
+}
+
+function createFailureToast(error: unknown, failureMessage: string, retryTask: () => void): Toast {
+  if (error instanceof UserFacingError) return { message: error.message, isError: true };
+  return { message: failureMessage, action: { label: 'Retry', onPress: retryTask }, isError: true };
+}
+
 function useTaskRunner(showToast: (toast: Toast | null) => void): TaskRunner {
   const [isRunning, setIsRunning] = useState(false);
   // State alone would miss a second tap that arrives before the next render.
@@ -34,12 +49,7 @@ function useTaskRunner(showToast: (toast: Toast | null) => void): TaskRunner {
     showToast(null);
     task()
       .catch((error: unknown) => {
-        if (error instanceof UserFacingError) {
-          showToast({ message: error.message, isError: true });
-          return;
-        }
-        const action = { label: 'Retry', onPress: () => runTask(task, failureMessage) };
-        showToast({ message: failureMessage, action, isError: true });
+        showToast(createFailureToast(error, failureMessage, () => runTask(task, failureMessage)));
       })
       .finally(() => {
         isRunningRef.current = false;

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useDatabase } from '@/components/DatabaseContext';
 import { useFormatters } from '@/components/useFormatters';
-import { useTask } from '@/components/useTask';
+import { useConcurrentTask } from '@/components/useTask';
 import { updateClass } from '@/database/commands/classCommands';
 import {
   computeNormalizedWeightPct,
@@ -47,7 +47,7 @@ export function CategoriesSegment({ records }: { records: ClassRecords }): React
   const classId = schoolClass.id;
   const database = useDatabase();
   const navigation = useAppNavigation();
-  const { runTask } = useTask();
+  const runTask = useConcurrentTask();
 
   function saveAveragingMethod(averagingMethod: AveragingMethod): void {
     runTask(

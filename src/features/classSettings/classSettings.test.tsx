@@ -1,7 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildAssignment, buildCategory, buildClassRecords } from '@test/recordBuilders';
-import { renderApp } from '@test/renderApp';
+import { renderApp, restartApp } from '@test/renderApp';
 import { fillField, openClass, press } from '@test/userActions';
 
 describe('categories', () => {
@@ -64,6 +64,18 @@ describe('categories', () => {
 
     await screen.findByRole('radio', { name: 'Bigger assignments count more', checked: true });
     expect(sqlDriver.readStoredRecords('classes')).toMatchObject([{ averagingMethod: 'points' }]);
+  });
+
+  test('the last averaging method chosen during a slow write is saved', async () => {
+    const sqlDriver = await openCategories();
+    const unblockWrites = sqlDriver.blockWrites();
+
+    await press('Bigger assignments count more', 'radio');
+    await press('Each assignment counts equally', 'radio');
+    await act(async () => unblockWrites());
+    await restartApp();
+
+    expect(sqlDriver.readStoredRecords('classes')).toMatchObject([{ averagingMethod: 'percent' }]);
   });
 });
 

@@ -5,6 +5,7 @@ import { ActivityIndicator } from 'react-native';
 import { describeAiFailure } from '@/components/ai/aiFailures';
 import { useSettings } from '@/components/SettingsProvider';
 import { useFormatters } from '@/components/useFormatters';
+import { useTask } from '@/components/useTask';
 import { formatStudentName } from '@/domain/entities/student';
 import { joinDetails } from '@/domain/format/descriptions';
 import { formatCount } from '@/domain/format/numbers';
@@ -24,7 +25,7 @@ interface CommentDraftCardProps {
   draft: CommentDraft;
   grades: ClassGrades;
   isApproved: boolean;
-  onApprove: () => void;
+  onApprove: () => Promise<void>;
   /** Opens the editor with the draft, or empty if the request failed. */
   onEdit: () => void;
   onDiscard: () => void;
@@ -36,6 +37,7 @@ export function CommentDraftCard(props: CommentDraftCardProps): ReactElement {
   const { student, state } = draft;
   const { areMarksHidden } = useSettings();
   const colors = useColors();
+  const { runTask } = useTask();
   const { formatPercent, formatGrade } = useFormatters();
   const name = formatStudentName(student);
   const { overallPct } = grades.getStudentGrade(student.id);
@@ -86,7 +88,11 @@ export function CommentDraftCard(props: CommentDraftCardProps): ReactElement {
         <Row gap="sm" isWrapping>
           <Button {...getButtonProps('Discard')} variant="muted" onPress={onDiscard} />
           <Button {...getButtonProps('Edit')} variant="muted" onPress={onEdit} />
-          <Button {...getButtonProps('Approve')} icon={Check} onPress={onApprove} />
+          <Button
+            {...getButtonProps('Approve')}
+            icon={Check}
+            onPress={() => runTask(onApprove, 'The comment was not approved.')}
+          />
         </Row>
       )}
       {failure && (

@@ -8,7 +8,6 @@ import { useDatabase } from '@/components/DatabaseContext';
 import { ScreenQueryBoundary } from '@/components/QueryBoundary';
 import { useClassGrades } from '@/components/useClassGrades';
 import { useQuery } from '@/components/useQuery';
-import { useTask } from '@/components/useTask';
 import { saveCommentDraft } from '@/database/commands/reportCommentCommands';
 import {
   observeCommentedClass,
@@ -41,7 +40,6 @@ function CommentDrafts({ records, comments }: CommentedClass): ReactElement {
   const classId = records.schoolClass.id;
   const database = useDatabase();
   const navigation = useAppNavigation();
-  const { runTask } = useTask();
   const { status: availability, checkAgain } = useAiEntryStatus();
   const grades = useClassGrades(records);
   const [style, setStyle] = useState<CommentStyle>();
@@ -157,7 +155,7 @@ function CommentDrafts({ records, comments }: CommentedClass): ReactElement {
             draft={item}
             grades={grades}
             isApproved={isApproved(item)}
-            onApprove={() => runTask(() => approveDraft(item), 'The comment was not approved.')}
+            onApprove={() => approveDraft(item)}
             onEdit={() => editDraft(item)}
             onDiscard={() => closeDraft(item.student)}
             onRetry={() => requestDrafts([item.student], style)}

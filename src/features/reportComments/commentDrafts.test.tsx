@@ -3,6 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildReportComment } from '@test/recordBuilders';
 import { restartApp } from '@test/renderApp';
 import { openReportComments, renderComments } from '@test/renderComments';
+import { TestSqlDriver } from '@test/TestSqlDriver';
 import { fillField, press, pressKeys } from '@test/userActions';
 
 describe('AI drafts', () => {
@@ -11,7 +12,8 @@ describe('AI drafts', () => {
     const calls = [];
     const writeComments = (request, signal) =>
       new Promise((resolve) => calls.push({ request, signal, resolve }));
-    await renderComments({ comments, services: { aiClient: { writeComments } }, ...options });
+    const services = { aiClient: { writeComments }, ...options.services };
+    await renderComments({ comments, ...options, services });
     await press('Draft with AI');
     await press('Formal', 'tab');
     await press(/^Draft \d comments/);
@@ -69,6 +71,19 @@ describe('AI drafts', () => {
     await openReportComments();
     expect(screen.getByText('Ben did well.')).toBeOnTheScreen();
     expect(screen.getAllByText('No comment yet')).toHaveLength(4);
+  });
+
+  test('a draft is approved while the previous approval is being written', async () => {
+    const sqlDriver = new TestSqlDriver();
+    const calls = await startDrafting([], { services: { sqlDriver } });
+    await resolveDraft(calls[0]);
+    await resolveDraft(calls[1]);
+    const unblockWrites = sqlDriver.blockWrites();
+
+    await pressKeys('Approve, Amara Okafor', 'Approve, Ben Carter');
+    await act(async () => unblockWrites());
+
+    await waitFor(() => expect(screen.getAllByText('Approved')).toHaveLength(2));
   });
 
   test('an approved card stays in the list without its buttons', async () => {
