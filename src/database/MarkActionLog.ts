@@ -34,7 +34,7 @@ export interface LoggedMarkAction extends MarkAction {
   state: 'pending' | 'saved' | 'failed';
   /** True from the request to undo until the undo is written. */
   isUndoing: boolean;
-  /** Empty unless `state` is `saved`. */
+  /** Empty until the action's write starts, and after it fails. */
   revisions: MarkRevision[];
 }
 

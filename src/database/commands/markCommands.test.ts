@@ -176,7 +176,12 @@ describe('undoMarkAction', () => {
     const { database } = await openTestDatabase(
       buildClassRecords({ marks: [buildMark({ rawScore: 15 })] }),
     );
-    await submitChange(database, 'student1', { type: 'removeScore' });
+    const edits = ['student1', 'student2'].map((studentId) => ({
+      ...FILTER,
+      studentId,
+      change: { type: 'removeScore' },
+    }));
+    await submitMarkAction(database, { classId: 'class1', label: 'Remove', edits });
     const unblockCommands = blockCommands(database);
 
     void undoMarkAction(database, (await getUndoableAction(database)).id);
@@ -204,6 +209,21 @@ describe('undoMarkAction', () => {
         expect(sort(marks, ({ id }) => id)).toEqual(sqlDriver.readStoredRecords('marks'));
       }),
     );
+  });
+
+  test('a mark that is undone before its write never returns to a query', async () => {
+    const { database } = await openTestDatabase(buildClassRecords());
+    const unblockCommands = blockCommands(database);
+    void submitScore(database, 'student1', 15);
+    const undo = undoMarkAction(database, (await getUndoableAction(database)).id);
+    const emittedMarks = [];
+    observeMarks(database, FILTER).subscribe((marks) => emittedMarks.push(...marks));
+    await firstValueFrom(observeMarks(database, FILTER));
+
+    unblockCommands();
+    await undo;
+
+    expect(emittedMarks).toEqual([]);
   });
 
   test('queries include the mark again if the undo fails', async () => {

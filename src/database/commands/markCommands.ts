@@ -88,6 +88,8 @@ async function writeAction(
   const editedMarks = applyMarkEdits(storedMarks, edits, { classId, updatedAt: submittedAt });
   const revisions = await createRevisions(database, storedMarks, editedMarks);
   const deletedResults = revisions.flatMap((revision) => revision.deletedResults);
+  // Queries need these as soon as the marks are stored, if an undo is already waiting.
+  database.markActions.updateAction(actionId, { revisions });
   try {
     await commitChanges({
       marks: getMarkChanges(revisions, 'after'),
@@ -96,12 +98,12 @@ async function writeAction(
     });
   } catch (error) {
     // A retry must reach the same attempts, even if a retake has been added by then.
-    database.markActions.updateAction(actionId, { edits });
+    database.markActions.updateAction(actionId, { edits, revisions: [] });
     throw error;
   }
 
   database.markActions.trimFailedActions(edits);
-  database.markActions.updateAction(actionId, { state: 'saved', revisions });
+  database.markActions.updateAction(actionId, { state: 'saved' });
 }
 
 async function revertAction(
