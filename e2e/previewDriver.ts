@@ -36,7 +36,7 @@ export class PreviewDriver {
 
   /** Waits for the pending mark writes, which a reload would interrupt. */
   async waitUntilSaved() {
-    await expect(this.page.getByText('Still saving')).toHaveCount(0);
+    await expect(this.page.getByTestId('saving-indicator')).toHaveCount(0);
   }
 
   /** Returns from a screen that a tab's list opened. On a tablet the list is already visible. */

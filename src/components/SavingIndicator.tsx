@@ -1,34 +1,48 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { FadeIn, ReduceMotion } from 'react-native-reanimated';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { observeHasPendingMarks } from '@/database/queries/markQueries';
 import { Text } from '@/ui/Text';
 import { createStylesHook, RADII, SHADOWS, SIZES, SPACING } from '@/ui/theme';
+import { useAnnouncement } from '@/ui/useAnnouncement';
 
 import { useQuery } from './useQuery';
 
-// A normal write ends within the delay, so nothing appears. Reduced motion would skip the delay.
-const DELAYED_FADE_IN = FadeIn.delay(500).reduceMotion(ReduceMotion.Never);
+/** A normal write ends within this delay, so no notice appears. */
+const NOTICE_DELAY_MS = 500;
 const HEADER_BUTTON_CLEARANCE = SPACING.lg + SIZES.touchTarget + SPACING.sm;
 
-/** Overlays the header while marks that are on screen are not written yet. Touches pass through. */
+/** Overlays the header while marks that are on screen are slow to be written. */
 export function SavingIndicator(): ReactElement | null {
+  return useQuery(observeHasPendingMarks).data ? <DelayedNotice /> : null;
+}
+
+function DelayedNotice(): ReactElement {
   const styles = useStyles();
   const top = useSafeAreaInsets().top + SPACING.sm;
-  const hasPendingMarks = useQuery(observeHasPendingMarks).data;
-  if (!hasPendingMarks) return null;
+  const [isVisible, setIsVisible] = useState(false);
+  useAnnouncement(isVisible ? 'Still saving. Keep the app open.' : undefined);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsVisible(true), NOTICE_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+
   return (
-    <View style={[styles.container, { top }]}>
-      <Animated.View entering={DELAYED_FADE_IN} style={styles.pill}>
-        <Text variant="label" color="warning" align="center" maxFontSizeMultiplier={1.2}>
-          Still saving
-        </Text>
-        <Text variant="caption" color="warning" align="center" maxFontSizeMultiplier={1.2}>
-          Keep the app open
-        </Text>
-      </Animated.View>
+    <View testID="saving-indicator" style={[styles.container, { top }]}>
+      {isVisible && (
+        // It intercepts touches, which could otherwise reach an Undo button that it covers.
+        <Animated.View accessible entering={FadeIn} style={styles.pill}>
+          <Text variant="label" color="warning" align="center" maxFontSizeMultiplier={1.2}>
+            Still saving
+          </Text>
+          <Text variant="caption" color="warning" align="center" maxFontSizeMultiplier={1.2}>
+            Keep the app open
+          </Text>
+        </Animated.View>
+      )}
     </View>
   );
 }
@@ -39,7 +53,7 @@ const useStyles = createStylesHook((colors) => ({
     left: HEADER_BUTTON_CLEARANCE,
     right: HEADER_BUTTON_CLEARANCE,
     alignItems: 'center',
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
   },
   pill: {
     justifyContent: 'center',

@@ -26,6 +26,8 @@ export function useFormTask(): TaskRunner {
 export function useConcurrentTask(): TaskRunner['runTask'] {
   const showToast = useToast();
   return function runTask(task, failureMessage) {
+    // The Retry of an earlier failure would overwrite this choice.
+    showToast(null);
     task().catch((error: unknown) => {
       showToast(createFailureToast(error, failureMessage, () => runTask(task, failureMessage)));
     });

@@ -66,6 +66,18 @@ describe('categories', () => {
     expect(sqlDriver.readStoredRecords('classes')).toMatchObject([{ averagingMethod: 'points' }]);
   });
 
+  test('a new choice of averaging method withdraws the Retry of a failed one', async () => {
+    const sqlDriver = await openCategories();
+    const restoreWrites = sqlDriver.failWrites();
+    await press('Bigger assignments count more', 'radio');
+    await screen.findByText('That choice was not saved.');
+    restoreWrites();
+
+    await press('Each assignment counts equally', 'radio');
+
+    expect(screen.queryByText('Retry')).toBeNull();
+  });
+
   test('the last averaging method chosen during a slow write is saved', async () => {
     const sqlDriver = await openCategories();
     const unblockWrites = sqlDriver.blockWrites();
